@@ -1,0 +1,94 @@
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** What each folder may import besides itself, `types`, `utils` and `assets`. */
+const LAYERS = {
+  server: ['domain', 'data', 'locales'],
+  app: ['components', 'hooks', 'domain', 'data', 'constants'],
+  components: ['hooks', 'domain', 'data', 'constants'],
+  hooks: ['store', 'services', 'db', 'domain', 'data', 'constants'],
+  store: ['constants'],
+  services: ['db', 'domain', 'data', 'locales', 'constants'],
+  native: ['constants'],
+  db: ['domain'],
+  domain: [],
+  data: [],
+  constants: [],
+  locales: [],
+  utils: [],
+  types: [],
+};
+const FOLDERS = [...Object.keys(LAYERS), 'dev', 'test', 'scripts'].filter(
+  (folder) => folder !== 'types' && folder !== 'utils',
+);
+const zones = Object.entries(LAYERS).map(([folder, allowed]) => ({
+  target: `./${folder}`,
+  from: FOLDERS.filter((other) => other !== folder && !allowed.includes(other)).map(
+    (other) => `./${other}`,
+  ),
+}));
+
+const within = (...folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
+const PHONE_FOLDERS = Object.keys(LAYERS).filter((folder) => folder !== 'server');
+const SERVER_ONLY = ['pg', 'kysely', 'fastify', 'node:*'];
+const REACT = ['react', 'react-*', 'expo', 'expo-*'];
+const DATABASE = ['@nozbe/*'];
+const banImports = (folders, group) => ({
+  files: within(...folders),
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+});
+
+const NOT_IN_HERMES = [
+  ...['toSorted'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['RelativeTimeFormat', 'ListFormat', 'Locale', 'DisplayNames', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  ...['timeout', 'any'].map((property) => ({ object: 'AbortSignal', property })),
+  { property: 'formatToParts' },
+].map((ban) => ({ ...ban, message: 'It is missing or unreliable on phones.' }));
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'out', 'ios', 'android', 'test-results']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The compiler checks these, and far sooner.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-empty': 'error',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: within(...PHONE_FOLDERS),
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  banImports(PHONE_FOLDERS, SERVER_ONLY),
+  banImports(['app', 'components', 'hooks', 'store'], [...SERVER_ONLY, ...DATABASE]),
+  banImports(['services', 'domain', 'data', 'utils'], [...SERVER_ONLY, ...DATABASE, ...REACT]),
+  {
+    files: within('domain'),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          "CallExpression[callee.object.name='Date'][callee.property.name='now']",
+          "CallExpression[callee.object.name='Math'][callee.property.name='random']",
+          "NewExpression[callee.name='Date'][arguments.length=0]",
+        ].map((selector) => ({ selector, message: 'Rules take time and chance as arguments.' })),
+      ],
+    },
+  },
+  {
+    files: within('app', 'components'),
+    plugins: { i18next },
+    rules: { 'i18next/no-literal-string': 'error' },
+  },
+]);
