@@ -1,0 +1,35 @@
+import type { Species } from '@/types/species';
+
+export const BROWN_TROUT: Species = {
+  id: 'brown-trout',
+  scientificNames: ['Salmo trutta'],
+  names: {
+    en: 'Brown trout',
+    sv: 'Öring',
+    nl: 'Beekforel',
+    de: 'Bachforelle',
+    fr: 'Truite fario',
+    da: 'Bækørred',
+    nb: 'Ørret',
+  },
+  aliases: [
+    'Brownie',
+    'Ferox',
+    'Ferox trout',
+    'Bäcköring',
+    'Insjööring',
+    'Seeforelle',
+    'Fario',
+    'Truite commune',
+    'Truite brune',
+    'Søørred',
+    'Brunørret',
+    'Aure',
+    'Bruine forel',
+    'Salmo trutta fario',
+  ],
+  waters: ['river', 'lake'],
+  usualCm: [20, 45],
+  maxCm: 110,
+  cupsCm: { bronze: 40, silver: 50, gold: 65 },
+};

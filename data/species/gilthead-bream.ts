@@ -1,0 +1,28 @@
+import type { Species } from '@/types/species';
+
+export const GILTHEAD_BREAM: Species = {
+  id: 'gilthead-bream',
+  scientificNames: ['Sparus aurata'],
+  names: {
+    en: 'Gilthead bream',
+    sv: 'Guldsparid',
+    nl: 'Goudbrasem',
+    de: 'Goldbrasse',
+    fr: 'Dorade royale',
+    da: 'Guldbrasen',
+    nb: 'Dorade',
+  },
+  aliases: [
+    'Gilthead',
+    'Gilt-head bream',
+    'Gilthead seabream',
+    'Daurade',
+    'Daurade royale',
+    'Dorada',
+    'Orata',
+  ],
+  waters: ['coast'],
+  usualCm: [25, 45],
+  maxCm: 70,
+  cupsCm: { bronze: 35, silver: 48, gold: 58 },
+};

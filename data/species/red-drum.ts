@@ -1,0 +1,27 @@
+import type { Species } from '@/types/species';
+
+export const RED_DRUM: Species = {
+  id: 'red-drum',
+  scientificNames: ['Sciaenops ocellatus'],
+  names: {
+    en: 'Red drum',
+    sv: 'Röd trumfisk',
+    nl: 'Rode ombervis',
+    de: 'Roter Trommler',
+    fr: 'Tambour rouge',
+    da: 'Rød trommefisk',
+    nb: 'Rød trommefisk',
+  },
+  aliases: [
+    'Redfish',
+    'Channel bass',
+    'Puppy drum',
+    'Spottail bass',
+    'Bull red',
+    'Ombrine ocellée',
+  ],
+  waters: ['coast'],
+  usualCm: [45, 90],
+  maxCm: 150,
+  cupsCm: { bronze: 68, silver: 95, gold: 115 },
+};

@@ -1,0 +1,20 @@
+import type { Species } from '@/types/species';
+
+export const TUSK: Species = {
+  id: 'tusk',
+  scientificNames: ['Brosme brosme'],
+  names: {
+    en: 'Tusk',
+    sv: 'Lubb',
+    nl: 'Lom',
+    de: 'Lumb',
+    fr: 'Brosme',
+    da: 'Brosme',
+    nb: 'Brosme',
+  },
+  aliases: ['Cusk'],
+  waters: ['open-sea'],
+  usualCm: [45, 75],
+  maxCm: 115,
+  cupsCm: { bronze: 60, silver: 78, gold: 95 },
+};
