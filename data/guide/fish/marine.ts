@@ -1,0 +1,13 @@
+import type { FishGuide } from '@/types/fishGuide';
+import type { FishId } from '@/types/guideIds';
+import { cod } from './cod';
+import { mackerel } from './mackerel';
+import { pollack } from './pollack';
+import { seaBass } from './sea-bass';
+
+export const MARINE_GUIDES = {
+  cod,
+  pollack,
+  'sea-bass': seaBass,
+  mackerel,
+} satisfies Partial<Record<FishId, FishGuide>>;
