@@ -14,7 +14,7 @@ const reading = z.number().nullable();
 const name = z.string().trim().min(1).max(LIMITS.nameChars);
 const notes = z.string().max(LIMITS.notesChars);
 const timeZone = z.string().refine(isTimeZone, 'Unknown time zone');
-const position = z.object({ lat: within([-90, 90]), lon: within([-180, 180]) });
+export const position = z.object({ lat: within([-90, 90]), lon: within([-180, 180]) });
 
 const conditions = z.object({
   airTempC: reading,
