@@ -1,0 +1,102 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const haddock: FishGuide = {
+  id: 'haddock',
+  lookAlikes: ['cod', 'whiting'],
+  feeds: 'bottom',
+  haunts: {
+    'open-sea': {
+      spring: { depthM: [50, 120], structures: ['gravel-bar', 'sandbank', 'mud-bottom'] },
+      summer: { depthM: [30, 80], structures: ['sandbank', 'mixed-ground', 'mud-bottom'] },
+      autumn: { depthM: [30, 90], structures: ['sandbank', 'mixed-ground', 'mud-bottom'] },
+      winter: { depthM: [60, 130], structures: ['mud-bottom', 'deep-slope'] },
+    },
+    coast: {
+      spring: { depthM: [25, 60], structures: ['drop-off', 'mud-bottom'] },
+      summer: { depthM: [15, 45], structures: ['sand-flat', 'drop-off', 'mud-bottom'] },
+      autumn: { depthM: [12, 40], structures: ['sand-flat', 'mixed-ground', 'mud-bottom'] },
+      winter: { depthM: [20, 60], structures: ['drop-off', 'mud-bottom'] },
+    },
+  },
+  bestMonths: [5, 6, 7, 8, 9, 10],
+  spawningMonths: [2, 3, 4, 5],
+  eats: [
+    { kind: 'prey', id: 'ragworm' },
+    { kind: 'prey', id: 'sand-eel' },
+    { kind: 'prey', id: 'krill' },
+    { kind: 'prey', id: 'brown-shrimp' },
+  ],
+  mildWaterC: [5, 11],
+  setups: [
+    {
+      method: 'boat-bait',
+      from: 'boat',
+      waters: ['open-sea', 'coast'],
+      rod: { type: 'boat', lengthM: [2.1, 2.4], loadG: [100, 350], lineClassLb: [12, 20] },
+      reel: { type: 'multiplier' },
+      line: { material: 'braid', diameterMm: [0.17, 0.2], strengthKg: [11, 14] },
+      leader: {
+        material: 'mono',
+        lengthCm: [25, 35],
+        strengthKg: [11, 16],
+        diameterMm: [0.4, 0.5],
+      },
+      hook: { type: 'wide-gape', sizes: ['1/0', '3/0'] },
+      sinkerG: [150, 340],
+      rig: 'boat-paternoster',
+      offerings: [
+        { kind: 'bait', id: 'mussel', amount: { pieces: [1, 2] } },
+        { kind: 'bait', id: 'prawn', amount: { pieces: [1, 1] } },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [3, 5] } },
+        { kind: 'bait', id: 'squid', amount: { lengthCm: [3, 5] } },
+      ],
+    },
+    {
+      method: 'surfcasting',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'beach', lengthM: [3.9, 4.3], loadG: [110, 180] },
+      reel: { type: 'spinning', size: [7000, 8000] },
+      line: { material: 'braid', diameterMm: [0.2, 0.25], strengthKg: [14, 20] },
+      shockLeader: {
+        material: 'mono',
+        lengthCm: [800, 1000],
+        strengthKg: [27, 32],
+        diameterMm: [0.7, 0.75],
+      },
+      leader: {
+        material: 'mono',
+        lengthCm: [35, 45],
+        strengthKg: [13, 18],
+        diameterMm: [0.45, 0.55],
+      },
+      hook: { type: 'wide-gape', sizes: ['1/0', '3/0'] },
+      sinkerG: [125, 170],
+      rig: 'two-hook-flapper',
+      offerings: [
+        { kind: 'bait', id: 'lugworm', amount: { pieces: [1, 2] } },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [4, 6] } },
+        { kind: 'bait', id: 'prawn', amount: { pieces: [1, 1] } },
+      ],
+    },
+  ],
+  otherLures: [
+    { kind: 'lure', id: 'octopus-skirt', lengthCm: [5, 8], retrieves: ['vertical-jig'] },
+    {
+      kind: 'lure',
+      id: 'mackerel-feathers',
+      lengthCm: [5, 7],
+      hookSizes: ['1/0', '3/0'],
+      retrieves: ['vertical-jig'],
+    },
+    {
+      kind: 'lure',
+      id: 'slow-jig',
+      lengthCm: [7, 11],
+      weightG: [80, 150],
+      retrieves: ['vertical-jig'],
+    },
+  ],
+  hazards: [],
+  status: 'common',
+};

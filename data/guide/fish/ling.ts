@@ -1,0 +1,90 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const ling: FishGuide = {
+  id: 'ling',
+  lookAlikes: ['tusk', 'conger', 'burbot'],
+  feeds: 'near-bottom',
+  haunts: {
+    'open-sea': {
+      spring: { depthM: [60, 180], structures: ['wreck', 'reef', 'deep-slope'] },
+      summer: { depthM: [50, 200], structures: ['wreck', 'pinnacle', 'deep-slope'] },
+      autumn: { depthM: [60, 200], structures: ['wreck', 'reef', 'deep-slope'] },
+      winter: { depthM: [80, 250], structures: ['wreck', 'deep-slope'] },
+    },
+  },
+  bestMonths: [4, 5, 6, 7, 8, 9],
+  spawningMonths: [3, 4, 5, 6, 7],
+  eats: [
+    { kind: 'fish', id: 'whiting' },
+    { kind: 'fish', id: 'herring' },
+    { kind: 'fish', id: 'cod' },
+    { kind: 'fish', id: 'mackerel' },
+    { kind: 'prey', id: 'squid' },
+  ],
+  mildWaterC: [6, 12],
+  setups: [
+    {
+      method: 'boat-bait',
+      from: 'boat',
+      waters: ['open-sea'],
+      rod: { type: 'boat', lengthM: [1.9, 2.3], loadG: [300, 800], lineClassLb: [30, 50] },
+      reel: { type: 'multiplier' },
+      line: { material: 'braid', diameterMm: [0.28, 0.32], strengthKg: [23, 30] },
+      leader: { material: 'mono', lengthCm: [40, 60], strengthKg: [55, 70], diameterMm: [1, 1.2] },
+      hook: { type: 'forged', sizes: ['8/0', '10/0'] },
+      sinkerG: [350, 750],
+      rig: 'boat-paternoster',
+      offerings: [
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [18, 25] } },
+        { kind: 'bait', id: 'deadbait', amount: { lengthCm: [22, 30] } },
+        { kind: 'bait', id: 'squid', amount: { lengthCm: [15, 25] } },
+      ],
+    },
+    {
+      method: 'pirking',
+      from: 'boat',
+      waters: ['open-sea'],
+      rod: { type: 'boat', lengthM: [1.9, 2.2], loadG: [250, 600], lineClassLb: [30, 30] },
+      reel: { type: 'multiplier' },
+      line: { material: 'braid', diameterMm: [0.25, 0.3], strengthKg: [20, 27] },
+      leader: {
+        material: 'mono',
+        lengthCm: [120, 150],
+        strengthKg: [55, 70],
+        diameterMm: [1, 1.2],
+      },
+      hook: { type: 'single', sizes: ['8/0', '10/0'] },
+      rig: 'pirk-and-dropper',
+      offerings: [
+        {
+          kind: 'lure',
+          id: 'pirk',
+          lengthCm: [17, 24],
+          weightG: [300, 600],
+          retrieves: ['vertical-jig'],
+        },
+        { kind: 'lure', id: 'octopus-skirt', lengthCm: [12, 18], retrieves: ['vertical-jig'] },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [10, 15] } },
+      ],
+    },
+  ],
+  otherLures: [
+    {
+      kind: 'lure',
+      id: 'slow-jig',
+      lengthCm: [15, 21],
+      weightG: [200, 400],
+      retrieves: ['vertical-jig'],
+    },
+    {
+      kind: 'lure',
+      id: 'giant-shad',
+      lengthCm: [20, 28],
+      weightG: [350, 550],
+      jigHeadG: [280, 420],
+      retrieves: ['vertical-jig', 'lift-and-drop'],
+    },
+  ],
+  hazards: ['teeth', 'gill-rakers', 'size'],
+  status: 'common',
+};
