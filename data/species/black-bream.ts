@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const BLACK_BREAM: Species = {
   id: 'black-bream',
   scientificNames: ['Spondyliosoma cantharus'],
@@ -17,4 +21,14 @@ export const BLACK_BREAM: Species = {
   usualCm: [22, 38],
   maxCm: 60,
   cupsCm: { bronze: 32, silver: 39, gold: 45 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [13, 20],
+    rhythm: RHYTHMS.day,
+    depth: DEPTH_HABITS.steady,
+    range: [SEAS.celticSeas, SEAS.channel, SEAS.biscay, SEAS.iberianAtlantic, SEAS.mediterranean],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const BREAM: Species = {
   id: 'bream',
   scientificNames: ['Abramis brama'],
@@ -26,4 +31,24 @@ export const BREAM: Species = {
   usualCm: [30, 55],
   maxCm: 80,
   cupsCm: { bronze: 45, silver: 55, gold: 65 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.forager,
+    tempOptC: [14, 26],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      INLAND.ireland,
+      INLAND.scotland,
+      INLAND.englandAndWales,
+      INLAND.southernNordic,
+      INLAND.bothnianLowlands,
+      INLAND.denmark,
+      INLAND.centralEurope,
+      INLAND.easternEurope,
+      INLAND.italyAndBalkans,
+    ],
+  },
+  published: {},
+  informedBy: { tempOptC: [SOURCES.adultOptimum] },
 };

@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const BROWN_TROUT: Species = {
   id: 'brown-trout',
   scientificNames: ['Salmo trutta'],
@@ -32,4 +37,44 @@ export const BROWN_TROUT: Species = {
   usualCm: [20, 45],
   maxCm: 110,
   cupsCm: { bronze: 40, silver: 50, gold: 65 },
+  salmonid: true,
+  model: {
+    weights: WEIGHTS.predator,
+    tempOptC: [9, 17],
+    rhythm: RHYTHMS.twilight,
+    depth: DEPTH_HABITS.upAtTwilight,
+    range: [
+      INLAND.icelandAndFaroes,
+      INLAND.ireland,
+      INLAND.scotland,
+      INLAND.englandAndWales,
+      INLAND.fennoscandia,
+      INLAND.denmark,
+      INLAND.centralEurope,
+      INLAND.easternEurope,
+      INLAND.iberia,
+      INLAND.italyAndBalkans,
+      INLAND.atlanticCanada,
+      INLAND.pacificStates,
+      INLAND.rockies,
+      INLAND.northernPlains,
+      INLAND.greatLakes,
+      INLAND.northEastStates,
+      INLAND.uplandSouth,
+      INLAND.japan,
+      INLAND.patagonia,
+      INLAND.southAfrica,
+      INLAND.southEastAustralia,
+      INLAND.newZealand,
+    ],
+  },
+  published: {},
+  informedBy: {
+    tempOptC: [
+      SOURCES.adultOptimum,
+      SOURCES.thermalMetrics,
+      SOURCES.bioenergetics,
+      SOURCES.warmTrout,
+    ],
+  },
 };

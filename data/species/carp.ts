@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const CARP: Species = {
   id: 'carp',
   scientificNames: ['Cyprinus carpio'],
@@ -31,4 +36,35 @@ export const CARP: Species = {
   usualCm: [40, 80],
   maxCm: 120,
   cupsCm: { bronze: 60, silver: 80, gold: 95 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.forager,
+    tempOptC: [18, 28],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtTwilight,
+    range: [
+      INLAND.ireland,
+      INLAND.scotland,
+      INLAND.englandAndWales,
+      INLAND.southernNordic,
+      INLAND.denmark,
+      INLAND.centralEurope,
+      INLAND.easternEurope,
+      INLAND.iberia,
+      INLAND.italyAndBalkans,
+      INLAND.eastAsia,
+      INLAND.pacificStates,
+      INLAND.rockies,
+      INLAND.northernPlains,
+      INLAND.greatLakes,
+      INLAND.northEastStates,
+      INLAND.uplandSouth,
+      INLAND.southernStates,
+      INLAND.mexico,
+      INLAND.southAfrica,
+      INLAND.southEastAustralia,
+    ],
+  },
+  published: {},
+  informedBy: { tempOptC: [SOURCES.thermalMetrics] },
 };

@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const CHUB: Species = {
   id: 'chub',
   scientificNames: ['Squalius cephalus'],
@@ -17,4 +22,20 @@ export const CHUB: Species = {
   usualCm: [25, 50],
   maxCm: 70,
   cupsCm: { bronze: 42, silver: 50, gold: 57 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.forager,
+    tempOptC: [14, 24],
+    rhythm: RHYTHMS.twilight,
+    depth: DEPTH_HABITS.upAtTwilight,
+    range: [
+      INLAND.englandAndWales,
+      INLAND.southernNordic,
+      INLAND.centralEurope,
+      INLAND.easternEurope,
+      INLAND.italyAndBalkans,
+    ],
+  },
+  published: { tempOptC: SOURCES.adultOptimum },
+  informedBy: {},
 };

@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const COD: Species = {
   id: 'cod',
   scientificNames: ['Gadus morhua'],
@@ -25,4 +30,34 @@ export const COD: Species = {
   usualCm: [35, 85],
   maxCm: 180,
   cupsCm: { bronze: 65, silver: 90, gold: 115 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.offshore,
+    tempOptC: [5, 13],
+    rhythm: RHYTHMS.twilight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.centralBaltic,
+      SEAS.southernBaltic,
+      SEAS.beltSea,
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.northernNorthSea,
+      SEAS.norwegianSea,
+      SEAS.barentsSea,
+      SEAS.icelandAndFaroes,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.greenland,
+      SEAS.newfoundland,
+      SEAS.maineAndMaritimes,
+    ],
+  },
+  published: {},
+  informedBy: {
+    tempOptC: [SOURCES.codGrowth, SOURCES.bioenergetics],
+    rhythm: [SOURCES.codBaitSearch],
+    depth: [SOURCES.codDepth],
+  },
 };

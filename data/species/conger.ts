@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const CONGER: Species = {
   id: 'conger',
   scientificNames: ['Conger conger'],
@@ -17,4 +21,21 @@ export const CONGER: Species = {
   usualCm: [90, 160],
   maxCm: 290,
   cupsCm: { bronze: 120, silver: 160, gold: 200 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.offshore,
+    tempOptC: [11, 19],
+    rhythm: RHYTHMS.night,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.northernNorthSea,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+      SEAS.iberianAtlantic,
+      SEAS.mediterranean,
+    ],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const FLOUNDER: Species = {
   id: 'flounder',
   scientificNames: ['Platichthys flesus'],
@@ -24,4 +28,28 @@ export const FLOUNDER: Species = {
   usualCm: [22, 38],
   maxCm: 60,
   cupsCm: { bronze: 32, silver: 39, gold: 46 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [7, 16],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.centralBaltic,
+      SEAS.southernBaltic,
+      SEAS.beltSea,
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.northernNorthSea,
+      SEAS.norwegianSea,
+      SEAS.barentsSea,
+      SEAS.icelandAndFaroes,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+    ],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const GRASS_CARP: Species = {
   id: 'grass-carp',
   scientificNames: ['Ctenopharyngodon idella'],
@@ -17,4 +22,24 @@ export const GRASS_CARP: Species = {
   usualCm: [55, 95],
   maxCm: 150,
   cupsCm: { bronze: 70, silver: 90, gold: 110 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.forager,
+    tempOptC: [20, 29],
+    rhythm: RHYTHMS.day,
+    depth: DEPTH_HABITS.upByDay,
+    range: [
+      INLAND.englandAndWales,
+      INLAND.southernNordic,
+      INLAND.denmark,
+      INLAND.centralEurope,
+      INLAND.easternEurope,
+      INLAND.italyAndBalkans,
+      INLAND.eastAsia,
+      INLAND.uplandSouth,
+      INLAND.southernStates,
+    ],
+  },
+  published: {},
+  informedBy: { cupsCm: [SOURCES.lengthClasses] },
 };

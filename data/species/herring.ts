@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const HERRING: Species = {
   id: 'herring',
   scientificNames: ['Clupea harengus'],
@@ -17,4 +22,30 @@ export const HERRING: Species = {
   usualCm: [18, 30],
   maxCm: 45,
   cupsCm: { bronze: 26, silver: 31, gold: 36 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.offshore,
+    tempOptC: [6, 14],
+    rhythm: RHYTHMS.twilight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.balticGulfs,
+      SEAS.centralBaltic,
+      SEAS.southernBaltic,
+      SEAS.beltSea,
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.northernNorthSea,
+      SEAS.norwegianSea,
+      SEAS.barentsSea,
+      SEAS.icelandAndFaroes,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.newfoundland,
+      SEAS.maineAndMaritimes,
+    ],
+  },
+  published: {},
+  informedBy: { tempOptC: [SOURCES.bioenergetics] },
 };

@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const LARGEMOUTH_BASS: Species = {
   id: 'largemouth-bass',
   scientificNames: ['Micropterus salmoides'],
@@ -27,4 +32,31 @@ export const LARGEMOUTH_BASS: Species = {
   usualCm: [28, 48],
   maxCm: 85,
   cupsCm: { bronze: 38, silver: 51, gold: 63 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.predator,
+    tempOptC: [19, 29],
+    rhythm: RHYTHMS.twilight,
+    depth: DEPTH_HABITS.upAtTwilight,
+    range: [
+      INLAND.iberia,
+      INLAND.italyAndBalkans,
+      INLAND.southernFrance,
+      INLAND.pacificStates,
+      INLAND.rockies,
+      INLAND.northernPlains,
+      INLAND.greatLakes,
+      INLAND.northEastStates,
+      INLAND.uplandSouth,
+      INLAND.southernStates,
+      INLAND.mexico,
+      INLAND.japan,
+      INLAND.southAfrica,
+    ],
+  },
+  published: { cupsCm: SOURCES.lengthClasses },
+  informedBy: {
+    tempOptC: [SOURCES.thermalMetrics, SOURCES.bioenergetics],
+    rhythm: [SOURCES.torontoTelemetry],
+  },
 };

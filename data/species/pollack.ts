@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const POLLACK: Species = {
   id: 'pollack',
   scientificNames: ['Pollachius pollachius'],
@@ -25,4 +29,23 @@ export const POLLACK: Species = {
   usualCm: [35, 70],
   maxCm: 120,
   cupsCm: { bronze: 55, silver: 72, gold: 88 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [9, 16],
+    rhythm: RHYTHMS.dusk,
+    depth: DEPTH_HABITS.upAtTwilight,
+    range: [
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.northernNorthSea,
+      SEAS.norwegianSea,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+    ],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const RAINBOW_TROUT: Species = {
   id: 'rainbow-trout',
   scientificNames: ['Oncorhynchus mykiss'],
@@ -27,4 +32,39 @@ export const RAINBOW_TROUT: Species = {
   usualCm: [30, 55],
   maxCm: 115,
   cupsCm: { bronze: 50, silver: 60, gold: 75 },
+  salmonid: true,
+  model: {
+    weights: WEIGHTS.predator,
+    tempOptC: [10, 18],
+    rhythm: RHYTHMS.twilight,
+    depth: DEPTH_HABITS.upAtTwilight,
+    range: [
+      INLAND.ireland,
+      INLAND.scotland,
+      INLAND.englandAndWales,
+      INLAND.fennoscandia,
+      INLAND.denmark,
+      INLAND.centralEurope,
+      INLAND.easternEurope,
+      INLAND.iberia,
+      INLAND.italyAndBalkans,
+      INLAND.alaska,
+      INLAND.britishColumbia,
+      INLAND.borealCanada,
+      INLAND.atlanticCanada,
+      INLAND.pacificStates,
+      INLAND.rockies,
+      INLAND.northernPlains,
+      INLAND.greatLakes,
+      INLAND.northEastStates,
+      INLAND.uplandSouth,
+      INLAND.japan,
+      INLAND.patagonia,
+      INLAND.southAfrica,
+      INLAND.southEastAustralia,
+      INLAND.newZealand,
+    ],
+  },
+  published: {},
+  informedBy: { tempOptC: [SOURCES.thermalMetrics, SOURCES.bioenergetics, SOURCES.warmTrout] },
 };

@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const RED_DRUM: Species = {
   id: 'red-drum',
   scientificNames: ['Sciaenops ocellatus'],
@@ -24,4 +28,14 @@ export const RED_DRUM: Species = {
   usualCm: [45, 90],
   maxCm: 150,
   cupsCm: { bronze: 68, silver: 95, gold: 115 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [19, 29],
+    rhythm: RHYTHMS.twilight,
+    depth: DEPTH_HABITS.upAtTwilight,
+    range: [SEAS.carolinasToFlorida, SEAS.gulfOfMexico],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -27,4 +27,9 @@ export const REDFISH: Species = {
   usualCm: [30, 50],
   maxCm: 100,
   cupsCm: { bronze: 42, silver: 55, gold: 70 },
+  salmonid: false,
+  // It lives below the reach of surface temperature and twilight, which the score rests on.
+  model: null,
+  published: {},
+  informedBy: {},
 };

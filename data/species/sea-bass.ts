@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const SEA_BASS: Species = {
   id: 'sea-bass',
   scientificNames: ['Dicentrarchus labrax'],
@@ -27,4 +32,25 @@ export const SEA_BASS: Species = {
   usualCm: [30, 60],
   maxCm: 105,
   cupsCm: { bronze: 50, silver: 65, gold: 78 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [13, 23],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.northernNorthSea,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+      SEAS.iberianAtlantic,
+      SEAS.mediterranean,
+      SEAS.blackSea,
+    ],
+  },
+  published: {},
+  informedBy: { tempOptC: [SOURCES.seaBassGrowth] },
 };

@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const SMOOTH_HOUND: Species = {
   id: 'smooth-hound',
   scientificNames: ['Mustelus asterias', 'Mustelus mustelus'],
@@ -27,4 +31,21 @@ export const SMOOTH_HOUND: Species = {
   usualCm: [70, 105],
   maxCm: 165,
   cupsCm: { bronze: 88, silver: 103, gold: 118 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [14, 20],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.southernNorthSea,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+      SEAS.iberianAtlantic,
+      SEAS.mediterranean,
+    ],
+  },
+  published: {},
+  informedBy: {},
 };

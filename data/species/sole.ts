@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const SOLE: Species = {
   id: 'sole',
   scientificNames: ['Solea solea'],
@@ -27,4 +32,24 @@ export const SOLE: Species = {
   usualCm: [24, 40],
   maxCm: 70,
   cupsCm: { bronze: 32, silver: 40, gold: 48 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [14, 22],
+    rhythm: RHYTHMS.night,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.beltSea,
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+      SEAS.iberianAtlantic,
+      SEAS.mediterranean,
+    ],
+  },
+  published: {},
+  informedBy: { tempOptC: [SOURCES.soleGrowth] },
 };

@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const THICKLIP_MULLET: Species = {
   id: 'thicklip-mullet',
   scientificNames: ['Chelon labrosus'],
@@ -27,4 +31,25 @@ export const THICKLIP_MULLET: Species = {
   usualCm: [35, 55],
   maxCm: 85,
   cupsCm: { bronze: 45, silver: 55, gold: 65 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [14, 23],
+    rhythm: RHYTHMS.day,
+    depth: DEPTH_HABITS.upByDay,
+    range: [
+      SEAS.beltSea,
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.northernNorthSea,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+      SEAS.iberianAtlantic,
+      SEAS.mediterranean,
+    ],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -17,4 +17,9 @@ export const TUSK: Species = {
   usualCm: [45, 75],
   maxCm: 115,
   cupsCm: { bronze: 60, silver: 78, gold: 95 },
+  salmonid: false,
+  // It lives below the reach of surface temperature and twilight, which the score rests on.
+  model: null,
+  published: {},
+  informedBy: {},
 };

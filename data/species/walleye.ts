@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const WALLEYE: Species = {
   id: 'walleye',
   scientificNames: ['Sander vitreus'],
@@ -26,4 +31,25 @@ export const WALLEYE: Species = {
   usualCm: [35, 60],
   maxCm: 105,
   cupsCm: { bronze: 51, silver: 63, gold: 76 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.predator,
+    tempOptC: [13, 23],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      INLAND.borealCanada,
+      INLAND.columbiaBasin,
+      INLAND.rockies,
+      INLAND.northernPlains,
+      INLAND.greatLakes,
+      INLAND.northEastStates,
+      INLAND.uplandSouth,
+    ],
+  },
+  published: { cupsCm: SOURCES.lengthClasses },
+  informedBy: {
+    tempOptC: [SOURCES.thermalMetrics, SOURCES.bioenergetics],
+    weights: [SOURCES.anglerSuccess],
+  },
 };

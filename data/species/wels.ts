@@ -1,5 +1,10 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { INLAND } from '../bite/inlandAreas';
+import { SOURCES } from '../bite/sources';
+import { WEIGHTS } from '../bite/weights';
+
 export const WELS: Species = {
   id: 'wels',
   scientificNames: ['Silurus glanis'],
@@ -24,4 +29,21 @@ export const WELS: Species = {
   usualCm: [80, 170],
   maxCm: 280,
   cupsCm: { bronze: 120, silver: 170, gold: 220 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.forager,
+    tempOptC: [18, 28],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      INLAND.englishLowlands,
+      INLAND.southSweden,
+      INLAND.centralEurope,
+      INLAND.easternEurope,
+      INLAND.iberia,
+      INLAND.italyAndBalkans,
+    ],
+  },
+  published: {},
+  informedBy: { tempOptC: [SOURCES.adultOptimum], rhythm: [SOURCES.welsTelemetry] },
 };

@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const WHITING: Species = {
   id: 'whiting',
   scientificNames: ['Merlangius merlangus'],
@@ -17,4 +21,26 @@ export const WHITING: Species = {
   usualCm: [20, 38],
   maxCm: 75,
   cupsCm: { bronze: 33, silver: 42, gold: 50 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.inshore,
+    tempOptC: [7, 13],
+    rhythm: RHYTHMS.lowLight,
+    depth: DEPTH_HABITS.upAtNight,
+    range: [
+      SEAS.beltSea,
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.southernNorthSea,
+      SEAS.northernNorthSea,
+      SEAS.norwegianSea,
+      SEAS.icelandAndFaroes,
+      SEAS.celticSeas,
+      SEAS.channel,
+      SEAS.biscay,
+      SEAS.blackSea,
+    ],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -1,5 +1,9 @@
 import type { Species } from '@/types/species';
 
+import { DEPTH_HABITS, RHYTHMS } from '../bite/habits';
+import { SEAS } from '../bite/seaAreas';
+import { WEIGHTS } from '../bite/weights';
+
 export const WOLFFISH: Species = {
   id: 'wolffish',
   scientificNames: ['Anarhichas lupus'],
@@ -24,4 +28,24 @@ export const WOLFFISH: Species = {
   usualCm: [50, 85],
   maxCm: 140,
   cupsCm: { bronze: 68, silver: 85, gold: 100 },
+  salmonid: false,
+  model: {
+    weights: WEIGHTS.offshore,
+    tempOptC: [3, 10],
+    rhythm: RHYTHMS.day,
+    depth: DEPTH_HABITS.steady,
+    range: [
+      SEAS.kattegat,
+      SEAS.skagerrak,
+      SEAS.northernNorthSea,
+      SEAS.norwegianSea,
+      SEAS.barentsSea,
+      SEAS.icelandAndFaroes,
+      SEAS.greenland,
+      SEAS.newfoundland,
+      SEAS.maineAndMaritimes,
+    ],
+  },
+  published: {},
+  informedBy: {},
 };

@@ -1,0 +1,10 @@
+import type { Weather } from '@/types/forecast';
+import type { Instant } from '@/types/measures';
+import { HOUR_MS } from '@/utils/time';
+
+export const STALE_AFTER_MS = 6 * HOUR_MS;
+
+/** Only weather ages. Sun, moon and tide are as true next week as today. */
+export function isStale(weather: Pick<Weather, 'fetchedAt'> | undefined, now: Instant): boolean {
+  return weather !== undefined && now - weather.fetchedAt > STALE_AFTER_MS;
+}
