@@ -1,0 +1,51 @@
+import type { DatabaseAdapter } from '@nozbe/watermelondb';
+import type { AppSchema } from '@nozbe/watermelondb/Schema';
+import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+
+import type { Billing } from './billing';
+import type { Instant, Position } from './measures';
+
+export interface Clock {
+  now(): Instant;
+}
+
+export interface DatabaseSpec {
+  dbName: string;
+  schema: AppSchema;
+  migrations: SchemaMigrations;
+}
+
+export type PositionFix = { position: Position } | { failure: 'denied' | 'unavailable' };
+
+export interface Locator {
+  /** Shows the system's permission question only if `ask` is set. */
+  locate(options: { ask: boolean }): Promise<PositionFix>;
+}
+
+export interface Haptics {
+  play(feel: 'tick' | 'saved' | 'cup'): Promise<void>;
+}
+
+export interface CrashReporter {
+  /** For an error that the app survived. */
+  record(error: unknown): void;
+}
+
+export interface AccessNeeds {
+  highContrast: boolean;
+  reducedMotion: boolean;
+}
+
+/** What the app needs from the device. Each entry point hands in its own set. */
+export interface Ports {
+  /** `null` in a build that has no store. */
+  billing: Billing | null;
+  clock: Clock;
+  crashes: CrashReporter;
+  haptics: Haptics;
+  locator: Locator;
+  newId(): string;
+  openDatabase(spec: DatabaseSpec): DatabaseAdapter;
+  /** Reports the system's settings now, and again whenever they change. */
+  watchAccessNeeds(onChange: (needs: Partial<AccessNeeds>) => void): void;
+}
