@@ -1,0 +1,38 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const NAVY = '#08131F';
+const APP_ID = 'app.evenrise';
+
+const config: ExpoConfig = {
+  name: 'Evenrise',
+  slug: 'evenrise',
+  scheme: 'evenrise',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-monochrome.png',
+      backgroundColor: NAVY,
+    },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-secure-store',
+    'expo-location',
+    'expo-localization',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 180, backgroundColor: NAVY },
+    ],
+  ],
+};
+
+export default config;

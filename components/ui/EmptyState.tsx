@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '@/constants/iconPaths';
+import { GAP } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={30} tone="accent" />
+      </View>
+      <Text variant="title" align="center">
+        {title}
+      </Text>
+      <Text tone="soft" align="center">
+        {message}
+      </Text>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  state: { alignItems: 'center', gap: 8, paddingHorizontal: 20, paddingVertical: 28 },
+  disc: { padding: 16, marginBottom: 6, borderRadius: 40, backgroundColor: palette.accentTint },
+  actions: { alignSelf: 'stretch', gap: GAP, marginTop: 12 },
+}));

@@ -1,0 +1,29 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** While `when` holds, any way of leaving the screen asks first. */
+export function UnsavedGuard({ when }: { when: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+
+  if (!leaving) return null;
+  return (
+    <ConfirmSheet
+      title={t('common.unsaved.title')}
+      message={t('common.unsaved.message')}
+      confirmLabel={t('common.unsaved.discard')}
+      cancelLabel={t('common.unsaved.keep')}
+      onConfirm={() => {
+        setLeaving(null);
+        navigation.dispatch(leaving);
+      }}
+      onClose={() => setLeaving(null)}
+    />
+  );
+}

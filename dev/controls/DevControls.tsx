@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { createPortal } from 'react-dom';
+
+import { writeRecords, type Change } from '@/db/writeRecords';
+import { usePhone } from '@/hooks/usePhone';
+
+import { StoreControls } from './StoreControls';
+
+// Beside the body, which is the phone's frame.
+const panel = document.documentElement.appendChild(document.createElement('aside'));
+panel.id = 'dev-controls';
+
+export function DevControls() {
+  const { db } = usePhone();
+  // Lets a browser test, or a developer in the console, start from records of their own.
+  useEffect(() => {
+    Object.assign(window, { writeRecords: (changes: Change[]) => writeRecords(db, changes) });
+  }, [db]);
+
+  return createPortal(
+    <>
+      <StoreControls />
+    </>,
+    panel,
+  );
+}

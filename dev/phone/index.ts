@@ -1,0 +1,6 @@
+import { nativePorts } from '@/native/nativePorts';
+import { startApp } from '@/startApp';
+
+import { sandboxBilling } from '../sandboxBilling';
+
+startApp({ ...nativePorts, billing: sandboxBilling });

@@ -1,0 +1,9 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** A view's width, 0 until it is laid out, and the `onLayout` handler that measures it. */
+export function useWidth(): [number, (event: LayoutChangeEvent) => void] {
+  const [width, setWidth] = useState(0);
+  // A screen that is covered by another measures 0 in a browser.
+  return [width, ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)];
+}

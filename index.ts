@@ -1,0 +1,5 @@
+import { nativePorts } from '@/native/nativePorts';
+
+import { startApp } from './startApp';
+
+startApp(nativePorts);

@@ -1,0 +1,3 @@
+export const GUIDE_TEXT = {
+  fish: () => import('./fish'),
+};

@@ -1,0 +1,35 @@
+import * as Location from 'expo-location';
+
+import type { Locator } from '@/types/ports';
+import { SECOND_MS } from '@/utils/time';
+
+const PATIENCE_MS = 20 * SECOND_MS;
+
+async function fix(): Promise<Location.LocationObject | null> {
+  const recent = await Location.getLastKnownPositionAsync({
+    maxAge: 30 * SECOND_MS,
+    requiredAccuracy: 50,
+  });
+  // The library has no timeout of its own, and waits for ever without a signal.
+  return (
+    recent ??
+    Promise.race([
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null)),
+    ])
+  );
+}
+
+export const locator: Locator = {
+  async locate({ ask }) {
+    const { granted } = await (ask
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync());
+    if (!granted) return { failure: 'denied' };
+    // It rejects when location services are switched off.
+    const found = await fix().catch(() => null);
+    return found
+      ? { position: { lat: found.coords.latitude, lon: found.coords.longitude } }
+      : { failure: 'unavailable' };
+  },
+};

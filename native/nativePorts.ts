@@ -1,0 +1,17 @@
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+
+import type { Ports } from '@/types/ports';
+
+import { commonPorts } from './commonPorts';
+import { haptics } from './haptics';
+import { watchAccessNeeds } from './watchAccessNeeds';
+
+export const nativePorts: Ports = {
+  ...commonPorts,
+  billing: null,
+  crashes: { record: (error) => console.error(error) },
+  haptics,
+  // JSI would need manual linking on Android.
+  openDatabase: (spec) => new SQLiteAdapter({ ...spec, jsi: false }),
+  watchAccessNeeds,
+};

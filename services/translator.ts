@@ -1,0 +1,23 @@
+import { createInstance, type BackendModule } from 'i18next';
+
+import { LOCALES } from '@/locales';
+import type { Language } from '@/types/language';
+
+const bundledText: BackendModule = {
+  type: 'backend',
+  init: () => undefined,
+  read: async (language: Language, _namespace: string) => ({
+    ...(await LOCALES[language].screens()),
+  }),
+};
+
+export async function createTranslator(language: Language) {
+  const translator = createInstance().use(bundledText);
+  // React escapes what it renders, so escaping here would show as "&amp;".
+  await translator.init({
+    lng: language,
+    fallbackLng: false,
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}
