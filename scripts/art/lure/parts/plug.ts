@@ -1,0 +1,37 @@
+import { engraved, type Finish, type Marking } from './engraving';
+import { gills } from './face';
+import { hung } from './hooks';
+import { gloss, scales } from './markings';
+import { sideView } from './surface';
+
+interface Plug {
+  outline: string;
+  finish: Finish;
+  /** Where along the belly its hooks hang. */
+  bellyHooks: number[];
+  hook: string;
+  tailHook?: string | null;
+  ringRadius?: number;
+}
+
+/** A hard body with its hooks on split rings. */
+export function plug({
+  outline,
+  finish,
+  bellyHooks,
+  hook,
+  tailHook = hook,
+  ringRadius,
+}: Plug): string {
+  const body = sideView(outline);
+  return [
+    ...bellyHooks.map((along) => hung(body.at(along, 1), 58, hook, ringRadius)),
+    tailHook === null ? '' : hung(body.at(1, 0.5), 6, tailHook, ringRadius),
+    engraved(body, finish),
+  ].join('');
+}
+
+/** The scales, gills and varnish of a moulded baitfish whose head ends at `along`. */
+export function moulding(along: number, scaleSize = 15): Marking[] {
+  return [scales([along + 0.05, 0.97], scaleSize), gills(along), gloss()];
+}
