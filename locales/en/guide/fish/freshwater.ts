@@ -5,13 +5,20 @@ import { arcticChar } from './arctic-char';
 import { bream } from './bream';
 import { brookTrout } from './brook-trout';
 import { brownTrout } from './brown-trout';
+import { carp } from './carp';
+import { crucianCarp } from './crucian-carp';
+import { grassCarp } from './grass-carp';
 import { grayling } from './grayling';
 import { lakeTrout } from './lake-trout';
 import { perch } from './perch';
 import { pike } from './pike';
 import { rainbowTrout } from './rainbow-trout';
+import { roach } from './roach';
+import { rudd } from './rudd';
 import { salmon } from './salmon';
 import { seaTrout } from './sea-trout';
+import { silverBream } from './silver-bream';
+import { tench } from './tench';
 import { whitefish } from './whitefish';
 import { zander } from './zander';
 
@@ -28,5 +35,12 @@ export const FRESHWATER_TEXT = {
   'lake-trout': lakeTrout,
   grayling,
   whitefish,
+  carp,
+  'crucian-carp': crucianCarp,
+  'grass-carp': grassCarp,
+  tench,
   bream,
+  'silver-bream': silverBream,
+  roach,
+  rudd,
 } satisfies Partial<Record<FishId, FishText>>;

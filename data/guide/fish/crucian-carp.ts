@@ -1,0 +1,75 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const crucianCarp: FishGuide = {
+  id: 'crucian-carp',
+  lookAlikes: ['carp', 'tench'],
+  feeds: 'bottom',
+  haunts: {
+    lake: {
+      spring: { depthM: [0.5, 1.5], structures: ['shallow-bay', 'reed-edge'] },
+      summer: { depthM: [0.6, 2], structures: ['margin', 'reed-edge', 'lily-pads'] },
+      autumn: { depthM: [1, 2.5], structures: ['lily-pads', 'weed-edge', 'silt-flat'] },
+      winter: { depthM: [2, 4], structures: ['silt-flat', 'deep-basin'] },
+    },
+  },
+  bestMonths: [5, 6, 7, 8, 9],
+  spawningMonths: [5, 6, 7],
+  eats: [
+    { kind: 'insect', id: 'midge' },
+    { kind: 'prey', id: 'water-flea' },
+    { kind: 'prey', id: 'pond-snail' },
+    { kind: 'insect', id: 'pond-olive' },
+  ],
+  mildWaterC: [13, 21],
+  setups: [
+    {
+      method: 'float',
+      from: 'bank',
+      waters: ['lake'],
+      rod: { type: 'float', lengthM: [3.6, 4.2], loadG: [0.5, 10] },
+      reel: { type: 'spinning', size: [2000, 2500] },
+      line: { material: 'mono', diameterMm: [0.16, 0.18], strengthKg: [2.2, 2.8] },
+      leader: {
+        material: 'mono',
+        lengthCm: [15, 20],
+        strengthKg: [1.4, 2],
+        diameterMm: [0.12, 0.15],
+      },
+      hook: { type: 'fine-wire', sizes: ['18', '14'] },
+      sinkerG: [0.5, 1.5],
+      rig: 'waggler',
+      offerings: [
+        { kind: 'bait', id: 'sweetcorn', amount: { pieces: [1, 1] } },
+        { kind: 'bait', id: 'bread', amount: { diameterMm: [6, 10] } },
+        { kind: 'bait', id: 'caster', amount: { pieces: [1, 2] } },
+        { kind: 'bait', id: 'pellet', amount: { diameterMm: [4, 6] } },
+        { kind: 'bait', id: 'maggot', amount: { pieces: [1, 2] } },
+      ],
+    },
+    {
+      method: 'feeder',
+      from: 'bank',
+      waters: ['lake'],
+      rod: { type: 'feeder', lengthM: [3, 3.3], loadG: [10, 50] },
+      reel: { type: 'spinning', size: [2500, 3000] },
+      line: { material: 'mono', diameterMm: [0.2, 0.23], strengthKg: [3.2, 4.2] },
+      leader: {
+        material: 'mono',
+        lengthCm: [7, 10],
+        strengthKg: [2.2, 2.8],
+        diameterMm: [0.16, 0.18],
+      },
+      hook: { type: 'wide-gape', sizes: ['16', '14'] },
+      sinkerG: [20, 30],
+      rig: 'method-feeder',
+      offerings: [
+        { kind: 'bait', id: 'caster', amount: { pieces: [1, 2] } },
+        { kind: 'bait', id: 'pellet', amount: { diameterMm: [6, 6] } },
+        { kind: 'bait', id: 'boilie', amount: { diameterMm: [6, 8] } },
+      ],
+    },
+  ],
+  otherLures: [],
+  hazards: [],
+  status: 'common',
+};

@@ -1,0 +1,80 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const silverBream: FishGuide = {
+  id: 'silver-bream',
+  lookAlikes: ['bream', 'roach'],
+  feeds: 'bottom',
+  haunts: {
+    lake: {
+      spring: { depthM: [1, 2.5], structures: ['shallow-bay', 'reed-edge', 'inflow'] },
+      summer: { depthM: [1.5, 3.5], structures: ['jetty', 'weed-edge', 'silt-flat'] },
+      autumn: { depthM: [2, 5], structures: ['silt-flat', 'drop-off'] },
+      winter: { depthM: [4, 8], structures: ['drop-off', 'deep-basin'] },
+    },
+    river: {
+      spring: { depthM: [1, 2.5], structures: ['backwater', 'margin', 'glide'] },
+      summer: { depthM: [1.5, 3], structures: ['weed-edge', 'glide', 'eddy'] },
+      autumn: { depthM: [2, 4], structures: ['glide', 'eddy'] },
+      winter: { depthM: [2.5, 5], structures: ['harbour', 'pool'] },
+    },
+  },
+  bestMonths: [4, 5, 6, 7, 8, 9],
+  spawningMonths: [5, 6, 7],
+  eats: [
+    { kind: 'insect', id: 'midge' },
+    { kind: 'prey', id: 'pond-snail' },
+    { kind: 'prey', id: 'freshwater-shrimp' },
+    { kind: 'prey', id: 'water-flea' },
+  ],
+  mildWaterC: [10, 20],
+  setups: [
+    {
+      method: 'float',
+      from: 'bank',
+      waters: ['lake', 'river'],
+      rod: { type: 'float', lengthM: [3.6, 3.9], loadG: [1, 12] },
+      reel: { type: 'spinning', size: [2000, 2500] },
+      line: { material: 'mono', diameterMm: [0.14, 0.16], strengthKg: [1.8, 2.3] },
+      leader: {
+        material: 'mono',
+        lengthCm: [20, 25],
+        strengthKg: [1, 1.4],
+        diameterMm: [0.1, 0.12],
+      },
+      hook: { type: 'fine-wire', sizes: ['18', '14'] },
+      sinkerG: [1.5, 3],
+      rig: 'waggler',
+      offerings: [
+        { kind: 'bait', id: 'maggot', amount: { pieces: [1, 2] } },
+        { kind: 'bait', id: 'caster', amount: { pieces: [1, 2] } },
+        { kind: 'bait', id: 'sweetcorn', amount: { pieces: [1, 1] } },
+        { kind: 'bait', id: 'bloodworm', amount: { pieces: [2, 3] } },
+      ],
+    },
+    {
+      method: 'feeder',
+      from: 'bank',
+      waters: ['river', 'lake'],
+      rod: { type: 'feeder', lengthM: [3, 3.6], loadG: [15, 60] },
+      reel: { type: 'spinning', size: [3000, 4000] },
+      line: { material: 'mono', diameterMm: [0.2, 0.22], strengthKg: [3.2, 4] },
+      leader: {
+        material: 'mono',
+        lengthCm: [40, 60],
+        strengthKg: [1.4, 2],
+        diameterMm: [0.12, 0.15],
+      },
+      hook: { type: 'wide-gape', sizes: ['16', '14'] },
+      sinkerG: [15, 40],
+      rig: 'cage-feeder',
+      offerings: [
+        { kind: 'bait', id: 'earthworm', amount: { lengthCm: [2, 3] } },
+        { kind: 'bait', id: 'maggot', amount: { pieces: [2, 3] } },
+        { kind: 'bait', id: 'pellet', amount: { diameterMm: [4, 6] } },
+      ],
+    },
+  ],
+  otherLures: [],
+  hazards: [],
+  status: 'common',
+};

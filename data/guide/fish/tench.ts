@@ -1,0 +1,83 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const tench: FishGuide = {
+  id: 'tench',
+  lookAlikes: ['crucian-carp'],
+  feeds: 'bottom',
+  haunts: {
+    lake: {
+      spring: { depthM: [1, 2.5], structures: ['shallow-bay', 'reed-edge', 'gravel-bar'] },
+      summer: { depthM: [1, 3], structures: ['margin', 'lily-pads', 'weed-edge'] },
+      autumn: { depthM: [2, 4], structures: ['weed-edge', 'silt-flat', 'drop-off'] },
+      winter: { depthM: [2.5, 5], structures: ['silt-flat', 'deep-basin'] },
+    },
+    river: {
+      spring: { depthM: [1, 2], structures: ['backwater', 'reed-edge'] },
+      summer: { depthM: [1, 2.5], structures: ['lily-pads', 'backwater', 'weed-edge'] },
+      autumn: { depthM: [1.5, 3], structures: ['weed-edge', 'eddy'] },
+      winter: { depthM: [2, 4], structures: ['backwater', 'pool'] },
+    },
+  },
+  bestMonths: [5, 6, 7, 8],
+  spawningMonths: [6, 7],
+  eats: [
+    { kind: 'insect', id: 'midge' },
+    { kind: 'prey', id: 'pond-snail' },
+    { kind: 'prey', id: 'freshwater-shrimp' },
+    { kind: 'prey', id: 'water-flea' },
+    { kind: 'insect', id: 'damselfly' },
+  ],
+  mildWaterC: [12, 20],
+  setups: [
+    {
+      method: 'float',
+      from: 'bank',
+      waters: ['lake', 'river'],
+      rod: { type: 'float', lengthM: [3.6, 3.9], loadG: [2, 25] },
+      reel: { type: 'spinning', size: [3000, 4000] },
+      line: { material: 'mono', diameterMm: [0.22, 0.25], strengthKg: [3.6, 5] },
+      leader: {
+        material: 'mono',
+        lengthCm: [20, 30],
+        strengthKg: [2.8, 3.6],
+        diameterMm: [0.18, 0.21],
+      },
+      hook: { type: 'forged', sizes: ['14', '8'] },
+      sinkerG: [2, 4],
+      rig: 'waggler',
+      offerings: [
+        { kind: 'bait', id: 'sweetcorn', amount: { pieces: [1, 2] } },
+        { kind: 'bait', id: 'earthworm', amount: { lengthCm: [4, 8] } },
+        { kind: 'bait', id: 'maggot', amount: { pieces: [3, 4] } },
+        { kind: 'bait', id: 'bread', amount: { diameterMm: [15, 20] } },
+        { kind: 'bait', id: 'prawn', amount: { lengthCm: [2, 3] } },
+      ],
+    },
+    {
+      method: 'feeder',
+      from: 'bank',
+      waters: ['lake'],
+      rod: { type: 'specimen', lengthM: [3.6, 3.6], loadG: [25, 80], testCurveLb: [1.5, 2] },
+      reel: { type: 'freespool', size: [4000, 5000] },
+      line: { material: 'mono', diameterMm: [0.26, 0.3], strengthKg: [4.5, 6] },
+      leader: {
+        material: 'mono',
+        lengthCm: [8, 12],
+        strengthKg: [3.6, 4.5],
+        diameterMm: [0.22, 0.25],
+      },
+      hook: { type: 'forged', sizes: ['14', '10'] },
+      sinkerG: [30, 50],
+      rig: 'method-feeder',
+      offerings: [
+        { kind: 'bait', id: 'caster', amount: { pieces: [2, 4] } },
+        { kind: 'bait', id: 'earthworm', amount: { lengthCm: [2, 4] } },
+        { kind: 'bait', id: 'boilie', amount: { diameterMm: [10, 12] } },
+        { kind: 'bait', id: 'sweetcorn', amount: { pieces: [1, 2] } },
+      ],
+    },
+  ],
+  otherLures: [],
+  hazards: [],
+  status: 'common',
+};
