@@ -1,15 +1,25 @@
 import type { FishText } from '@/types/fishGuide';
 import type { FishId } from '@/types/guideIds';
+import { ballanWrasse } from './ballan-wrasse';
+import { blackBream } from './black-bream';
 import { cod } from './cod';
+import { dab } from './dab';
+import { flounder } from './flounder';
 import { garfish } from './garfish';
+import { giltheadBream } from './gilthead-bream';
 import { haddock } from './haddock';
+import { halibut } from './halibut';
 import { herring } from './herring';
 import { horseMackerel } from './horse-mackerel';
 import { ling } from './ling';
 import { mackerel } from './mackerel';
+import { plaice } from './plaice';
 import { pollack } from './pollack';
 import { saithe } from './saithe';
 import { seaBass } from './sea-bass';
+import { sole } from './sole';
+import { thicklipMullet } from './thicklip-mullet';
+import { turbot } from './turbot';
 import { tusk } from './tusk';
 import { whiting } from './whiting';
 
@@ -26,4 +36,14 @@ export const MARINE_TEXT = {
   'horse-mackerel': horseMackerel,
   herring,
   garfish,
+  plaice,
+  flounder,
+  dab,
+  turbot,
+  sole,
+  halibut,
+  'ballan-wrasse': ballanWrasse,
+  'thicklip-mullet': thicklipMullet,
+  'gilthead-bream': giltheadBream,
+  'black-bream': blackBream,
 } satisfies Partial<Record<FishId, FishText>>;

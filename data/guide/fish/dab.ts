@@ -1,0 +1,96 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const dab: FishGuide = {
+  id: 'dab',
+  lookAlikes: ['plaice', 'flounder', 'sole'],
+  feeds: 'bottom',
+  haunts: {
+    coast: {
+      spring: { depthM: [4, 15], structures: ['sand-flat', 'jetty', 'sandbank'] },
+      summer: { depthM: [8, 20], structures: ['jetty', 'sandbank', 'drop-off'] },
+      autumn: { depthM: [4, 15], structures: ['sand-flat', 'gully', 'jetty'] },
+      winter: { depthM: [3, 12], structures: ['sand-flat', 'gully', 'harbour'] },
+    },
+    'open-sea': {
+      spring: { depthM: [20, 40], structures: ['sandbank', 'sand-flat'] },
+      summer: { depthM: [15, 40], structures: ['sandbank', 'mud-bottom'] },
+      autumn: { depthM: [10, 30], structures: ['sandbank', 'sand-flat'] },
+      winter: { depthM: [10, 30], structures: ['sandbank', 'gully'] },
+    },
+  },
+  bestMonths: [1, 2, 3, 10, 11, 12],
+  spawningMonths: [2, 3, 4, 5, 6],
+  eats: [
+    { kind: 'prey', id: 'brown-shrimp' },
+    { kind: 'prey', id: 'ragworm' },
+    { kind: 'prey', id: 'blue-mussel' },
+    { kind: 'prey', id: 'goby' },
+  ],
+  mildWaterC: [6, 14],
+  setups: [
+    {
+      method: 'surfcasting',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'beach', lengthM: [3.9, 4.5], loadG: [90, 170] },
+      reel: { type: 'spinning', size: [6000, 7000] },
+      line: { material: 'mono', diameterMm: [0.28, 0.33], strengthKg: [6, 8] },
+      shockLeader: {
+        material: 'mono',
+        lengthCm: [850, 1000],
+        strengthKg: [25, 27],
+        diameterMm: [0.65, 0.7],
+      },
+      leader: { material: 'mono', lengthCm: [30, 40], strengthKg: [7, 9], diameterMm: [0.3, 0.35] },
+      hook: { type: 'long-shank', sizes: ['6', '2'] },
+      sinkerG: [100, 150],
+      rig: 'two-hook-flapper',
+      offerings: [
+        { kind: 'bait', id: 'lugworm', amount: { lengthCm: [4, 6] } },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [2, 3] } },
+        { kind: 'bait', id: 'ragworm', amount: { lengthCm: [4, 6] } },
+      ],
+    },
+    {
+      method: 'boat-bait',
+      from: 'boat',
+      waters: ['open-sea', 'coast'],
+      rod: { type: 'boat', lengthM: [2.4, 3], loadG: [50, 200], lineClassLb: [6, 12] },
+      reel: { type: 'spinning', size: [4000, 5000] },
+      line: { material: 'braid', diameterMm: [0.12, 0.15], strengthKg: [7, 9] },
+      leader: {
+        material: 'mono',
+        lengthCm: [80, 110],
+        strengthKg: [11, 13],
+        diameterMm: [0.4, 0.45],
+      },
+      hook: { type: 'long-shank', sizes: ['6', '2'] },
+      sinkerG: [60, 180],
+      rig: 'boat-paternoster',
+      offerings: [
+        { kind: 'bait', id: 'lugworm', amount: { lengthCm: [4, 6] } },
+        { kind: 'bait', id: 'squid', amount: { lengthCm: [2, 3] } },
+        { kind: 'bait', id: 'prawn', amount: { lengthCm: [2, 3] } },
+        { kind: 'bait', id: 'mussel', amount: { pieces: [1, 1] } },
+      ],
+    },
+  ],
+  otherLures: [
+    {
+      kind: 'lure',
+      id: 'flatfish-spoon',
+      lengthCm: [6, 9],
+      weightG: [30, 80],
+      retrieves: ['lift-and-drop', 'bottom-drag'],
+    },
+    {
+      kind: 'lure',
+      id: 'sabiki',
+      lengthCm: [2, 3],
+      hookSizes: ['8', '4'],
+      retrieves: ['shake-in-place'],
+    },
+  ],
+  hazards: [],
+  status: 'common',
+};

@@ -1,0 +1,96 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const thicklipMullet: FishGuide = {
+  id: 'thicklip-mullet',
+  lookAlikes: ['sea-bass'],
+  feeds: 'upper',
+  haunts: {
+    coast: {
+      spring: { depthM: [0.5, 3], structures: ['shallow-bay', 'estuary', 'harbour'] },
+      summer: { depthM: [0.2, 2], structures: ['sand-flat', 'estuary', 'harbour'] },
+      autumn: { depthM: [0.5, 3], structures: ['estuary', 'rocky-shore', 'harbour'] },
+      winter: { depthM: [2, 6], structures: ['rocky-shore', 'harbour'] },
+    },
+  },
+  bestMonths: [5, 6, 7, 8, 9, 10],
+  spawningMonths: [2, 3, 4, 5],
+  eats: [
+    { kind: 'prey', id: 'ragworm' },
+    { kind: 'insect', id: 'midge' },
+  ],
+  mildWaterC: [12, 19],
+  setups: [
+    {
+      method: 'float',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'float', lengthM: [3.6, 4], loadG: [2, 20] },
+      reel: { type: 'spinning', size: [2500, 4000] },
+      line: { material: 'mono', diameterMm: [0.22, 0.25], strengthKg: [3.5, 4.5] },
+      leader: {
+        material: 'fluoro',
+        lengthCm: [40, 60],
+        strengthKg: [2.7, 3.2],
+        diameterMm: [0.2, 0.22],
+      },
+      hook: { type: 'forged', sizes: ['12', '8'] },
+      sinkerG: [2, 5],
+      rig: 'waggler',
+      offerings: [
+        { kind: 'bait', id: 'bread', amount: { diameterMm: [15, 25] } },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [1, 1.5] } },
+        { kind: 'bait', id: 'ragworm', amount: { lengthCm: [3, 5] } },
+        { kind: 'bait', id: 'maggot', amount: { pieces: [2, 4] } },
+      ],
+    },
+    {
+      method: 'feeder',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'feeder', lengthM: [3.3, 3.7], loadG: [15, 70] },
+      reel: { type: 'spinning', size: [3000, 4000] },
+      line: { material: 'mono', diameterMm: [0.25, 0.28], strengthKg: [4.5, 6] },
+      leader: {
+        material: 'fluoro',
+        lengthCm: [25, 45],
+        strengthKg: [3, 4],
+        diameterMm: [0.22, 0.25],
+      },
+      hook: { type: 'forged', sizes: ['10', '6'] },
+      sinkerG: [15, 40],
+      rig: 'cage-feeder',
+      offerings: [
+        { kind: 'bait', id: 'bread', amount: { diameterMm: [20, 30] } },
+        { kind: 'bait', id: 'ragworm', amount: { lengthCm: [3, 5] } },
+      ],
+    },
+    {
+      method: 'fly',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'fly', lengthM: [2.7, 3], flyWeight: [5, 7] },
+      reel: { type: 'fly' },
+      line: { material: 'fly', density: 'floating' },
+      leader: {
+        material: 'tapered',
+        lengthCm: [330, 420],
+        strengthKg: [3.5, 4.5],
+        diameterMm: [0.22, 0.25],
+      },
+      hook: { type: 'fly', sizes: ['14', '10'] },
+      rig: 'wet-fly-leader',
+      offerings: [
+        {
+          kind: 'lure',
+          id: 'shrimp-fly',
+          lengthCm: [1, 2],
+          hookSizes: ['14', '10'],
+          retrieves: ['dead-drift', 'strip'],
+        },
+      ],
+    },
+  ],
+  otherLures: [],
+  hazards: ['spines'],
+  status: 'common',
+};

@@ -1,0 +1,102 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const turbot: FishGuide = {
+  id: 'turbot',
+  lookAlikes: ['flounder', 'halibut'],
+  feeds: 'bottom',
+  haunts: {
+    'open-sea': {
+      spring: { depthM: [15, 40], structures: ['sandbank', 'gravel-bar'] },
+      summer: { depthM: [10, 35], structures: ['sandbank', 'gravel-bar', 'wreck'] },
+      autumn: { depthM: [15, 45], structures: ['sandbank', 'gravel-bar', 'wreck'] },
+      winter: { depthM: [35, 70], structures: ['sandbank', 'wreck'] },
+    },
+    coast: {
+      spring: { depthM: [1, 6], structures: ['surf', 'sand-flat', 'gravel-bar'] },
+      summer: { depthM: [2, 10], structures: ['gully', 'gravel-bar', 'sandbank'] },
+      autumn: { depthM: [1, 8], structures: ['surf', 'gully', 'sandbank'] },
+      winter: { depthM: [15, 30], structures: ['sandbank', 'drop-off'] },
+    },
+  },
+  bestMonths: [4, 5, 6, 8, 9, 10],
+  spawningMonths: [4, 5, 6, 7, 8],
+  eats: [
+    { kind: 'prey', id: 'sand-eel' },
+    { kind: 'prey', id: 'sprat' },
+    { kind: 'fish', id: 'whiting' },
+    { kind: 'prey', id: 'goby' },
+    { kind: 'fish', id: 'herring' },
+    { kind: 'prey', id: 'brown-shrimp' },
+  ],
+  mildWaterC: [9, 17],
+  setups: [
+    {
+      method: 'boat-bait',
+      from: 'boat',
+      waters: ['open-sea', 'coast'],
+      rod: { type: 'boat', lengthM: [2.2, 2.5], loadG: [100, 300], lineClassLb: [12, 20] },
+      reel: { type: 'multiplier' },
+      line: { material: 'braid', diameterMm: [0.19, 0.23], strengthKg: [13, 17] },
+      leader: {
+        material: 'fluoro',
+        lengthCm: [120, 180],
+        strengthKg: [13, 18],
+        diameterMm: [0.5, 0.6],
+      },
+      hook: { type: 'wide-gape', sizes: ['3/0', '6/0'] },
+      sinkerG: [110, 280],
+      rig: 'sliding-boom',
+      offerings: [
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [12, 18] } },
+        { kind: 'bait', id: 'sand-eel', amount: { lengthCm: [15, 22] } },
+      ],
+    },
+    {
+      method: 'spinning',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'spinning', lengthM: [2.7, 3.3], loadG: [20, 60] },
+      reel: { type: 'spinning', size: [3000, 4000] },
+      line: { material: 'braid', diameterMm: [0.15, 0.19], strengthKg: [9, 13] },
+      leader: {
+        material: 'fluoro',
+        lengthCm: [70, 100],
+        strengthKg: [8, 10],
+        diameterMm: [0.35, 0.4],
+      },
+      hook: { type: 'long-shank', sizes: ['1', '3/0'] },
+      sinkerG: [25, 50],
+      rig: 'carolina',
+      offerings: [
+        { kind: 'bait', id: 'sand-eel', amount: { lengthCm: [10, 15] } },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [8, 12] } },
+      ],
+    },
+  ],
+  otherLures: [
+    {
+      kind: 'lure',
+      id: 'soft-sand-eel',
+      lengthCm: [11, 16],
+      weightG: [22, 75],
+      jigHeadG: [15, 60],
+      retrieves: ['slow-roll', 'lift-and-drop'],
+    },
+    {
+      kind: 'lure',
+      id: 'flatfish-spoon',
+      lengthCm: [8, 11],
+      weightG: [40, 100],
+      retrieves: ['bottom-drag'],
+    },
+    {
+      kind: 'lure',
+      id: 'coastal-wobbler',
+      lengthCm: [9, 12],
+      weightG: [18, 28],
+      retrieves: ['slow-roll', 'stop-and-go'],
+    },
+  ],
+  hazards: [],
+  status: 'common',
+};
