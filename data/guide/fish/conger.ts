@@ -1,0 +1,87 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const conger: FishGuide = {
+  id: 'conger',
+  lookAlikes: ['eel', 'ling'],
+  feeds: 'bottom',
+  haunts: {
+    'open-sea': {
+      spring: { depthM: [30, 80], structures: ['reef', 'wreck'] },
+      summer: { depthM: [20, 70], structures: ['mixed-ground', 'reef', 'wreck'] },
+      autumn: { depthM: [15, 70], structures: ['mixed-ground', 'reef', 'wreck'] },
+      winter: { depthM: [40, 100], structures: ['reef', 'wreck'] },
+    },
+    coast: {
+      spring: { depthM: [6, 20], structures: ['harbour', 'headland', 'reef'] },
+      summer: { depthM: [3, 15], structures: ['harbour', 'rocky-shore', 'gully'] },
+      autumn: { depthM: [3, 15], structures: ['jetty', 'rocky-shore', 'mixed-ground'] },
+      winter: { depthM: [8, 25], structures: ['harbour', 'headland', 'reef'] },
+    },
+  },
+  bestMonths: [6, 7, 8, 9, 10, 11],
+  spawningMonths: [6, 7, 8],
+  eats: [
+    { kind: 'fish', id: 'whiting' },
+    { kind: 'prey', id: 'squid' },
+    { kind: 'fish', id: 'pollack' },
+    { kind: 'fish', id: 'mackerel' },
+    { kind: 'fish', id: 'horse-mackerel' },
+    { kind: 'prey', id: 'shore-crab' },
+  ],
+  mildWaterC: [10, 16],
+  setups: [
+    {
+      method: 'boat-bait',
+      from: 'boat',
+      waters: ['open-sea', 'coast'],
+      rod: { type: 'boat', lengthM: [2.1, 2.4], loadG: [250, 800], lineClassLb: [30, 50] },
+      reel: { type: 'multiplier' },
+      line: { material: 'braid', diameterMm: [0.3, 0.35], strengthKg: [27, 36] },
+      leader: {
+        material: 'mono',
+        lengthCm: [70, 120],
+        strengthKg: [70, 110],
+        diameterMm: [1.2, 1.6],
+      },
+      hook: { type: 'forged', sizes: ['8/0', '10/0'] },
+      sinkerG: [300, 700],
+      rig: 'sliding-boom',
+      offerings: [
+        { kind: 'bait', id: 'deadbait', amount: { lengthCm: [20, 30] } },
+        { kind: 'bait', id: 'squid', amount: { lengthCm: [18, 25] } },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [18, 25] } },
+      ],
+    },
+    {
+      method: 'ledger',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'beach', lengthM: [3.6, 4], loadG: [110, 225] },
+      reel: { type: 'spinning', size: [8000, 10000] },
+      line: { material: 'mono', diameterMm: [0.5, 0.6], strengthKg: [16, 22] },
+      shockLeader: {
+        material: 'mono',
+        lengthCm: [700, 900],
+        strengthKg: [36, 45],
+        diameterMm: [0.8, 0.9],
+      },
+      leader: {
+        material: 'mono',
+        lengthCm: [50, 80],
+        strengthKg: [70, 90],
+        diameterMm: [1.2, 1.4],
+      },
+      hook: { type: 'forged', sizes: ['6/0', '8/0'] },
+      sinkerG: [110, 170],
+      rig: 'sliding-boom',
+      offerings: [
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [12, 18] } },
+        { kind: 'bait', id: 'squid', amount: { lengthCm: [12, 18] } },
+        { kind: 'bait', id: 'deadbait', amount: { lengthCm: [12, 18] } },
+      ],
+    },
+  ],
+  otherLures: [],
+  hazards: ['teeth', 'crushing-bite', 'size', 'toxic-blood'],
+  status: 'common',
+};

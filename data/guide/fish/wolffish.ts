@@ -1,0 +1,108 @@
+import type { FishGuide } from '@/types/fishGuide';
+
+export const wolffish: FishGuide = {
+  id: 'wolffish',
+  lookAlikes: ['tusk'],
+  feeds: 'bottom',
+  haunts: {
+    'open-sea': {
+      spring: { depthM: [20, 60], structures: ['mussel-bed', 'mixed-ground', 'reef'] },
+      summer: { depthM: [25, 80], structures: ['mussel-bed', 'mixed-ground', 'reef'] },
+      autumn: { depthM: [50, 120], structures: ['reef', 'deep-slope'] },
+      winter: { depthM: [70, 150], structures: ['reef', 'deep-slope'] },
+    },
+    coast: {
+      spring: { depthM: [6, 30], structures: ['jetty', 'mussel-bed', 'mixed-ground'] },
+      summer: { depthM: [10, 40], structures: ['kelp', 'mussel-bed', 'mixed-ground'] },
+      autumn: { depthM: [25, 60], structures: ['reef', 'drop-off'] },
+      winter: { depthM: [40, 100], structures: ['drop-off', 'deep-slope'] },
+    },
+  },
+  bestMonths: [4, 5, 6, 7, 8],
+  spawningMonths: [1, 2, 10, 11, 12],
+  eats: [
+    { kind: 'prey', id: 'blue-mussel' },
+    { kind: 'prey', id: 'shore-crab' },
+  ],
+  mildWaterC: [4, 10],
+  setups: [
+    {
+      method: 'pirking',
+      from: 'boat',
+      waters: ['open-sea', 'coast'],
+      rod: { type: 'boat', lengthM: [1.9, 2.3], loadG: [150, 400], lineClassLb: [20, 30] },
+      reel: { type: 'multiplier' },
+      line: { material: 'braid', diameterMm: [0.23, 0.28], strengthKg: [17, 23] },
+      leader: {
+        material: 'mono',
+        lengthCm: [90, 120],
+        strengthKg: [45, 70],
+        diameterMm: [0.9, 1.2],
+      },
+      hook: { type: 'forged', sizes: ['6/0', '9/0'] },
+      rig: 'pirk-and-dropper',
+      offerings: [
+        {
+          kind: 'lure',
+          id: 'pirk',
+          lengthCm: [12, 18],
+          weightG: [150, 400],
+          retrieves: ['vertical-jig'],
+        },
+        { kind: 'lure', id: 'octopus-skirt', lengthCm: [10, 14], retrieves: ['vertical-jig'] },
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [8, 12] } },
+      ],
+    },
+    {
+      method: 'boat-bait',
+      from: 'boat',
+      waters: ['open-sea', 'coast'],
+      rod: { type: 'boat', lengthM: [2.1, 2.4], loadG: [150, 450], lineClassLb: [20, 30] },
+      reel: { type: 'multiplier' },
+      line: { material: 'braid', diameterMm: [0.23, 0.28], strengthKg: [17, 23] },
+      leader: { material: 'mono', lengthCm: [30, 50], strengthKg: [55, 70], diameterMm: [1, 1.2] },
+      hook: { type: 'forged', sizes: ['6/0', '8/0'] },
+      sinkerG: [200, 400],
+      rig: 'sliding-boom',
+      offerings: [
+        { kind: 'bait', id: 'mussel', amount: { pieces: [4, 6] } },
+        { kind: 'bait', id: 'prawn', amount: { pieces: [2, 3] } },
+        { kind: 'bait', id: 'squid', amount: { lengthCm: [8, 12] } },
+      ],
+    },
+    {
+      method: 'surfcasting',
+      from: 'bank',
+      waters: ['coast'],
+      rod: { type: 'beach', lengthM: [3.9, 4.2], loadG: [140, 225] },
+      reel: { type: 'spinning', size: [8000, 10000] },
+      line: { material: 'mono', diameterMm: [0.45, 0.5], strengthKg: [13, 16] },
+      shockLeader: {
+        material: 'mono',
+        lengthCm: [800, 1000],
+        strengthKg: [36, 36],
+        diameterMm: [0.8, 0.8],
+      },
+      leader: { material: 'mono', lengthCm: [50, 70], strengthKg: [45, 55], diameterMm: [0.9, 1] },
+      hook: { type: 'forged', sizes: ['5/0', '7/0'] },
+      sinkerG: [150, 175],
+      rig: 'pulley-pennell',
+      offerings: [
+        { kind: 'bait', id: 'mackerel-strip', amount: { lengthCm: [10, 14] } },
+        { kind: 'bait', id: 'mussel', amount: { pieces: [4, 6] } },
+        { kind: 'bait', id: 'peeler-crab', amount: { pieces: [1, 2] } },
+      ],
+    },
+  ],
+  otherLures: [
+    {
+      kind: 'lure',
+      id: 'slow-jig',
+      lengthCm: [10, 15],
+      weightG: [120, 250],
+      retrieves: ['vertical-jig'],
+    },
+  ],
+  hazards: ['crushing-bite', 'teeth'],
+  status: 'restricted',
+};
