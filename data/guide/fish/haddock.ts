@@ -37,9 +37,9 @@ export const haddock: FishGuide = {
       line: { material: 'braid', diameterMm: [0.17, 0.2], strengthKg: [11, 14] },
       leader: {
         material: 'mono',
-        lengthCm: [25, 35],
-        strengthKg: [11, 16],
-        diameterMm: [0.4, 0.5],
+        lengthCm: [110, 140],
+        strengthKg: [16, 22],
+        diameterMm: [0.5, 0.6],
       },
       hook: { type: 'wide-gape', sizes: ['1/0', '3/0'] },
       sinkerG: [150, 340],

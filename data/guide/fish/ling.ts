@@ -30,7 +30,12 @@ export const ling: FishGuide = {
       rod: { type: 'boat', lengthM: [1.9, 2.3], loadG: [300, 800], lineClassLb: [30, 50] },
       reel: { type: 'multiplier' },
       line: { material: 'braid', diameterMm: [0.28, 0.32], strengthKg: [23, 30] },
-      leader: { material: 'mono', lengthCm: [40, 60], strengthKg: [55, 70], diameterMm: [1, 1.2] },
+      leader: {
+        material: 'mono',
+        lengthCm: [150, 200],
+        strengthKg: [55, 70],
+        diameterMm: [1, 1.2],
+      },
       hook: { type: 'forged', sizes: ['8/0', '10/0'] },
       sinkerG: [350, 750],
       rig: 'boat-paternoster',

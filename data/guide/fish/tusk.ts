@@ -29,7 +29,12 @@ export const tusk: FishGuide = {
       rod: { type: 'boat', lengthM: [1.9, 2.2], loadG: [250, 700], lineClassLb: [30, 30] },
       reel: { type: 'multiplier' },
       line: { material: 'braid', diameterMm: [0.23, 0.28], strengthKg: [17, 23] },
-      leader: { material: 'mono', lengthCm: [30, 45], strengthKg: [36, 55], diameterMm: [0.8, 1] },
+      leader: {
+        material: 'mono',
+        lengthCm: [140, 180],
+        strengthKg: [36, 55],
+        diameterMm: [0.8, 1],
+      },
       hook: { type: 'circle', sizes: ['6/0', '9/0'] },
       sinkerG: [300, 700],
       rig: 'boat-paternoster',

@@ -67,9 +67,9 @@ export const whiting: FishGuide = {
       line: { material: 'braid', diameterMm: [0.15, 0.19], strengthKg: [9, 13] },
       leader: {
         material: 'mono',
-        lengthCm: [20, 30],
-        strengthKg: [11, 16],
-        diameterMm: [0.4, 0.5],
+        lengthCm: [120, 150],
+        strengthKg: [13, 18],
+        diameterMm: [0.45, 0.55],
       },
       hook: { type: 'long-shank', sizes: ['1', '2/0'] },
       sinkerG: [100, 250],

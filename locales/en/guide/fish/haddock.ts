@@ -33,7 +33,7 @@ export const haddock: FishText = {
     'boat-bait': {
       summary:
         'Two small baits on a [paternoster](rig:boat-paternoster), with the lower one brushing the ground. A luminous bead by each hook helps in the gloom.',
-      leaderNote: 'Short [snoods](term:snood) pass every nibble straight up the line.',
+      leaderNote: 'Short [droppers](term:dropper) pass every nibble straight up the line.',
       cold: 'Rest the lead on the bottom and feed out line to keep it there for half a minute at a time.',
       mild: 'Tap the lead along on a slow [drift](term:drift) to raise puffs of silt. Lock the [mussel](bait:mussel) on with a tab of [squid](bait:squid).',
       warm: 'Move out beyond {60 m}. Take off anything shiny, or [mackerel](fish:mackerel) will stop the rig on the way down.',

@@ -34,10 +34,10 @@ export const ling: FishText = {
   setups: {
     'boat-bait': {
       summary:
-        'A whole side of [mackerel](fish:mackerel) drifted just above the [snags](term:snag). Use a single [snood](term:snood), and tie the lead on with weaker line so that it breaks away.',
+        'A whole side of [mackerel](fish:mackerel) drifted just above the [snags](term:snag). Use only one hook over a wreck, and tie the lead on with weaker line so that it breaks away.',
       leaderNote:
         'Very thick [monofilament](term:monofilament) withstands the fangs without the kinks of wire.',
-      cold: 'Hold the bait steady {1 m} off the bottom and give it ten minutes. Slide luminous tube over the [snood](term:snood).',
+      cold: 'Hold the bait steady {1 m} off the bottom and give it ten minutes. Slide luminous tube over the [dropper](term:dropper).',
       mild: '[Drift](term:drift) from the top of the slope towards the deep, touching down every half minute and winding up two turns.',
       warm: 'Surface warmth does not reach them, but it brings fresh bait. Catch [mackerel](fish:mackerel) on the way out and fish one with its backbone removed.',
       bite: 'Several rough tugs as it works along the bait. Lower the tip, wait for a solid pull, then wind hard for the first {10 m}.',

@@ -44,7 +44,7 @@ export const whiting: FishText = {
     'boat-bait': {
       summary:
         'The way to plate-sized whiting. Baited [feathers](lure:mackerel-feathers) do the same job as a plain [paternoster](rig:boat-paternoster).',
-      leaderNote: 'Stiff, short links stand off the main line as the fish spin on the way up.',
+      leaderNote: 'Stiff [droppers](term:dropper) stay untangled when a fish spins on the way up.',
       cold: 'Anchor on the edge of a bank and keep the lead just touching, with the line taut.',
       mild: 'Find the bottom and come up two turns. The better fish usually take the upper hook, so give it the longer strip.',
       warm: 'Make slow [drifts](term:drift) over deep mud, lifting and lowering the baits by an arm’s length.',
