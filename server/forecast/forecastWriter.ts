@@ -1,0 +1,73 @@
+import { LruMap } from 'toad-cache';
+
+import type { Forecast } from '@/types/forecast';
+import type { Instant } from '@/types/measures';
+import type { SpotFields } from '@/types/records';
+import { MODE_OF_WATER } from '@/types/water';
+import { DAY_MS } from '@/utils/time';
+
+import type { Context } from '../context';
+import { jsonMembers } from '../http/json';
+import { predictTide } from '../tide/predictTide';
+import { stationForSpot } from '../tide/stations';
+import { gridCellOf } from '../weather/gridCellOf';
+import { lookUpWeather } from './lookUpWeather';
+
+/** About 40 MB of weather and 20 MB of tide. */
+const ENTRIES_IN_MEMORY = 1000;
+const TIDE_DAYS_BACK = 1;
+const TIDE_DAYS_AHEAD = 43;
+
+const bytesOf = (part: object) => Buffer.from(jsonMembers(part));
+const gapOf = (gap: Forecast['tideGap']) => [Buffer.from(`,"tideGap":"${gap}"`)];
+
+/**
+ * Writes the JSON of a spot's `Forecast`. Spots share weather by cell and tide by station, so those
+ * long series are kept in memory as bytes and only joined for each request.
+ */
+export function forecastWriter(context: Context) {
+  const { clock, rates } = context;
+  const weatherByCell = new LruMap<{ bytes: Buffer; refreshAt: Instant }>(ENTRIES_IN_MEMORY);
+  const lookupsUnderWay = new Map<string, Promise<Buffer>>();
+  const tideByStation = new LruMap<Promise<Buffer>>(ENTRIES_IN_MEMORY);
+
+  async function weatherOf(spot: SpotFields, accountId: string): Promise<Buffer> {
+    const cell = gridCellOf(spot);
+    const mode = MODE_OF_WATER[spot.water];
+    const key = `${cell.lat},${cell.lon} ${mode}`;
+    const known = weatherByCell.get(key);
+    if (known && known.refreshAt > clock.now()) return known.bytes;
+
+    await rates.spend('weatherLookupsPerAccount', accountId);
+    const lookup =
+      lookupsUnderWay.get(key) ??
+      lookUpWeather(context, cell, mode)
+        .then(({ part, refreshAt }) => {
+          const bytes = bytesOf(part);
+          weatherByCell.set(key, { bytes, refreshAt });
+          return bytes;
+        })
+        .finally(() => lookupsUnderWay.delete(key));
+    lookupsUnderWay.set(key, lookup);
+    return lookup;
+  }
+
+  async function tideOf(spot: SpotFields): Promise<Buffer[]> {
+    if (MODE_OF_WATER[spot.water] !== 'marine') return [];
+    const station = await stationForSpot(spot);
+    if (typeof station === 'string') return gapOf(station);
+
+    const today = Math.floor(clock.now() / DAY_MS);
+    const key = `${station.id} ${today}`;
+    const start = (today - TIDE_DAYS_BACK) * DAY_MS;
+    const end = (today + 1 + TIDE_DAYS_AHEAD) * DAY_MS;
+    const curve = tideByStation.get(key) ?? predictTide(station.id, start, end).then(bytesOf);
+    tideByStation.set(key, curve);
+    return [Buffer.from(`,"tide":{${jsonMembers({ station })},`), await curve, Buffer.from('}')];
+  }
+
+  return async (spot: SpotFields, accountId: string): Promise<Buffer> => {
+    const [weather, tide] = await Promise.all([weatherOf(spot, accountId), tideOf(spot)]);
+    return Buffer.concat([Buffer.from('{'), weather, ...tide, Buffer.from('}')]);
+  };
+}

@@ -1,0 +1,13 @@
+import { Migrator } from 'kysely';
+
+import type { Database } from '../db/tables';
+import * as initial from './001-initial';
+
+const MIGRATIONS = { '001-initial': initial };
+
+/** Processes that start together take turns: the migrator holds an advisory lock. */
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
