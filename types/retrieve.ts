@@ -11,6 +11,8 @@ export interface Retrieve {
   names: Names;
   /** The range of speeds over the ground that it can be fished at. */
   paces: readonly [slowest: Pace, fastest: Pace];
+  /** Whether the lure stops or falls along the way. */
+  hasPauses: boolean;
   /** Where in the water it keeps the lure. */
   zone: 'surface' | 'midwater' | 'bottom' | 'any';
   /** What it cannot be fished without. `overhead` is a boat, a quay or the ice. */
@@ -27,4 +29,31 @@ export interface RetrieveText {
   /** How a take feels and what to do about it. */
   take: Prose;
   mistake: Prose;
+}
+
+/** In a frame 320 wide and 168 high, with the angler on the left. */
+export type DiagramPoint = readonly [x: number, y: number];
+
+export interface RetrieveLeg {
+  /** Which of the numbered steps this is, from 1. */
+  step: number;
+  seconds: number;
+  /** Absent for a pause. */
+  to?: DiagramPoint;
+  /** The control point of a curved leg. */
+  via?: DiagramPoint;
+}
+
+/** The path of a lure, seen from the side. */
+export interface RetrieveDiagram {
+  from: 'bank' | 'boat';
+  rodTip: DiagramPoint;
+  /** Which way the water moves past the angler. */
+  flow?: 'left' | 'right';
+  start: DiagramPoint;
+  legs: readonly RetrieveLeg[];
+  /** Where each step's number stands. */
+  marks: readonly DiagramPoint[];
+  /** SVG path data for an inset 84 by 36, where the movement is from side to side. */
+  fromAbove?: string;
 }
