@@ -25,3 +25,6 @@ export const LURES: Record<LureId, Lure> = {
   ...SEA_LURES,
   ...FLIES,
 };
+
+/** Family by family. */
+export const STOCK_LIST: readonly Lure[] = Object.values(LURES);
