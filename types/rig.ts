@@ -50,10 +50,11 @@ export interface WeightPart {
   // prettier-ignore
   type:
     | 'bullet' | 'egg' | 'pencil' | 'pear' | 'boat-lead' | 'grip-lead' | 'trolling-lead'
-    | 'cage-feeder' | 'method-feeder' | 'locking-shot' | 'strung-shot' | 'dropper-shot';
+    | 'cage-feeder' | 'method-feeder'
+    | 'split-shot' | 'locking-shot' | 'strung-shot' | 'dropper-shot';
   weightG: Span;
   /** What it hangs from, beside the line. Without one it sits on the line itself. */
-  hanger?: 'run-ring' | 'lead-clip' | 'sliding-boom' | 'tube-boom';
+  hanger?: 'run-ring' | 'lead-clip' | 'sliding-boom' | 'long-boom';
   tie?: Tie;
   /** How far below the nearest hook it hangs. */
   dropCm?: Span;

@@ -24,7 +24,6 @@ import {
 /** They differ in lightness as well as hue, so that they can be told apart without colour. */
 export const CORD_COLOURS = [TINT.amber, TINT.blue] as const;
 
-/** Darkens the far side of each turn. */
 const SHADOW = `${INK}50`;
 
 const SCISSORS = [
@@ -48,17 +47,23 @@ function pathOf(stretches: readonly Stretch[]): string {
     .join('');
 }
 
+function isFarSideOfCoil(
+  { curve: [from, , , to], layer }: Stretch,
+  index: number,
+  all: readonly Stretch[],
+) {
+  const isSteep = Math.abs(to[1] - from[1]) > 2 * Math.abs(to[0] - from[0]);
+  return (
+    layer < 0 && isSteep && [index - 1, index + 1].every((near) => all[near]?.layer === -layer)
+  );
+}
+
 /** The ink edge is cut square and the colour overshoots it, which hides where layers meet. */
 function drawLayer(stretches: readonly Stretch[], layer: number, colour: string): Shape[] {
-  const d = pathOf(stretches.filter((stretch) => stretch.layer === layer));
+  const isInLayer = (stretch: Stretch) => stretch.layer === layer;
+  const d = pathOf(stretches.filter(isInLayer));
   if (!d) return [];
-  const isInFront = (index: number) => (stretches[index]?.layer ?? 0) > 0;
-  const farSides = pathOf(
-    stretches.filter(
-      (stretch, index) =>
-        layer < 0 && stretch.layer === layer && isInFront(index - 1) && isInFront(index + 1),
-    ),
-  );
+  const farSides = pathOf(stretches.filter(isFarSideOfCoil).filter(isInLayer));
   const [first, last] = [stretches[0], stretches.at(-1)];
   const ends = [
     ...(first?.layer === layer ? [first.curve[0]] : []),

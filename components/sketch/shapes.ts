@@ -1,5 +1,6 @@
-export const INK = '#16263A';
-export const PAPER = '#F4EFE2';
+import { PALETTES } from '@/constants/theme';
+
+export const { ink: INK, paper: PAPER } = PALETTES.daylight.normal;
 
 /** Washes laid over the paper. They are the same in both themes, as the paper is. */
 export const TINT = {
@@ -73,8 +74,4 @@ export function transformed(shapes: readonly Shape[], transform: string): Shape[
 
 export function moved(shapes: readonly Shape[], x: number, y: number, turnDeg = 0): Shape[] {
   return transformed(shapes, `translate(${x} ${y})${turnDeg ? ` rotate(${turnDeg})` : ''}`);
-}
-
-export function mirrored(shapes: readonly Shape[]): Shape[] {
-  return transformed(shapes, 'scale(-1 1)');
 }

@@ -140,7 +140,7 @@ export const BOTTOM_RIGS = {
       bead('buffer-bead'),
       link('swivel', 'uni'),
       length('trace', 'wire', { cm: [50, 60], kg: [13, 18] }),
-      hook('treble', ['8', '4'], bait('deadbait', { lengthCm: [12, 20] }), { tie: 'uni' }),
+      hook('treble', ['8', '4'], bait('deadbait', { lengthCm: [12, 20] }), { tie: 'crimp' }),
     ],
   },
 } satisfies Record<string, Rig>;

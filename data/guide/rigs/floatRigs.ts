@@ -101,7 +101,7 @@ export const FLOAT_RIGS = {
       bead('buffer-bead'),
       link('swivel', 'uni'),
       length('trace', 'wire', { cm: [50, 60], kg: [13, 18] }),
-      hook('treble', ['8', '4'], bait('deadbait', { lengthCm: [12, 18] }), { tie: 'uni' }),
+      hook('treble', ['8', '4'], bait('deadbait', { lengthCm: [12, 18] }), { tie: 'crimp' }),
     ],
   },
   'surface-controller': {

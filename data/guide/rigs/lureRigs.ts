@@ -43,7 +43,7 @@ export const LURE_RIGS = {
       mainLine('braid', { mm: [0.18, 0.23], kg: [14, 20] }),
       link('swivel', 'palomar'),
       length('trace', 'wire', { cm: [40, 50], kg: [13, 18] }),
-      link('snap', 'uni'),
+      link('snap', 'crimp'),
       hook('treble', ['2', '1/0'], lure('casting-spoon', [7, 11], { weightG: [18, 35] })),
     ],
   },
@@ -65,7 +65,7 @@ export const LURE_RIGS = {
       mainLine('braid', { mm: [0.18, 0.23], kg: [14, 20] }),
       link('swivel', 'palomar'),
       length('trace', 'wire', { cm: [40, 50], kg: [13, 18] }),
-      link('snap', 'uni'),
+      link('snap', 'crimp'),
       hook(
         'jig',
         ['5/0', '6/0'],

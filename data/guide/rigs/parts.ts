@@ -10,6 +10,7 @@ import type {
   LineRole,
   LinkPart,
   RigOffering,
+  Tie,
   WeightPart,
 } from '@/types/rig';
 import type { BaitOffering, Hook, HookSizes, Leader } from '@/types/tackle';
@@ -42,8 +43,7 @@ export function knot(id: KnotId): KnotPart {
   return { kind: 'knot', knot: id };
 }
 
-/** Name the knot for ordinary nylon: sizing swaps it where the line needs another, or a crimp. */
-export function link(type: LinkPart['type'], tie: KnotId): LinkPart {
+export function link(type: LinkPart['type'], tie: Tie): LinkPart {
   return { kind: 'link', type, tie };
 }
 

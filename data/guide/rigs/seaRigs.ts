@@ -28,7 +28,7 @@ export const SEA_RIGS = {
     lies: 'midwater',
     parts: [
       mainLine('braid', { mm: [0.2, 0.25], kg: [14, 20] }),
-      weight('boat-lead', [170, 280], { hanger: 'tube-boom' }),
+      weight('boat-lead', [170, 280], { hanger: 'long-boom' }),
       bead('buffer-bead'),
       link('swivel', 'uni'),
       length('trace', 'fluoro', { cm: [250, 350], mm: [0.45, 0.5], kg: [11, 14] }),
@@ -180,14 +180,18 @@ export const SEA_RIGS = {
     parts: [
       mainLine('braid', { mm: [0.2, 0.25], kg: [14, 20] }),
       link('swivel', 'uni'),
-      length('leader', 'mono', { cm: [120, 150], mm: [0.5, 0.6], kg: [14, 20] }),
+      length('body', 'mono', { cm: [130, 180], mm: [0.6, 0.7], kg: [20, 27] }),
       {
         kind: 'branch',
         type: 'dropper-loop',
         count: 2,
         tie: 'dropper-loop',
-        spacingCm: [40, 50],
-        parts: [hook('long-shank', ['1', '3/0'], bait('mackerel-strip', { lengthCm: [4, 8] }))],
+        parts: [
+          length('snood', 'mono', { cm: [20, 35], mm: [0.4, 0.5], kg: [10, 14] }),
+          hook('long-shank', ['1', '3/0'], bait('mackerel-strip', { lengthCm: [4, 8] }), {
+            tie: 'uni',
+          }),
+        ],
       },
       weight('boat-lead', [110, 280], { tie: 'figure-eight-loop' }),
     ],
