@@ -11,8 +11,8 @@ export type Band = (typeof BANDS)[number];
 export interface Rhythm {
   /** When it is most active, in a word. */
   pattern: 'dawn-and-dusk' | 'dusk' | 'day' | 'night';
-  /** The sun altitudes of the morning and evening peaks. */
-  peakSunDeg: Span;
+  /** The sun altitude of the morning and evening peaks. */
+  peakSunDeg: number;
   dawn: number;
   day: number;
   dusk: number;

@@ -40,7 +40,7 @@ export const BROWN_TROUT: Species = {
   salmonid: true,
   model: {
     weights: WEIGHTS.predator,
-    tempOptC: [9, 17],
+    tempOptC: [10, 17],
     rhythm: RHYTHMS.twilight,
     depth: DEPTH_HABITS.upAtTwilight,
     range: [

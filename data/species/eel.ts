@@ -24,7 +24,7 @@ export const EEL: Species = {
   cupsCm: null,
   salmonid: false,
   model: {
-    weights: WEIGHTS.forager,
+    weights: WEIGHTS.seaRun,
     tempOptC: [16, 25],
     rhythm: RHYTHMS.night,
     depth: DEPTH_HABITS.upAtNight,

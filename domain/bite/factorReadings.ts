@@ -50,7 +50,7 @@ function temperatureCodeOf(tempC: number, [low, high]: Span): TemperatureCode {
 
 function lightCodeOf(sun: SunPosition, rhythm: Rhythm): LightCode {
   const phase = lightPhaseOf(sun);
-  if (nearnessToPeak(sun.altitudeDeg, rhythm) < 0.5) return phase;
+  if (nearnessToPeak(sun, rhythm) < 0.5) return phase;
   if (phase === 'day') return isMorning(sun) ? 'morning' : 'evening';
   if (phase === 'night') return isMorning(sun) ? 'before-dawn' : 'after-dusk';
   return phase;

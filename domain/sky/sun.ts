@@ -8,6 +8,8 @@ export interface SunPosition {
   altitudeDeg: number;
   /** Clockwise from north, so under 180 while the sun climbs, in either hemisphere. */
   azimuthDeg: number;
+  /** How fast it rises here at the equinox. Beyond 60° it counts as at 60°. */
+  paceDegPerHour: number;
 }
 
 export type LightPhase = 'night' | 'dawn' | 'day' | 'dusk';
@@ -28,7 +30,8 @@ export const TWILIGHT_SUN_DEG = { from: -8, to: 10 };
 
 export function sunAt({ lat, lon }: Position, at: Instant): SunPosition {
   const { altitude, azimuth } = getPosition(new Date(at), lat, lon);
-  return { altitudeDeg: altitude, azimuthDeg: azimuth };
+  const paceDegPerHour = 15 * Math.max(0.5, Math.cos((lat * Math.PI) / 180));
+  return { altitudeDeg: altitude, azimuthDeg: azimuth, paceDegPerHour };
 }
 
 export function isMorning(sun: SunPosition): boolean {

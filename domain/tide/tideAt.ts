@@ -1,14 +1,15 @@
 import type { Tide, TideTurn } from '@/types/forecast';
 import type { Instant } from '@/types/measures';
 import type { TideState } from '@/types/water';
-import { HOUR_MS, MINUTE_MS } from '@/utils/time';
+import { mean } from '@/utils/maths';
+import { MINUTE_MS } from '@/utils/time';
 
 import { readingAt } from '../weather/series';
 
 /** High and low water are named for this long on either side of the turn. */
 const AT_TURN_MS = 30 * MINUTE_MS;
-/** Half a tidal day, so that looking both ways takes in even a once-daily tide. */
-const NEARBY_MS = 12.5 * HOUR_MS;
+/** This many times the station's mean rate is full movement, which a neap tide barely reaches. */
+const FULL_MOVEMENT = 1.2;
 
 /** Height only. The current can run hard at high or low water, so nothing here means slack. */
 export interface TideReading {
@@ -18,9 +19,9 @@ export interface TideReading {
   nextTurn: TideTurn | null;
 }
 
-const stepsIn = (tide: Tide, ms: number) => ms / (tide.stepMinutes * MINUTE_MS);
+const stepIndexOf = (tide: Tide, at: Instant) => (at - tide.start) / (tide.stepMinutes * MINUTE_MS);
 
-/** The level's change a step around each of its readings. */
+/** The level's change per step, around one of its readings. */
 function changeAt(levelsM: readonly number[], index: number): number {
   const before = Math.max(0, index - 1);
   const after = Math.min(levelsM.length - 1, index + 1);
@@ -29,7 +30,7 @@ function changeAt(levelsM: readonly number[], index: number): number {
 
 /** `null` outside the prediction: a tide is never carried on by guesswork. */
 export function tideAt(tide: Tide, at: Instant): TideReading | null {
-  const index = stepsIn(tide, at - tide.start);
+  const index = stepIndexOf(tide, at);
   const levelM = readingAt(tide.levelsM, index);
   if (levelM === null) return null;
   const turn = tide.turns.find((each) => Math.abs(each.at - at) <= AT_TURN_MS);
@@ -40,15 +41,12 @@ export function tideAt(tide: Tide, at: Instant): TideReading | null {
   return { state: turn?.type ?? (rising ? 'rising' : 'falling'), levelM, nextTurn };
 }
 
-/** Reads how fast the level moves: from 0 at a turn to 1 at the fastest of that tidal day. */
+/** Reads how fast the level moves for that station, from 0 at a turn to 1. */
 export function tideMovement(tide: Tide): (at: Instant) => number | null {
   const speeds = tide.levelsM.map((_, index) => Math.abs(changeAt(tide.levelsM, index)));
-  const reach = Math.round(stepsIn(tide, NEARBY_MS));
+  const fullSpeed = FULL_MOVEMENT * mean(speeds);
   return (at) => {
-    const index = stepsIn(tide, at - tide.start);
-    const speed = readingAt(speeds, index);
-    if (speed === null || speed === 0) return speed;
-    const middle = Math.round(index);
-    return speed / Math.max(...speeds.slice(Math.max(0, middle - reach), middle + reach + 1));
+    const speed = readingAt(speeds, stepIndexOf(tide, at));
+    return speed === null || speed === 0 ? speed : Math.min(1, speed / fullSpeed);
   };
 }
