@@ -3,12 +3,12 @@ import type { DepthHabit, Rhythm } from '@/types/bite';
 
 // prettier-ignore
 export const RHYTHMS = {
-  twilight: { pattern: 'dawn-and-dusk', peakSunDeg: 1, dawn: 1, day: 0.12, dusk: 1, night: 0.05 },
+  twilight: { pattern: 'dawn-and-dusk', peakSunDeg: 0, dawn: 1, day: 0.12, dusk: 1, night: 0.05 },
   /** Peaks at dawn and dusk, but feeds better in the dark than in full daylight. */
   lowLight: { pattern: 'dawn-and-dusk', peakSunDeg: -3, dawn: 0.95, day: 0.05, dusk: 1, night: 0.14 },
-  dusk: { pattern: 'dusk', peakSunDeg: 1, dawn: 0.88, day: 0.14, dusk: 1, night: 0 },
+  dusk: { pattern: 'dusk', peakSunDeg: 0, dawn: 0.88, day: 0.14, dusk: 1, night: 0 },
   /** Hunts by sight, so its peaks come after sunrise and before sunset. */
-  day: { pattern: 'day', peakSunDeg: 9, dawn: 0.9, day: 0.16, dusk: 0.9, night: 0 },
+  day: { pattern: 'day', peakSunDeg: 10, dawn: 0.9, day: 0.16, dusk: 0.9, night: 0 },
   night: { pattern: 'night', peakSunDeg: -8, dawn: 0.75, day: 0, dusk: 1, night: 0.2 },
 } satisfies Record<string, Rhythm>;
 

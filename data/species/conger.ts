@@ -20,7 +20,7 @@ export const CONGER: Species = {
   waters: ['open-sea', 'coast'],
   usualCm: [90, 160],
   maxCm: 290,
-  cupsCm: { bronze: 120, silver: 160, gold: 200 },
+  cupsCm: { bronze: 135, silver: 170, gold: 200 },
   salmonid: false,
   model: {
     weights: WEIGHTS.offshore,

@@ -27,7 +27,7 @@ export const RED_DRUM: Species = {
   waters: ['coast'],
   usualCm: [45, 90],
   maxCm: 150,
-  cupsCm: { bronze: 68, silver: 95, gold: 115 },
+  cupsCm: { bronze: 76, silver: 95, gold: 115 },
   salmonid: false,
   model: {
     weights: WEIGHTS.inshore,

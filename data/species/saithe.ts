@@ -30,7 +30,7 @@ export const SAITHE: Species = {
   waters: ['open-sea', 'coast'],
   usualCm: [35, 80],
   maxCm: 130,
-  cupsCm: { bronze: 60, silver: 85, gold: 105 },
+  cupsCm: { bronze: 65, silver: 85, gold: 105 },
   salmonid: false,
   model: {
     weights: WEIGHTS.offshore,

@@ -20,7 +20,7 @@ export const THORNBACK_RAY: Species = {
   waters: ['coast', 'open-sea'],
   usualCm: [50, 85],
   maxCm: 125,
-  cupsCm: { bronze: 68, silver: 82, gold: 95 },
+  cupsCm: { bronze: 70, silver: 82, gold: 95 },
   salmonid: false,
   model: {
     weights: WEIGHTS.inshore,

@@ -10,9 +10,11 @@ export const BEST_WIND_MS: Span = [2, 6];
 export const BEST_PRESSURE_CHANGE_HPA: Span = [-2, 0];
 const BEST_MOON_DAYS: Span = [0, 2];
 
-const PEAK_HOURS: Span = [-0.3, 0.3];
-const PEAK_FADE_TO_NIGHT_HOURS = 0.7;
-const PEAK_FADE_TO_DAY_HOURS = 1.3;
+/** Around a rhythm's own sun altitude. A peak on the horizon gives windows within twilight. */
+const PEAK_DEG: Span = [-2.5, 2.5];
+const PEAK_FADE_DEG = 9;
+/** A peak is whole when the sun moves this fast, as at an equinox sunset in Denmark. */
+const BRISK_SUN_DEG_PER_HOUR = 8.5;
 /** What is left of a peak while the sun skims along at one height, as in a northern June night. */
 const UNCHANGING_LIGHT_FIT = 0.55;
 
@@ -40,21 +42,17 @@ export function moonFit(daysFromNewOrFull: number): number {
   return plateau(daysFromNewOrFull, BEST_MOON_DAYS, 1, 1.5);
 }
 
-/**
- * 1 while the sun stands where the fish feeds best, and 0 in full day or night. It fades by the
- * hour and not by the degree, or a short tropical dusk could never hold a window.
- */
+/** 1 while the sun stands where the fish feeds best, and 0 in full day or night. */
 export function nearnessToPeak(sun: SunPosition, rhythm: Rhythm): number {
-  const hoursAbove = (sun.altitudeDeg - rhythm.peakSunDeg) / sun.paceDegPerHour;
-  return plateau(hoursAbove, PEAK_HOURS, PEAK_FADE_TO_NIGHT_HOURS, PEAK_FADE_TO_DAY_HOURS);
+  return plateau(sun.altitudeDeg - rhythm.peakSunDeg, PEAK_DEG, PEAK_FADE_DEG, PEAK_FADE_DEG);
 }
 
 export function lightFit(sun: SunPosition, rhythm: Rhythm): number {
   const between = sun.altitudeDeg < rhythm.peakSunDeg ? rhythm.night : rhythm.day;
   const nearness = nearnessToPeak(sun, rhythm);
   if (nearness === 0) return between;
-  // Light changes fastest with the sun due east or west, and not at all due north or south.
-  const change = Math.sin((sun.azimuthDeg * Math.PI) / 180) ** 2;
-  const peak = lerp(UNCHANGING_LIGHT_FIT, isMorning(sun) ? rhythm.dawn : rhythm.dusk, change);
+  // A slow twilight spreads the same feeding over more hours.
+  const briskness = Math.min(1, (sun.climbDegPerHour / BRISK_SUN_DEG_PER_HOUR) ** 2);
+  const peak = lerp(UNCHANGING_LIGHT_FIT, isMorning(sun) ? rhythm.dawn : rhythm.dusk, briskness);
   return lerp(between, peak, smoothStep(0, 1, nearness));
 }

@@ -6,10 +6,8 @@ import { readLocalDay, type ZonedPosition } from './localDay';
 
 export interface SunPosition {
   altitudeDeg: number;
-  /** Clockwise from north, so under 180 while the sun climbs, in either hemisphere. */
-  azimuthDeg: number;
-  /** How fast it rises here at the equinox. Beyond 60° it counts as at 60°. */
-  paceDegPerHour: number;
+  /** Negative while it sinks. */
+  climbDegPerHour: number;
 }
 
 export type LightPhase = 'night' | 'dawn' | 'day' | 'dusk';
@@ -25,17 +23,19 @@ export interface SunDay {
   always: 'up' | 'down' | null;
 }
 
+const RADIANS_PER_DEG = Math.PI / 180;
+const EARTH_DEG_PER_HOUR = 15;
 /** Dawn and dusk as fish keep them, which is longer than civil twilight. */
 export const TWILIGHT_SUN_DEG = { from: -8, to: 10 };
 
 export function sunAt({ lat, lon }: Position, at: Instant): SunPosition {
   const { altitude, azimuth } = getPosition(new Date(at), lat, lon);
-  const paceDegPerHour = 15 * Math.max(0.5, Math.cos((lat * Math.PI) / 180));
-  return { altitudeDeg: altitude, azimuthDeg: azimuth, paceDegPerHour };
+  const climb = Math.cos(lat * RADIANS_PER_DEG) * Math.sin(azimuth * RADIANS_PER_DEG);
+  return { altitudeDeg: altitude, climbDegPerHour: EARTH_DEG_PER_HOUR * climb };
 }
 
 export function isMorning(sun: SunPosition): boolean {
-  return sun.azimuthDeg < 180;
+  return sun.climbDegPerHour > 0;
 }
 
 export function lightPhaseOf(sun: SunPosition): LightPhase {
