@@ -29,3 +29,9 @@ export function drawEye({ at, radius, iris, pupil = '#0B1420' }: Eye): string {
     filled(disc(travel(at, 230, radius * 0.3), radius * 0.15), CHALK),
   ].join('');
 }
+
+/** The oval eye of a shark or ray. */
+export function drawLiddedEye(eye: Eye): string {
+  const squeeze = `translate(${eye.at.join(' ')}) scale(1.25 0.72)`;
+  return `<g transform="${squeeze}">${drawEye({ ...eye, at: [0, 0] })}</g>`;
+}

@@ -7,8 +7,10 @@ import type { Range } from './markings';
 import type { Surface } from './surface';
 import {
   curveThrough,
+  distance,
   follow,
   headingDegOf,
+  mirrored,
   pointAlong,
   travel,
   valueAlong,
@@ -45,6 +47,13 @@ export interface Tail extends FinLook {
   edge: Trace;
 }
 
+/** Dorsal, tail and anal fin joined into one. */
+export interface Fringe extends FinLook {
+  /** The x at which it starts on the back, and on the belly. */
+  from: Record<Side, number>;
+  height: number;
+}
+
 const SUNK_INTO_BODY = 3;
 const TAIL_OVERLAP = 0.045;
 
@@ -57,6 +66,26 @@ export function medianFinSurface(body: Body, side: Side, fin: MedianFin): Surfac
     const leanDeg = valueAlong(fin.leanDeg, across) + 7 * (along - 1);
     const reach = lerp(-SUNK_INTO_BODY, valueAlong(fin.lengths, across), along);
     return travel(outline(x), tailwardDeg + outward * (90 - leanDeg), reach);
+  };
+}
+
+export function fringeSurface(body: Body, { from, height }: Fringe): Surface {
+  const half = (side: Side) =>
+    medianFinSurface(body, side, {
+      base: [from[side], body.length],
+      lengths: [0.15, 0.7, 0.85, 0.95, 1, 1.05, 1.1, 1.2, 1.2, 0.9].map((share) => share * height),
+      leanDeg: [40],
+    });
+  const [upper, lower] = [half('back'), half('belly')];
+  const [tipFrom, tipTo] = [0.53, 0.55];
+  return (along, across) => {
+    if (across < tipFrom) return upper(along, across / tipFrom);
+    if (across > tipTo) return lower(along, (1 - across) / (1 - tipTo));
+    const turn = (across - tipFrom) / (tipTo - tipFrom);
+    const headingDegOn = (fin: Surface) => headingDegOf(fin(0, 1), fin(1, 1));
+    const headingDeg = lerp(headingDegOn(upper), headingDegOn(lower), turn);
+    const reach = along * distance(upper(0, 1), upper(1, 1));
+    return travel(between(upper(0, 1), lower(0, 1), turn), headingDeg, reach);
   };
 }
 
@@ -81,7 +110,7 @@ function wholeEdge(given: Point[]): Point[] {
   if (Math.abs(pointAlong(given, 1)[1]) > 0.01) return given;
   // Bridging the axis rounds the bottom of a fork.
   const upper = given.filter(([, y]) => y < -14);
-  const lower = upper.map(([x, y]): Point => [x, -y]).reverse();
+  const lower = mirrored(upper).reverse();
   return [
     ...upper.slice(0, -2),
     ...curveThrough([...upper.slice(-2), ...lower.slice(0, 2)]),

@@ -61,6 +61,17 @@ export function band(look: Zone & Paint & { feather?: number; ragged?: number })
   );
 }
 
+/** Thin lines that follow the body, as on a striped bass. `at` and `width` are shares of depth. */
+export function stripes(
+  look: Paint & { along: Range; at: readonly number[]; width: number },
+): Marking {
+  const noise = ripples(16, 4);
+  return tinted(look, (along, across, point) => {
+    const gap = Math.min(...look.at.map((centre) => Math.abs(across - centre))) / look.width;
+    return smoothStep(0.7, 0.3, gap + 0.15 * noise(...point)) * inRange(look.along, along, 0.015);
+  });
+}
+
 interface Bars extends Paint {
   /** The x of each bar at the body's axis. */
   at: readonly number[];
@@ -70,14 +81,17 @@ interface Bars extends Paint {
   /** The shift in x for each unit down. */
   slant?: number;
   ragged?: number;
+  /** How far each bar swings from side to side, as on a mackerel. */
+  wave?: number;
 }
 
 export function bars(look: Bars): Marking {
-  const { at, widths, across: reach, slant = 0, ragged = 4 } = look;
+  const { at, widths, across: reach, slant = 0, ragged = 4, wave = 0 } = look;
   const [coarse, fine] = [ripples(70, 5), ripples(18, 6)];
   return tinted(look, (_, across, [x, y]) => {
     const half = lerp(...widths, smoothStep(...reach, across)) / 2;
-    const wandering = x - slant * y + ragged * (coarse(x, y) + 0.5 * fine(x, y));
+    const swing = wave * Math.sin(across * 21 + x / 70);
+    const wandering = x - slant * y + swing + ragged * (coarse(x, y) + 0.5 * fine(x, y));
     const gap = Math.min(...at.map((centre) => Math.abs(wandering - centre)));
     return smoothStep(half * 1.3 + 1, half * 0.6 - 1, gap) * inRange(reach, across, 0.07);
   });

@@ -94,6 +94,11 @@ export function follow(trace: Trace): Point[] {
   return runs.flatMap((run, index) => curveThrough(run).slice(index === 0 ? 0 : 1));
 }
 
+/** The curve on the other side of the axis. */
+export function mirrored(points: readonly Point[]): Point[] {
+  return points.map(([x, y]) => [x, -y]);
+}
+
 /** Reads y by x from a curve that runs left to right. */
 export function heightsOf(points: readonly Point[]): (x: number) => number {
   return (x) => {
