@@ -23,7 +23,7 @@ interface PlateProps {
 export function Plate({ picture, large, width, alt = '', style, children }: PlateProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.paper, large && styles.large, { width }, style]}>
+    <Paper large={large} width={width} style={style}>
       <Image
         source={large ? picture.full : picture.thumb}
         accessibilityLabel={alt}
@@ -32,8 +32,14 @@ export function Plate({ picture, large, width, alt = '', style, children }: Plat
         style={styles.picture}
       />
       {children}
-    </View>
+    </Paper>
   );
+}
+
+/** The paper alone, for a diagram that is drawn on the phone. */
+export function Paper({ large, width, style, children }: Omit<PlateProps, 'picture' | 'alt'>) {
+  const styles = useStyles();
+  return <View style={[styles.paper, large && styles.large, { width }, style]}>{children}</View>;
 }
 
 const useStyles = themedStyles((palette) => ({

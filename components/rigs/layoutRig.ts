@@ -9,7 +9,7 @@ import { drawScenery, FOOT } from './art/scenery';
 import { bottomOf, drawStack, extentOf, restsOn, type Placed } from './stackParts';
 
 // In the drawing's own units, which are pixels on a paper 356 wide.
-const FULL_WIDTH = 356;
+export const FULL_WIDTH = 356;
 const LINE_X = 56;
 const DIMENSION_X = 25;
 const LABELS_X = 164;
@@ -17,7 +17,7 @@ const BARE_LINE = 16;
 
 // In pixels.
 export const BADGE = 22;
-export const USUAL_LABEL_HEIGHT = 44;
+const USUAL_LABEL_HEIGHT = 44;
 const LABEL_GAP = 6;
 const MARGIN = 28;
 const DIMENSION_TEXT_LENGTH = 80;
@@ -42,11 +42,7 @@ function clustersOf(parts: readonly RigPart[]): RigPart[][] {
 }
 
 /** Lowers each cluster until its labels, centred on it, clear the labels above. */
-function place(
-  parts: readonly RigPart[],
-  scale: number,
-  labelHeights: readonly (number | undefined)[],
-) {
+function place(parts: readonly RigPart[], scale: number, labelHeights: Record<number, number>) {
   const stack: Placed[] = [];
   const labels: RigLayout['labels'] = [];
   let floor = MARGIN;
@@ -126,7 +122,7 @@ function measure(stack: readonly Placed[]): [fromY: number, toY: number, lengthC
 export function layoutRig(
   rig: Rig,
   width: number,
-  labelHeights: readonly (number | undefined)[] = [],
+  labelHeights: Record<number, number> = {},
 ): RigLayout {
   const scale = clamp(width / FULL_WIDTH, 0.7, 1.1);
   const { stack, labels, floor } = place(rig.parts, scale, labelHeights);

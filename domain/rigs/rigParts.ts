@@ -27,3 +27,7 @@ export function knotsOf(parts: readonly RigPart[]): KnotId[] {
   });
   return [...new Set(knots)];
 }
+
+export function hasWire(parts: readonly RigPart[]): boolean {
+  return everyPart(parts).some((part) => isLine(part) && part.line.material === 'wire');
+}

@@ -1,4 +1,4 @@
-import type { HookPart, LinePart, Rig, RigPart, WeightPart } from '@/types/rig';
+import type { HookPart, LinePart, Rig, RigOffering, RigPart, WeightPart } from '@/types/rig';
 import type { Leader, Offering, Setup } from '@/types/tackle';
 
 import { joinFor, tieFor } from './knotChoice';
@@ -8,7 +8,7 @@ import { isLeader, isLine } from './rigParts';
 const HEAVIEST_SHOT_G = 5;
 
 const isLoad = (part: RigPart) => 'weightG' in part && part.weightG !== undefined;
-const hasOwnWeight = (offering: Offering) => offering.kind === 'lure' && !!offering.weightG;
+const hasOwnWeight = (offering: RigOffering) => offering.kind === 'lure' && !!offering.weightG;
 
 /** A rig body takes the cast and every fish, so it is never the weakest length. */
 function sizeBody(body: Leader, { shockLeader, leader }: Setup): Leader {
@@ -157,11 +157,21 @@ function retie(parts: readonly RigPart[], parent?: LinePart): RigPart[] {
   });
 }
 
+/** Nobody crimps wire straight to a lure, which could then never be changed. */
+function withSnap(part: RigPart): RigPart[] {
+  if (part.kind !== 'hook' || part.tie !== 'crimp' || !hasOwnWeight(part.offering)) return [part];
+  if (part.mount === 'standing' || part.hook.type === 'offset') return [part];
+  return [
+    { kind: 'link', type: 'snap', tie: 'crimp' },
+    { ...part, tie: undefined },
+  ];
+}
+
 /** The rig as it is tied for one species: its lines, weight, hook and offering, and knots to suit. */
 export function sizeRig(rig: Rig, setup: Setup): Rig {
   const fitted = [fitShockLeader, fitTippet, fitLoad].reduce(
     (parts, fit) => fit(parts, setup),
     rig.parts,
   );
-  return { ...rig, parts: retie(sizeParts(fitted, setup)) };
+  return { ...rig, parts: retie(sizeParts(fitted, setup)).flatMap(withSnap) };
 }

@@ -26,6 +26,8 @@ export interface KnotArt {
   steps: readonly KnotDrawing[];
   /** The step that shows the knot's character best. */
   thumbStep: number;
+  /** Where the thumbnail's crop starts, for a knot that is not in the middle of the canvas. */
+  thumbTop?: number;
   /** What the two cords are, where there are two. */
   legend?: readonly [first: CordName, second: CordName];
 }

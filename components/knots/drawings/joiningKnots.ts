@@ -81,6 +81,7 @@ function leaderAndTippet(centre: Cord, tippetEnd: Cord): [Cord, Cord] {
 // prettier-ignore
 export const SURGEONS: KnotArt = {
   thumbStep: 3,
+  thumbTop: 38,
   legend: ['leader', 'tippet'],
   steps: [
     { cords: leaderAndTippet([[60, 120], [300, 120]], [[370, 123]]), arrows: [[[220, 96], [290, 96]], [[140, 144], [70, 144]]] },

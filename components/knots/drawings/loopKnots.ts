@@ -83,6 +83,7 @@ const DROPPER_HALF: Cord = [
 // prettier-ignore
 export const DROPPER_LOOP: KnotArt = {
   thumbStep: 2,
+  thumbTop: 10,
   steps: [
     {
       cords: [[[-10, 92], [90, 92, 2], [220, 94], [264, 104], [292, 140], [264, 192], [180, 208], [90, 192], [58, 146], [84, 112, -2], [140, 108], [220, 108], [270, 94], [310, 92], [370, 92]]],

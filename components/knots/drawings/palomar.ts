@@ -11,7 +11,8 @@ const OVERHAND: Cord = [
 
 // prettier-ignore
 export const PALOMAR: KnotArt = {
-  thumbStep: 1,
+  thumbStep: 4,
+  thumbTop: 50,
   steps: [
     {
       tackle,

@@ -15,8 +15,7 @@ export interface Glyph {
 
 /** What one label names. A hook part has one for the hook or its knot, and one for the offering. */
 export type Callout = { anchor: Point } & (
-  | { part: RigPart; about?: undefined }
-  | { part: HookPart; about: 'tie' | 'offering' | 'hooked-lure' }
+  { part: RigPart; about?: undefined } | { part: HookPart; about: 'offering' | 'hooked-lure' }
 );
 
 export interface LabelledGlyph extends Omit<Glyph, 'anchor'> {

@@ -77,6 +77,7 @@ export function hookGlyph(part: HookPart, heldDeg?: number): LabelledGlyph {
   const { offering } = part;
   const art =
     offering.kind === 'lure' ? LURE_SHAPES[offering.id](part) : mountBait(BAITS[offering.id], part);
+  const knot = knotOf(part);
   const calloutsAt = (eye: Point, body: Point): Callout[] => {
     if (!art.comesHooked)
       return [
@@ -84,21 +85,18 @@ export function hookGlyph(part: HookPart, heldDeg?: number): LabelledGlyph {
         { part, about: 'offering', anchor: body },
       ];
     const lure: Callout = { part, about: 'hooked-lure', anchor: body };
-    return part.tie ? [{ part, about: 'tie', anchor: eye }, lure] : [lure];
+    return knot ? [{ part: { kind: 'knot', knot }, anchor: eye }, lure] : [lure];
   };
   if (part.mount === 'standing') {
     return {
       shapes: [...moved(art.shapes, 0, 22), stroke('M0 20v4', 3.4)],
       height: 24,
-      callouts: calloutsAt([24, 1], [art.middle[0] - 14, 25]),
+      callouts: calloutsAt([22, 3], [art.lowest[0] - 4, 22 + art.lowest[1]]),
     };
   }
   const turnDeg = heldDeg ?? art.hangDeg;
   return {
-    shapes: [
-      ...moved(art.shapes, 0, 0, turnDeg),
-      ...(knotOf(part) ? [stroke('M0 -4v3', 3.2)] : []),
-    ],
+    shapes: [...moved(art.shapes, 0, 0, turnDeg), ...(knot ? [stroke('M0 -4v3', 3.2)] : [])],
     height: turned(art.lowest, turnDeg)[1],
     callouts: calloutsAt(art.hookAt ?? [2, -2], turned(art.middle, turnDeg)),
     endsLine: true,

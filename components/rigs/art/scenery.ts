@@ -61,8 +61,12 @@ export function drawScenery(lies: Rig['lies'], stack: readonly Placed[], frame: 
     }
     case 'above-bed':
       return [...surface, bed(frame.height - 18, TINT.darkSand, frame)];
-    case 'touching-bed':
-      return [...surface, bed(bottomOf(stack) - 1, TINT.darkSand, frame)];
+    case 'touching-bed': {
+      // The bed falls away to the right, clear of the last label.
+      const [y, foot] = [bottomOf(stack) - 1, frame.height - 9];
+      const bank = `M${frame.left} ${y + 3}Q-28 ${y} 0 ${y}C60 ${y} 60 ${foot} 130 ${foot}h${frame.width}v9H${frame.left}Z`;
+      return [...surface, wash(bank, TINT.darkSand)];
+    }
     case 'on-bed': {
       const y = (stack.find(({ part }) => part.kind === 'weight')?.y ?? 0) - 8;
       const pebbles = repeat(Math.floor((frame.height - y) / 17), (i) =>
