@@ -2,13 +2,20 @@ import type { FishGuide } from '@/types/fishGuide';
 import type { FishId } from '@/types/guideIds';
 
 import { arcticChar } from './arctic-char';
+import { asp } from './asp';
+import { barbel } from './barbel';
 import { bream } from './bream';
 import { brookTrout } from './brook-trout';
 import { brownTrout } from './brown-trout';
+import { burbot } from './burbot';
 import { carp } from './carp';
+import { chub } from './chub';
 import { crucianCarp } from './crucian-carp';
+import { dace } from './dace';
+import { eel } from './eel';
 import { grassCarp } from './grass-carp';
 import { grayling } from './grayling';
+import { ide } from './ide';
 import { lakeTrout } from './lake-trout';
 import { perch } from './perch';
 import { pike } from './pike';
@@ -19,6 +26,7 @@ import { salmon } from './salmon';
 import { seaTrout } from './sea-trout';
 import { silverBream } from './silver-bream';
 import { tench } from './tench';
+import { wels } from './wels';
 import { whitefish } from './whitefish';
 import { zander } from './zander';
 
@@ -43,4 +51,12 @@ export const FRESHWATER_GUIDES = {
   'silver-bream': silverBream,
   roach,
   rudd,
+  ide,
+  chub,
+  dace,
+  barbel,
+  asp,
+  wels,
+  burbot,
+  eel,
 } satisfies Partial<Record<FishId, FishGuide>>;

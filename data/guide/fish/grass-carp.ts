@@ -20,11 +20,8 @@ export const grassCarp: FishGuide = {
   },
   bestMonths: [6, 7, 8, 9],
   spawningMonths: [5, 6, 7],
-  eats: [
-    { kind: 'insect', id: 'midge' },
-    { kind: 'prey', id: 'pond-snail' },
-    { kind: 'insect', id: 'grasshopper' },
-  ],
+  // It lives on plants, which have no entries in the guide.
+  eats: [],
   mildWaterC: [15, 22],
   setups: [
     {
