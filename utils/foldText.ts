@@ -1,13 +1,12 @@
-/** Letters that Unicode does not split into a base and an accent. */
-const PLAIN: Record<string, string> = { ø: 'o', æ: 'ae', œ: 'oe', ß: 'ss' };
+const PLAIN_LETTERS: Record<string, string> = { ø: 'o', æ: 'ae', œ: 'oe', ß: 'ss' };
 
-/** Text as it is compared: lower case, without accents, and with single spaces between words. */
+/** Lower-case words without accents or punctuation, for comparing what people type. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øæœß]/g, (letter) => PLAIN[letter] ?? letter)
-    .replace(/[\s'’-]+/g, ' ')
+    .replace(/[øæœß]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }
