@@ -49,7 +49,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const content = <Suspense fallback={<Loading />}>{children}</Suspense>;
   return (
-    <View style={[styles.page, { paddingBottom: tab ? 0 : insets.bottom }]}>
+    <View style={[styles.page, { paddingBottom: tab && !footer ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <View style={[styles.header, !tab && styles.withBack]}>
           {!tab && (
@@ -91,12 +91,12 @@ const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
   header: {
-    minHeight: 58,
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: GUTTER,
-    paddingVertical: 6,
+    paddingVertical: 8,
   },
   withBack: { paddingLeft: 4 },
   titles: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },

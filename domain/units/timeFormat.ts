@@ -4,6 +4,8 @@ import { localDateOf, wallClock } from '@/utils/localTime';
 const DATE_STYLES = {
   /** Wed */
   weekday: { weekday: 'short' },
+  /** Wed 13 */
+  weekdayAndDay: { weekday: 'short', day: 'numeric' },
   /** Wednesday */
   weekdayLong: { weekday: 'long' },
   /** 13 Oct */

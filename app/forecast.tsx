@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { OutlookScreen } from '@/components/forecast/OutlookScreen';
+import { TenDays } from '@/components/forecast/TenDays';
+
+export default function ForecastRoute() {
+  const { t } = useTranslation();
+  return (
+    <OutlookScreen title={t('forecast.title')}>
+      {(outlook) => <TenDays outlook={outlook} />}
+    </OutlookScreen>
+  );
+}

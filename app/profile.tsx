@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Panel } from '@/components/ui/Panel';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { useSetting } from '@/hooks/useSettings';
+
+export default function ProfileRoute() {
+  const { t } = useTranslation();
+  const isPro = useSetting('isPro');
+  return (
+    <Screen title={t('profile.title')}>
+      <Panel>
+        <Row
+          icon="star"
+          title={t('pro.title')}
+          trailing={t(isPro ? 'profile.proActive' : 'profile.free')}
+          onPress={() => router.push('/pro')}
+        />
+        <Row
+          icon="cog-outline"
+          title={t('profile.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      </Panel>
+    </Screen>
+  );
+}

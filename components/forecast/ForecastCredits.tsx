@@ -1,0 +1,34 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import type { Forecast } from '@/types/forecast';
+
+/** The credits that the weather and tide data's licences ask for, wherever they are shown. */
+export function ForecastCredits({ forecast }: { forecast: Forecast | null }) {
+  const { t } = useTranslation();
+  const { weather, tide } = forecast ?? {};
+  const url = weather?.credit.url;
+  if (!weather && !tide) return null;
+  return (
+    <View>
+      {tide && (
+        <Text variant="caption" tone="soft">
+          {t('forecast.credit.tide', { ...tide.station })}
+        </Text>
+      )}
+      {weather && (
+        <Text variant="caption" tone="soft">
+          {weather.sample
+            ? t('forecast.credit.sample')
+            : t('forecast.credit.weather', { name: weather.credit.name })}
+        </Text>
+      )}
+      {weather && url ? (
+        <TextLink label={weather.credit.name} icon="open-in-new" onPress={() => openURL(url)} />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TargetSheet } from '@/components/species/TargetSheet';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { Place } from '@/domain/water/waterTemperature';
+
+export function NoLocalModel({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const [isChoosing, setChoosing] = useState(false);
+  return (
+    <EmptyState
+      icon="fish"
+      title={t('forecast.noModel.title')}
+      message={t('forecast.noModel.message')}
+    >
+      <Button
+        variant="outlined"
+        label={t('forecast.noModel.choose')}
+        onPress={() => setChoosing(true)}
+      />
+      {isChoosing && <TargetSheet place={place} onClose={() => setChoosing(false)} />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { parseCoordinates, writeCoordinates } from '@/domain/spots/parseCoordinates';
+import { saveSpot } from '@/services/saveSpot';
+import type { Spot, TideStationChoice } from '@/types/records';
+import { WATER_KINDS } from '@/types/water';
+
+import { useAction } from './useAction';
+import { useFieldRules } from './useFieldRules';
+import { useSetting } from './useSettings';
+import { chooseSpot } from './useSpots';
+
+interface SpotFormOptions {
+  saved?: Spot;
+  /** What a new spot is called until the angler types over it. */
+  name?: string;
+  onSaved: () => void;
+}
+
+/** A new spot becomes the one that Home shows. */
+export function useSpotForm({ saved, name = '', onSaved }: SpotFormOptions) {
+  const { t } = useTranslation();
+  const rules = useFieldRules();
+  const mode = useSetting('mode');
+  const savedPlace = saved ? writeCoordinates(saved) : '';
+
+  const schema = z.object({
+    name: rules.name,
+    water: z.enum(WATER_KINDS),
+    tideStation: z.custom<TideStationChoice>(),
+    place: z.string().transform((typed, context) => {
+      if (saved && typed === savedPlace) return { lat: saved.lat, lon: saved.lon };
+      const parsed = parseCoordinates(typed);
+      if ('position' in parsed) return parsed.position;
+      context.addIssue(t(`spotForm.problem.${typed.trim() === '' ? 'empty' : parsed.problem}`));
+      return z.NEVER;
+    }),
+  });
+  const form = useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      name: saved?.name ?? name,
+      water: saved?.water ?? (mode === 'marine' ? 'coast' : 'lake'),
+      tideStation: saved?.tideStation ?? { use: 'nearest' },
+      place: savedPlace,
+    },
+  });
+
+  const save = useAction(async (phone, { place, ...fields }: z.output<typeof schema>) => {
+    const id = await saveSpot(phone, { ...fields, ...place }, saved);
+    if (!saved) chooseSpot({ id, water: fields.water });
+    onSaved();
+  });
+  return { form, submit: form.handleSubmit((values) => save.run(values)), isBusy: save.isBusy };
+}
+
+export type SpotForm = ReturnType<typeof useSpotForm>['form'];
