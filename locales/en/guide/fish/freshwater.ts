@@ -4,11 +4,14 @@ import type { FishId } from '@/types/guideIds';
 import { arcticChar } from './arctic-char';
 import { asp } from './asp';
 import { barbel } from './barbel';
+import { blackCrappie } from './black-crappie';
+import { bluegill } from './bluegill';
 import { bream } from './bream';
 import { brookTrout } from './brook-trout';
 import { brownTrout } from './brown-trout';
 import { burbot } from './burbot';
 import { carp } from './carp';
+import { channelCatfish } from './channel-catfish';
 import { chub } from './chub';
 import { crucianCarp } from './crucian-carp';
 import { dace } from './dace';
@@ -17,6 +20,8 @@ import { grassCarp } from './grass-carp';
 import { grayling } from './grayling';
 import { ide } from './ide';
 import { lakeTrout } from './lake-trout';
+import { largemouthBass } from './largemouth-bass';
+import { muskellunge } from './muskellunge';
 import { perch } from './perch';
 import { pike } from './pike';
 import { rainbowTrout } from './rainbow-trout';
@@ -25,9 +30,12 @@ import { rudd } from './rudd';
 import { salmon } from './salmon';
 import { seaTrout } from './sea-trout';
 import { silverBream } from './silver-bream';
+import { smallmouthBass } from './smallmouth-bass';
 import { tench } from './tench';
+import { walleye } from './walleye';
 import { wels } from './wels';
 import { whitefish } from './whitefish';
+import { yellowPerch } from './yellow-perch';
 import { zander } from './zander';
 
 export const FRESHWATER_TEXT = {
@@ -59,4 +67,12 @@ export const FRESHWATER_TEXT = {
   wels,
   burbot,
   eel,
+  'largemouth-bass': largemouthBass,
+  'smallmouth-bass': smallmouthBass,
+  walleye,
+  muskellunge,
+  bluegill,
+  'black-crappie': blackCrappie,
+  'channel-catfish': channelCatfish,
+  'yellow-perch': yellowPerch,
 } satisfies Partial<Record<FishId, FishText>>;
