@@ -2,7 +2,7 @@ import type { FishGuide } from '@/types/fishGuide';
 
 export const burbot: FishGuide = {
   id: 'burbot',
-  lookAlikes: ['wels'],
+  lookAlikes: ['wels', 'ling'],
   feeds: 'bottom',
   haunts: {
     lake: {

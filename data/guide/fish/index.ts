@@ -5,7 +5,7 @@ import { FRESHWATER_GUIDES } from './freshwater';
 import { MARINE_GUIDES } from './marine';
 
 /** Depths, months and tackle are model-estimated from common angling practice. */
-export const FISH_GUIDES: Partial<Record<FishId, FishGuide>> = {
+export const FISH_GUIDES: Record<FishId, FishGuide> = {
   ...FRESHWATER_GUIDES,
   ...MARINE_GUIDES,
 };

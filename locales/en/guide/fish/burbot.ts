@@ -11,6 +11,7 @@ export const burbot: FishText = {
   ],
   lookAlikes: {
     wels: 'A small [wels](fish:wels) has two long feelers on its upper lip and only a tuft of a fin on its back.',
+    ling: 'The [ling](fish:ling) is built to the same plan but lives only in the sea. It has large, sharp teeth and white-edged fins.',
   },
   habitat:
     'Cold lakes and rivers right round the north of the world. By day it wedges itself among boulders, roots and bank stones.',
