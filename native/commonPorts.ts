@@ -4,6 +4,7 @@ import { v4 } from 'uuid';
 import type { Ports } from '@/types/ports';
 
 import { locator } from './locator';
+import { pickDocument } from './pickDocument';
 
 /** The adapters whose libraries also run in a browser. */
 export const commonPorts = {
@@ -11,4 +12,5 @@ export const commonPorts = {
   locator,
   // React Native has no crypto.getRandomValues for uuid to find.
   newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
+  pickDocument,
 } satisfies Partial<Ports>;

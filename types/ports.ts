@@ -3,7 +3,9 @@ import type { AppSchema } from '@nozbe/watermelondb/Schema';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
 import type { Billing } from './billing';
+import type { ExternalFile, FileStore, OutgoingFile } from './files';
 import type { Instant, Position } from './measures';
+import type { Photos } from './photos';
 
 export interface Clock {
   now(): Instant;
@@ -42,10 +44,16 @@ export interface Ports {
   billing: Billing | null;
   clock: Clock;
   crashes: CrashReporter;
+  files: FileStore;
   haptics: Haptics;
   locator: Locator;
   newId(): string;
   openDatabase(spec: DatabaseSpec): DatabaseAdapter;
+  photos: Photos;
+  /** Opens the system's file picker. Resolves to `null` if the user cancels. */
+  pickDocument(mimeTypes: string[]): Promise<ExternalFile | null>;
+  /** Opens the system's share sheet. */
+  shareFile(file: OutgoingFile): Promise<void>;
   /** Reports the system's settings now, and again whenever they change. */
   watchAccessNeeds(onChange: (needs: Partial<AccessNeeds>) => void): void;
 }

@@ -2,6 +2,9 @@ import { commonPorts } from '@/native/commonPorts';
 import type { Ports } from '@/types/ports';
 
 import { sandboxBilling } from '../sandboxBilling';
+import { browserFileStore } from './browserFileStore';
+import { browserPhotos } from './browserPhotos';
+import { downloadFile } from './downloadFile';
 import { openBrowserDatabase } from './openBrowserDatabase';
 import { watchMediaQueries } from './watchMediaQueries';
 
@@ -9,7 +12,10 @@ export const browserPorts: Ports = {
   ...commonPorts,
   billing: sandboxBilling,
   crashes: { record: (error) => console.error(error) },
+  files: browserFileStore,
   haptics: { play: async (feel) => console.info(`Haptics: ${feel}`) },
   openDatabase: openBrowserDatabase,
+  photos: browserPhotos,
+  shareFile: downloadFile,
   watchAccessNeeds: watchMediaQueries,
 };

@@ -4,6 +4,7 @@ import { createPortal } from 'react-dom';
 import { writeRecords, type Change } from '@/db/writeRecords';
 import { usePhone } from '@/hooks/usePhone';
 
+import { PermissionControls } from './PermissionControls';
 import { StoreControls } from './StoreControls';
 
 // Beside the body, which is the phone's frame.
@@ -20,6 +21,7 @@ export function DevControls() {
   return createPortal(
     <>
       <StoreControls />
+      <PermissionControls />
     </>,
     panel,
   );

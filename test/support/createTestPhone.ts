@@ -6,12 +6,13 @@ import path from 'node:path';
 import { onTestFinished } from 'vitest';
 
 import { openDb } from '@/db/openDb';
+import { createNodeFileStore } from '@/dev/node/createNodeFileStore';
 import { sqliteIn } from '@/dev/node/sqliteIn';
 
 /** The app's real code on a real SQLite file, behind fake ports. Set `phone.clock.at` to move time. */
 export function createTestPhone(overrides = {}) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'evenrise-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const directory = mkdtempSync(path.join(tmpdir(), 'evenrise-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
   const clock = { at: Date.parse('2026-10-13T12:00Z'), now: () => clock.at };
   const ports = {
     billing: null,
@@ -21,10 +22,11 @@ export function createTestPhone(overrides = {}) {
         throw error;
       },
     },
+    files: createNodeFileStore(path.join(directory, 'files')),
     haptics: { play: async () => undefined },
     locator: { locate: async () => ({ failure: 'denied' }) },
     newId: randomUUID,
-    openDatabase: sqliteIn(folder),
+    openDatabase: sqliteIn(directory),
     ...overrides,
   };
   return { ...ports, db: openDb(ports, 'guest') };

@@ -1,0 +1,41 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore } from '@/types/files';
+
+export const fileStore: FileStore = {
+  async findUri(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.uri : null;
+  },
+
+  readBytes: async (uri) => new File(uri).bytes(),
+
+  async writeBytes(path, bytes) {
+    const destination = new File(Paths.document, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    // Every call here is synchronous, so two writes never use the temporary file at once.
+    const temporaryFile = new File(Paths.cache, 'pending-write');
+    temporaryFile.create({ overwrite: true });
+    temporaryFile.write(bytes);
+    temporaryFile.moveSync(destination, { overwrite: true });
+  },
+
+  async listFileNames(path) {
+    const directory = new Directory(Paths.document, path);
+    if (!directory.exists) return [];
+    return directory
+      .list()
+      .filter((entry) => entry instanceof File)
+      .map((file) => file.name);
+  },
+
+  async deleteFile(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+
+  async deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  },
+};
