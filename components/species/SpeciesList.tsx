@@ -3,6 +3,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PICTURES } from '@/assets/guide/fish';
+import { Plate } from '@/components/guide/Plate';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -49,6 +51,7 @@ export function SpeciesList({ place, chosen, role, onChoose, otherwise }: Specie
   const row = (fish: Species) => (
     <ChoiceRow
       role={role}
+      leading={<Plate picture={PICTURES[fish.id]} width={92} />}
       title={format.name(fish)}
       detail={fish.scientificNames[0]}
       chosen={chosen.includes(fish.id)}

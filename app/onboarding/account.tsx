@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AccountBenefits } from '@/components/onboarding/AccountBenefits';
+import { StepPage } from '@/components/onboarding/StepPage';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { changeSettings } from '@/hooks/useSettings';
+
+function finishOnboarding(): void {
+  changeSettings({ onboarded: true });
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}
+
+function finishWithSignIn(): void {
+  finishOnboarding();
+  router.push('/sign-in');
+}
+
+export default function AccountStepRoute() {
+  const { t } = useTranslation();
+  const buttons = (
+    <ButtonRow>
+      <Button variant="outlined" label={t('onboarding.notNow')} onPress={finishOnboarding} />
+      <Button label={t('onboarding.account.signIn')} onPress={finishWithSignIn} />
+    </ButtonRow>
+  );
+  return (
+    <StepPage step="account" footer={buttons}>
+      <AccountBenefits />
+    </StepPage>
+  );
+}
