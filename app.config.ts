@@ -28,6 +28,17 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-location',
     'expo-localization',
+    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-share-intent',
+      {
+        androidIntentFilters: ['image/*', 'application/pdf'],
+        iosActivationRules: {
+          NSExtensionActivationSupportsImageWithMaxCount: 1,
+          NSExtensionActivationSupportsFileWithMaxCount: 1,
+        },
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 180, backgroundColor: NAVY },

@@ -2,6 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
+import { IncomingShares } from '@/components/shell/IncomingShares';
 import { usePalette, useReducedMotion } from '@/hooks/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -18,6 +19,7 @@ export default function RootLayout() {
     <ThemeProvider value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false, animation }} />
+      <IncomingShares />
     </ThemeProvider>
   );
 }

@@ -7,6 +7,7 @@ import { fileStore } from './fileStore';
 import { haptics } from './haptics';
 import { photos } from './photos';
 import { shareFile } from './shareFile';
+import { ShareReceiver } from './ShareReceiver';
 import { watchAccessNeeds } from './watchAccessNeeds';
 
 export const nativePorts: Ports = {
@@ -19,5 +20,6 @@ export const nativePorts: Ports = {
   openDatabase: (spec) => new SQLiteAdapter({ ...spec, jsi: false }),
   photos,
   shareFile,
+  ShareReceiver,
   watchAccessNeeds,
 };

@@ -28,3 +28,9 @@ export interface OutgoingFile {
   /** The content in order. An async iterable keeps a large file out of memory. */
   chunks: Iterable<Uint8Array<ArrayBuffer>> | AsyncIterable<Uint8Array<ArrayBuffer>>;
 }
+
+export interface ShareReceiverProps {
+  onShare(file: ExternalFile): void;
+  /** The system announced a share whose file could not be read. */
+  onError(): void;
+}

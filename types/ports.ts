@@ -1,9 +1,10 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import type { AppSchema } from '@nozbe/watermelondb/Schema';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
-import type { ExternalFile, FileStore, OutgoingFile } from './files';
+import type { ExternalFile, FileStore, OutgoingFile, ShareReceiverProps } from './files';
 import type { Instant, Position } from './measures';
 import type { Photos } from './photos';
 
@@ -54,6 +55,8 @@ export interface Ports {
   pickDocument(mimeTypes: string[]): Promise<ExternalFile | null>;
   /** Opens the system's share sheet. */
   shareFile(file: OutgoingFile): Promise<void>;
+  /** While mounted, reports each file shared from another app, including one that launched it. */
+  ShareReceiver: ComponentType<ShareReceiverProps>;
   /** Reports the system's settings now, and again whenever they change. */
   watchAccessNeeds(onChange: (needs: Partial<AccessNeeds>) => void): void;
 }

@@ -1,6 +1,7 @@
 import { commonPorts } from '@/native/commonPorts';
 import type { Ports } from '@/types/ports';
 
+import { ShareControls } from '../controls/ShareControls';
 import { sandboxBilling } from '../sandboxBilling';
 import { browserFileStore } from './browserFileStore';
 import { browserPhotos } from './browserPhotos';
@@ -17,5 +18,6 @@ export const browserPorts: Ports = {
   openDatabase: openBrowserDatabase,
   photos: browserPhotos,
   shareFile: downloadFile,
+  ShareReceiver: ShareControls,
   watchAccessNeeds: watchMediaQueries,
 };

@@ -4,12 +4,9 @@ import { createPortal } from 'react-dom';
 import { writeRecords, type Change } from '@/db/writeRecords';
 import { usePhone } from '@/hooks/usePhone';
 
+import { controlPanel } from './controlPanel';
 import { PermissionControls } from './PermissionControls';
 import { StoreControls } from './StoreControls';
-
-// Beside the body, which is the phone's frame.
-const panel = document.documentElement.appendChild(document.createElement('aside'));
-panel.id = 'dev-controls';
 
 export function DevControls() {
   const { db } = usePhone();
@@ -23,6 +20,6 @@ export function DevControls() {
       <StoreControls />
       <PermissionControls />
     </>,
-    panel,
+    controlPanel,
   );
 }

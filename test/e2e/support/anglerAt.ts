@@ -28,6 +28,9 @@ export function anglerAt(page) {
       await expect(button).toBeEnabled({ timeout: 90_000 });
     },
 
+    /** Shares a file into the app. `file` is a path or `{ name, mimeType, buffer }`. */
+    shareFile: (file) => page.getByLabel('File to share').setInputFiles(file),
+
     async write(records) {
       await page.waitForFunction(() => window.writeRecords);
       await page.evaluate((changes) => window.writeRecords(changes), records);
