@@ -18,7 +18,7 @@ export const cod: FishGuide = {
       winter: { depthM: [25, 80], structures: ['mixed-ground', 'wreck', 'deep-slope'] },
     },
   },
-  bestMonths: [1, 3, 4, 5, 10, 11, 12],
+  bestMonths: [1, 2, 3, 4, 10, 11, 12],
   spawningMonths: [1, 2, 3, 4, 5],
   eats: [
     { kind: 'fish', id: 'herring' },

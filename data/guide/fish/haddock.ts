@@ -61,8 +61,8 @@ export const haddock: FishGuide = {
       shockLeader: {
         material: 'mono',
         lengthCm: [800, 1000],
-        strengthKg: [27, 32],
-        diameterMm: [0.7, 0.75],
+        strengthKg: [32, 36],
+        diameterMm: [0.75, 0.8],
       },
       leader: {
         material: 'mono',

@@ -80,7 +80,7 @@ export const halibut: FishGuide = {
       },
       hook: { type: 'circle', sizes: ['10/0', '14/0'] },
       sinkerG: [250, 450],
-      rig: 'sliding-boom',
+      rig: 'flying-collar',
       offerings: [{ kind: 'bait', id: 'deadbait', amount: { lengthCm: [25, 35] } }],
     },
     {

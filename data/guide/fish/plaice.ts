@@ -103,6 +103,7 @@ export const plaice: FishGuide = {
           weightG: [40, 80],
           retrieves: ['bottom-drag', 'lift-and-drop'],
         },
+        { kind: 'bait', id: 'ragworm', amount: { lengthCm: [5, 8] } },
       ],
     },
   ],

@@ -120,12 +120,12 @@ export const redDrum: FishGuide = {
       shockLeader: {
         material: 'mono',
         lengthCm: [750, 900],
-        strengthKg: [36, 36],
+        strengthKg: [36, 45],
         diameterMm: [0.8, 0.9],
       },
       leader: { material: 'mono', lengthCm: [8, 15], strengthKg: [36, 45], diameterMm: [0.8, 1] },
       hook: { type: 'circle', sizes: ['7/0', '10/0'] },
-      sinkerG: [140, 225],
+      sinkerG: [140, 220],
       rig: 'sliding-boom',
       offerings: [
         { kind: 'bait', id: 'deadbait', amount: { lengthCm: [5, 9] } },

@@ -37,8 +37,8 @@ export const smoothHound: FishGuide = {
       shockLeader: {
         material: 'mono',
         lengthCm: [800, 1000],
-        strengthKg: [28, 36],
-        diameterMm: [0.7, 0.8],
+        strengthKg: [32, 36],
+        diameterMm: [0.75, 0.8],
       },
       leader: {
         material: 'mono',

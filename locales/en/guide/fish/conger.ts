@@ -2,7 +2,7 @@ import type { FishText } from '@/types/fishGuide';
 
 export const conger: FishText = {
   summary:
-    'The world’s heaviest eel, thick as a thigh on the deep wrecks. It swims backwards as strongly as forwards, and the fight is a tug of war.',
+    'The heaviest of all eels, thick as a thigh on the deep wrecks. It swims backwards as strongly as forwards, and the fight is a tug of war.',
   fieldMarks: [
     'The [dorsal fin](term:dorsal-fin) starts just behind the tips of the pectorals.',
     'The upper jaw is slightly longer than the lower.',

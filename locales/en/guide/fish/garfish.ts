@@ -56,7 +56,7 @@ export const garfish: FishText = {
       warm: 'Tie on an orange [shrimp fly](lure:shrimp-fly) and keep it moving just beneath the ripples.',
       bite: 'The line plucks and grows heavy. With bait, open the bail arm for a count of five; with a fly, keep winding.',
       mistake:
-        'Letting the cast land in a heap. Brake the line just before splashdown to throw the [leader](term:leader) straight.',
+        'Dropping the bait on top of the float. Brake the line just before splashdown to throw the [leader](term:leader) straight.',
     },
   },
   handling:

@@ -15,7 +15,7 @@ export const haddock: FishText = {
       'The [whiting](fish:whiting)’s spot is small and sits right at the base of the pectoral fin, and its teeth are sharp. The haddock’s blotch is out on the flank.',
   },
   habitat:
-    'Try the level sand, shell grit and clay between the reefs that [cod](fish:cod) anglers favour. From land they are within range only in fjords and sea lochs.',
+    'Try the level sand, shell grit and clay between the reefs that [cod](fish:cod) anglers favour. From land they are seldom within range except in fjords and sea lochs.',
   seasons: {
     spring:
       'They [spawn](term:spawning) on offshore banks at around {100 m}, and bite greedily once it is over.',

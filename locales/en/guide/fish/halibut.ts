@@ -11,7 +11,7 @@ export const halibut: FishText = {
   ],
   lookAlikes: {
     turbot:
-      'A [turbot](fish:turbot) is as wide as a dinner plate is round, faces the other way and has bony lumps in its skin. Halibut are smooth and far longer than they are broad.',
+      'A [turbot](fish:turbot) is as round as a dinner plate, faces the other way and has bony lumps in its skin. Halibut are smooth and far longer than they are broad.',
   },
   habitat:
     'Sand and gravel swept by strong current: sounds between islands, fjord mouths and plateaus next to deep water. Where small [saithe](fish:saithe) gather over such ground, halibut lie beneath.',
@@ -59,7 +59,7 @@ export const halibut: FishText = {
       warm: 'Try a shallow bay near a river mouth on the evening [flood](term:flood), changing the bait every half hour.',
       bite: 'A couple of taps, and then the reel screams. Tighten up as the run steadies and lean into it.',
       mistake:
-        'Leaving the reel in full tension on the tripod. Slacken the [drag](term:drag), or the rod goes to sea.',
+        'Leaving the rod on its tripod with the [drag](term:drag) tight. A halibut will take the lot out to sea.',
     },
   },
   handling:

@@ -40,7 +40,7 @@ export const horseMackerel: FishText = {
       warm: 'When they dimple the surface, go down to {1 g} and wind just under it as slowly as you can.',
       bite: 'A single faint tick, or the lure’s weight disappears. Set the hook with a quick turn of the wrist.',
       mistake:
-        'A tight [drag](term:drag). The sides of the mouth are thin as tissue and rip under a firm pull.',
+        'Screwing the [drag](term:drag) down. The sides of the mouth are thin as tissue and rip under a firm pull.',
     },
     feathering: {
       summary:

@@ -58,5 +58,5 @@ export const ling: FishText = {
   handling:
     'Never put a hand in the mouth or deep under the gills; use long pliers. [Barotrauma](term:barotrauma) pushes the stomach out of nearly every ling, and few survive release. Catch what you will eat and then fish for something else.',
   rules:
-    'EU and British waters have a minimum size, and Sweden has at times protected the species. The slimmer, big-eyed blue ling of very deep water is depleted and may have rules of its own. Some wrecks and coral reefs are closed to fishing.',
+    'EU and British waters have a minimum size, and the species is red-listed in Sweden. The slimmer, big-eyed blue ling of very deep water is depleted and may have rules of its own. Some wrecks and coral reefs are closed to fishing.',
 };

@@ -35,7 +35,7 @@ export const mackerel: FishText = {
         'Their teeth are tiny, so the [leader](term:leader) is only there for rocks and hard casting.',
       cold: 'Let the jig sink almost to the bottom off the deepest point. Bring it up in slow sweeps with long falls.',
       mild: 'Use a [countdown](term:countdown) of five, then ten, then fifteen until you are hit. Repeat that count, as the whole [shoal](term:shoal) swims at one level.',
-      warm: 'Cast beyond any splashing and wind fast as soon as the lure lands. You cannot outrun a mackerel.',
+      warm: 'Cast beyond any splashing and wind fast as soon as the lure lands. No reel is too quick for a mackerel.',
       bite: 'A jolt and then a buzzing, sideways run. The fish hooks itself; just keep the line tight.',
       mistake:
         'Fishing only the top {2 m}. With nothing showing, they are usually well below that.',

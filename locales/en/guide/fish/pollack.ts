@@ -47,7 +47,7 @@ export const pollack: FishText = {
       summary:
         'The standard way to drift a wreck. The long boom of the [flying collar](rig:flying-collar) keeps a light lure away from the lead on the way down.',
       leaderNote: 'Length lets the lure swim freely, far behind the ironmongery.',
-      cold: 'Wind twenty slow turns up from the bottom and drop again. Dark red and black worms show well from below.',
+      cold: 'Wind twenty slow turns up from the bottom and drop again. Dark red and black [plastic worms](lure:ribbon-worm) show well from below.',
       mild: 'Retrieve smoothly for up to fifty turns, counting as you go. Takes tend to come at the same number on each [drift](term:drift).',
       warm: 'Go down a size and wind faster, right up to midwater over the top of a pinnacle.',
       bite: 'It feels as if the lure has picked up weed. Never [strike](term:strike): keep the same pace until the rod is dragged over.',
@@ -61,7 +61,7 @@ export const pollack: FishText = {
         'With a weaker [hooklink](term:hooklink), a [snag](term:snag) costs the hook and spares the float.',
       cold: 'Fish a head-hooked [ragworm](bait:ragworm) deep against a harbour wall. Expect small fish.',
       mild: 'Set a [sand eel](bait:sand-eel) to pass {1 m} above the weed and let the current take it round the point.',
-      warm: 'Start deep in the afternoon and lower the [stop knot](knot:stop-knot) by an arm’s length every half hour towards dark.',
+      warm: 'Start deep in the afternoon and fish an arm’s length shallower every half hour as the light goes.',
       bite: 'The float goes down and keeps going. Close the bail arm, wind tight and lift hard.',
       mistake:
         'Letting a great bow of line form. By the time you have gathered it, the fish has gone to ground.',

@@ -55,7 +55,7 @@ export const seaBass: FishText = {
     },
     jigging: {
       summary:
-        '[Drift](term:drift) over sandbanks, reefs and wrecks with a [soft sand eel](lure:soft-sand-eel). Allow about {2 g} of [jig head](term:jig-head) for each {1 m} of depth.',
+        '[Drift](term:drift) over sandbanks, reefs and wrecks with a [soft sand eel](lure:soft-sand-eel). Allow about {20 g} of [jig head](term:jig-head) for every {10 m} of depth.',
       leaderNote:
         'Clear offshore water calls for a long [leader](term:leader) between the [braid](term:braid) and the lure.',
       cold: 'Hold the lure {1 m} above deep ground, straight under the boat, and barely move it. Leave tightly packed [spawning](term:spawning) [shoals](term:shoal) alone.',

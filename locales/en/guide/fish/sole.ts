@@ -34,7 +34,8 @@ export const sole: FishText = {
       mild: 'Thread on just enough [ragworm](bait:ragworm) to cover the hook, and leave a slight bow in the line. Do not move it for a quarter of an hour.',
       warm: 'Drop one rig at the very foot of the shingle. Bait a spare while you wait, since [crabs](prey:shore-crab) work fast on such nights.',
       bite: 'One or two rattles, a long silence, then a stronger pull. Sit on your hands until that pull comes.',
-      mistake: 'Any hook bigger than a size 4. Even a specimen cannot manage it.',
+      mistake:
+        'Ordinary beach hooks. Anything bigger than a size 4 is a struggle even for a large sole.',
     },
     'boat-bait': {
       summary:
@@ -51,5 +52,5 @@ export const sole: FishText = {
   handling:
     'A sole is all muscle and arches out of a bare hand, so hold it in a wet cloth over a bucket. If it is going back and the hook is hidden, snip the line close.',
   rules:
-    'A minimum size applies throughout EU and British seas. Belgium and France add rules such as catch limits or clipping the tail of each fish kept.',
+    'A minimum size applies throughout EU and British seas. Some coasts add a catch limit, and France has each kept fish marked by clipping its tail.',
 };

@@ -55,7 +55,7 @@ export const stripedBass: FishText = {
     },
     vertical: {
       summary:
-        'For fish that show on the sounder in {8 m} or more. Use a slim [pirk](lure:pirk), the diamond jig of the party boats, at sea and a [jigging spoon](lure:jigging-spoon) in lakes.',
+        'For fish that show on the sounder in {8 m} or more. Use a slim [pirk](lure:pirk), the diamond jig of the party boats, at sea and a [jigging spoon](lure:jigging-spoon) in lakes. Off the Atlantic coast, stay inside state waters.',
       leaderNote:
         'Choose the thin end of the range for clear reservoirs and the thick end for reefs.',
       cold: 'Hold the lure almost motionless just above the marks. Stripers feed upwards and will not go down for it.',

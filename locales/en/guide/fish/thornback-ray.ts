@@ -38,7 +38,7 @@ export const thornbackRay: FishText = {
       summary:
         'A plain ledger from an anchored boat. In less than {15 m}, [uptiding](term:uptiding) with a grip lead puts the bait outside the noise of the hull.',
       leaderNote:
-        'About an arm’s span of heavy [monofilament](term:monofilament) keeps the tail thorns off your [braid](term:braid).',
+        'A good length of heavy [monofilament](term:monofilament) keeps the tail thorns off your [braid](term:braid).',
       cold: 'Fish a matchbox-sized chunk in the deepest hole, through the slower half of the tide.',
       mild: 'Position the boat so that the baits lie where the bank meets the flat. Use enough lead that nothing rolls.',
       warm: 'If dogfish seize every fish bait, put on crab and try the edge of rougher ground.',

@@ -27,7 +27,7 @@ export const whiting: FishText = {
       'Numbers hold up until about January. When [sprats](prey:sprat) come in, whiting rise after them and ignore bottom baits.',
   },
   rhythm:
-    'An empty beach can fill with whiting within minutes of nightfall. They like a calm sea and a making tide.',
+    'An empty beach can fill with whiting within minutes of nightfall. They like a calm sea and a rising tide.',
   diet: '[Brown shrimps](prey:brown-shrimp) above all when young, then [sprats](prey:sprat), [sand eels](prey:sand-eel) and [gobies](prey:goby). They readily eat smaller whiting.',
   setups: {
     surfcasting: {

@@ -31,7 +31,7 @@ export const wolffish: FishText = {
         'Knock on the door with a baited [pirk](lure:pirk). Wolffish come to the sound of metal on stone, and an orange or luminous [octopus skirt](lure:octopus-skirt) gives them a target.',
       leaderNote: 'The teeth mash line instead of slicing it, so thickness is what counts.',
       cold: 'Thump the bottom three times, then let the [pirk](lure:pirk) lie there for as long as the boat allows.',
-      mild: 'Keep up a steady tapping, lifting no more than {20-30 cm}. Reverse gently into the wind to stay over the place.',
+      mild: 'Keep up a steady tapping, lifting no more than {20-30 cm}. Pay out a little line each time, to knock on the same spot.',
       warm: 'Leave the sunlit shallows and pound shell beds at {50-80 m}.',
       bite: 'A grinding heaviness, much like a [snag](term:snag) that nods. Wait three seconds and [strike](term:strike) very hard, as the mouth is nearly all bone.',
       mistake: 'Working the lure high, which only catches [cod](fish:cod).',
@@ -59,7 +59,7 @@ export const wolffish: FishText = {
     },
   },
   handling:
-    'It can twist round to its own tail and bite through a boot, and the jaws still snap after death. Hold it firmly behind the head and use the longest pliers you have. Cut the line sooner than reach for a deep hook.',
+    'It can twist round to its own tail and sink its teeth into a boot, and the jaws still snap after death. Hold it firmly behind the head and use the longest pliers you have. Cut the line sooner than reach for a deep hook.',
   rules:
     'Wolffish may not be kept in United States waters and are a species of concern in Canada. They are scarce in the North Sea and off Sweden, so return them there. Northern Norway and Iceland have healthier stocks and fewer limits.',
 };

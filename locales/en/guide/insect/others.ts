@@ -3,7 +3,7 @@ import type { ForageText } from '@/types/forage';
 export const OTHER_INSECT_TEXT = {
   midge: {
     summary:
-      'The non-biting midges are the most important insects in still water. Some kind emerges on every day that a lake is free of ice.',
+      'The non-biting midges are the most important insects in still water. Some kind emerges on almost any day that a lake is free of ice.',
     fieldMarks: [
       'Like a mosquito without the needle, in black, olive, red or ginger.',
       'Two clear wings, shorter than the body.',

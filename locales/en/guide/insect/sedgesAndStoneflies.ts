@@ -78,7 +78,7 @@ export const SEDGE_AND_STONEFLY_TEXT = {
     summary:
       'A small, bright stonefly that is on the wing in summer daylight. Trout and [grayling](fish:grayling) turn to it when few mayflies are about.',
     fieldMarks: [
-      'A slim yellow body with two short tails.',
+      'A slim yellow body with two tails.',
       'Yellow-green wings held flat at rest, never upright.',
       'A slow, whirring flight in which all four wings show.',
     ],
