@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { openEntry } from '@/components/guide/openEntry';
 import { Steps } from '@/components/guide/Steps';
 import { KnotThumb } from '@/components/knots/KnotThumb';
+import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { Notice } from '@/components/ui/Notice';
 import { FISH_GUIDES } from '@/data/guide/fish';
 import { KNOTS } from '@/data/guide/knots';
 import { RIGS } from '@/data/guide/rigs';
@@ -21,6 +20,7 @@ import { useGuideText } from '@/hooks/useGuideText';
 import type { FishId, RigId } from '@/types/guideIds';
 import { MINUTE_MS } from '@/utils/time';
 
+import { EffortLine } from './EffortLine';
 import { RigCatches } from './RigCatches';
 import { RigDiagram } from './RigDiagram';
 import { TyingAdvice } from './TyingAdvice';
@@ -45,13 +45,11 @@ export function RigScreen({ id, fishId, method }: RigScreenProps) {
     <Screen
       title={format.name(rig)}
       subtitle={
-        setup && (
-          <Text variant="small" tone="soft">
-            {t('rigs.sizedFor', { fish: format.name(SPECIES[fishId]) })}
-          </Text>
-        )
+        <EffortLine
+          effort={effort}
+          note={setup && t('rigs.sizedFor', { fish: format.name(SPECIES[fishId]) })}
+        />
       }
-      action={<Tag label={effort} />}
     >
       <RigDiagram rig={rig} />
       {hasWire(rig.parts) && !hasWire(RIGS[id].parts) && (

@@ -136,6 +136,14 @@ function fitLoad(parts: readonly RigPart[], { sinkerG }: Setup): readonly RigPar
   return [...parts.slice(0, lastJoin), ...added, ...parts.slice(lastJoin + 1)];
 }
 
+/** Replaces the swivel with a knot when the first offering is a mormyshka, which a swivel outweighs. */
+function fitMormyshka(parts: readonly RigPart[], { offerings }: Setup): readonly RigPart[] {
+  if (offerings[0].id !== 'mormyshka') return parts;
+  return parts.map((part) =>
+    part.kind === 'link' && part.type === 'swivel' ? { kind: 'knot', knot: 'surgeons' } : part,
+  );
+}
+
 /** Chooses every knot afresh for the lines that now meet at it. A branch starts on `parent`. */
 function retie(parts: readonly RigPart[], parent?: LinePart): RigPart[] {
   return parts.map((part, index): RigPart => {
@@ -169,7 +177,7 @@ function withSnap(part: RigPart): RigPart[] {
 
 /** The rig as it is tied for one species: its lines, weight, hook and offering, and knots to suit. */
 export function sizeRig(rig: Rig, setup: Setup): Rig {
-  const fitted = [fitShockLeader, fitTippet, fitLoad].reduce(
+  const fitted = [fitShockLeader, fitTippet, fitLoad, fitMormyshka].reduce(
     (parts, fit) => fit(parts, setup),
     rig.parts,
   );

@@ -88,8 +88,12 @@ export function hookGlyph(part: HookPart, heldDeg?: number): LabelledGlyph {
     return knot ? [{ part: { kind: 'knot', knot }, anchor: eye }, lure] : [lure];
   };
   if (part.mount === 'standing') {
+    // Art with `comesHooked` is drawn point down, so it is mirrored vertically.
     return {
-      shapes: [...moved(art.shapes, 0, 22), stroke('M0 20v4', 3.4)],
+      shapes: [
+        ...transformed(art.shapes, `translate(0 22) scale(1 ${art.comesHooked ? -1 : 1})`),
+        stroke('M0 20v4', 3.4),
+      ],
       height: 24,
       callouts: calloutsAt([22, 3], [art.lowest[0] - 4, 22 + art.lowest[1]]),
     };

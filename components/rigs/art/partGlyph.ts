@@ -39,6 +39,13 @@ const ROOTS: Record<BranchPart['type'], { shapes: Shape[]; anchor: Point; end: P
   },
 };
 
+function createArmGlyph(part: RigPart, { type }: BranchPart): LabelledGlyph {
+  // A stiff loop holds a hook out from the line, where a snood lets it hang.
+  if (part.kind === 'hook') return hookGlyph(part, type === 'dropper-loop' ? 48 : 90);
+  if (part.kind !== 'line' || type !== 'pulley') return partGlyph(part);
+  return { shapes: [], height: 100, callouts: [{ part, anchor: [2, 44] }] };
+}
+
 function branchGlyph(branch: BranchPart): LabelledGlyph {
   const { type, count, parts } = branch;
   const root = ROOTS[type];
@@ -47,16 +54,14 @@ function branchGlyph(branch: BranchPart): LabelledGlyph {
   const arm = [...root.shapes];
   const callouts: Callout[] = [{ part: branch, anchor: root.anchor }];
   for (const part of parts) {
-    // A stiff loop holds a hook out from the line, where a snood lets it hang.
-    const glyph =
-      part.kind === 'hook' ? hookGlyph(part, parts.length === 1 ? 40 : 90) : partGlyph(part);
+    const glyph = createArmGlyph(part, branch);
     arm.push(...moved(part.kind === 'line' ? drawLine(part, 0, glyph.height) : glyph.shapes, x, y));
     for (const callout of glyph.callouts) {
       callouts.push({ ...callout, anchor: [x + callout.anchor[0], y + callout.anchor[1]] });
     }
     y += glyph.height;
   }
-  const pitch = y + (count > 1 ? 14 : 0);
+  const pitch = count > 1 ? Math.max(y + 14, 76) : y;
   const height = pitch * count;
   const shapes = Array.from({ length: count }, (_, index) => moved(arm, 0, index * pitch)).flat();
   // The line above ends at a pulley, and the leg that hangs beside the arm is the rig body.

@@ -78,7 +78,7 @@ export function onJigHead(body: readonly Shape[], hasStinger = false): LureArt {
     hangDeg: 0,
     middle: [76, 14],
     hookAt: [36, -1],
-    lowest: [0, hasStinger ? 32 : 26],
+    lowest: [74, hasStinger ? 32 : 26],
   };
 }
 

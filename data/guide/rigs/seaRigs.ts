@@ -180,18 +180,14 @@ export const SEA_RIGS = {
     parts: [
       mainLine('braid', { mm: [0.2, 0.25], kg: [14, 20] }),
       link('swivel', 'uni'),
-      length('body', 'mono', { cm: [130, 180], mm: [0.6, 0.7], kg: [20, 27] }),
+      length('leader', 'mono', { cm: [120, 150], mm: [0.5, 0.6], kg: [14, 20] }),
       {
         kind: 'branch',
         type: 'dropper-loop',
         count: 2,
         tie: 'dropper-loop',
-        parts: [
-          length('snood', 'mono', { cm: [20, 35], mm: [0.4, 0.5], kg: [10, 14] }),
-          hook('long-shank', ['1', '3/0'], bait('mackerel-strip', { lengthCm: [4, 8] }), {
-            tie: 'uni',
-          }),
-        ],
+        spacingCm: [35, 60],
+        parts: [hook('long-shank', ['1', '3/0'], bait('mackerel-strip', { lengthCm: [4, 8] }))],
       },
       weight('boat-lead', [110, 280], { tie: 'figure-eight-loop' }),
     ],

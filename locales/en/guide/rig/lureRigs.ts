@@ -80,7 +80,7 @@ export const LURE_RIGS = {
       'Thread the bullet weight on to the main line, point first, and then the bead.',
       'Tie a [swivel](term:swivel) to the main line with a [uni knot](knot:uni).',
       'Tie the [leader](term:leader) to the other eye. Make it weaker than the main line, and longer in clear water.',
-      'Tie on an [offset hook](term:offset-hook) and mount the lure with its point hidden, as on the [Texas rig](rig:texas).',
+      'Tie on an [offset hook](term:offset-hook) and mount the lure with its point hidden, as on the [Texas rig](rig:texas). For a dead bait, use a long-shanked hook and leave its point showing.',
     ],
     mistake:
       'Striking straight up, which only lifts the weight. Wind down until you feel the fish, then sweep the rod to the side.',
@@ -112,8 +112,8 @@ export const LURE_RIGS = {
     summary:
       'A short rig for working a lure straight down through a hole. The [swivel](term:swivel) takes out the twist that would make the lure spin at rest. Go only on ice that you have tested, with ice picks round your neck and with company.',
     steps: [
-      'Tie a very small swivel to the main line. Leave it out with a tiny [mormyshka](lure:mormyshka), which fishes best on one fine line.',
-      'Add the [leader](term:leader) to the other eye.',
+      'Tie a very small swivel to the main line. With a tiny [mormyshka](lure:mormyshka), use a [surgeon’s knot](knot:surgeons) in its place.',
+      'Add the [leader](term:leader): wire for [pike](fish:pike), and otherwise a line no stronger than the main line, so that a snag costs only the lure.',
       'Fasten the lure by its top eye. A [balance jig](lure:balance-jig) should hang level.',
       'Lower it until the line goes slack, then wind up about {30 cm} and start there.',
     ],

@@ -7,7 +7,7 @@ export const SEA_RIGS = {
     steps: [
       'Thread the main line through the boom, starting at the end with the clip, and hang the lead on the clip.',
       'Add a bead, then tie on a [swivel](term:swivel) with a [uni knot](knot:uni).',
-      'Tie on the trace and the hook, and thread the lure on straight.',
+      'Tie on the trace and the hook, and mount the lure or bait straight, so that it does not spin.',
       'Put the lure in the water first and lower the rig steadily. When it touches bottom, wind up slowly and count the turns to each take.',
     ],
     mistake:
@@ -67,9 +67,9 @@ export const SEA_RIGS = {
     summary:
       'The lead is at the bottom and two baits stand out above it, clear of [snags](term:snag) and crabs. Bites come straight up the line. Use it at anchor or on a slow [drift](term:drift) for [haddock](fish:haddock), [whiting](fish:whiting) and [black bream](fish:black-bream), or tied heavier for [ling](fish:ling).',
     steps: [
-      'Tie two short [dropper loops](knot:dropper-loop) in the rig body, further apart than a [snood](term:snood) is long.',
+      'Tie two [dropper loops](knot:dropper-loop) of {10-15 cm} in a stiff nylon [leader](term:leader), far enough apart that the baits cannot meet.',
       'Tie a [swivel](term:swivel) to the top. At the bottom, loop on the lead with a [figure-of-eight loop](knot:figure-eight-loop).',
-      'Tie a hook to each snood and join the snoods to the dropper loops, [loop to loop](knot:loop-to-loop).',
+      'Push each loop through the eye of a hook and over its bend. If the doubled line is too thick, loop on a short [snood](term:snood) and tie the hook to that.',
       'Over rough ground, hang the lead from a short piece of weaker line, so that a snag costs only the lead.',
     ],
     mistake:
