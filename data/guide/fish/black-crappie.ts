@@ -80,7 +80,7 @@ export const blackCrappie: FishGuide = {
       method: 'float',
       from: 'bank-or-boat',
       waters: ['lake', 'river'],
-      rod: { type: 'spinning', lengthM: [2.4, 3.3], loadG: [1, 10] },
+      rod: { type: 'spinning', lengthM: [2.4, 3.3], loadG: [0.9, 10] },
       reel: { type: 'spinning', size: [1000, 2000] },
       line: { material: 'mono', diameterMm: [0.2, 0.23], strengthKg: [2.7, 3.6] },
       leader: {

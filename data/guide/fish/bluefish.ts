@@ -70,7 +70,7 @@ export const bluefish: FishGuide = {
       rod: { type: 'spinning', lengthM: [2.4, 3], loadG: [25, 85] },
       reel: { type: 'spinning', size: [5000, 6000] },
       line: { material: 'braid', diameterMm: [0.23, 0.28], strengthKg: [17, 20] },
-      leader: { material: 'wire', lengthCm: [15, 25], strengthKg: [18, 27] },
+      leader: { material: 'wire', lengthCm: [20, 30], strengthKg: [18, 27] },
       hook: { type: 'single', sizes: ['4/0', '6/0'] },
       rig: 'wire-trace',
       offerings: [

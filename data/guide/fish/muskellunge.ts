@@ -77,7 +77,7 @@ export const muskellunge: FishGuide = {
       rod: { type: 'casting', lengthM: [2.5, 2.75], loadG: [80, 280] },
       reel: { type: 'baitcaster', size: [400, 500] },
       line: { material: 'braid', diameterMm: [0.43, 0.46], strengthKg: [36, 45] },
-      leader: { material: 'wire', lengthCm: [30, 40], strengthKg: [75, 110] },
+      leader: { material: 'wire', lengthCm: [40, 50], strengthKg: [75, 110] },
       hook: { type: 'treble', sizes: ['4/0', '8/0'] },
       rig: 'wire-trace',
       offerings: [

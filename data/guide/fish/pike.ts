@@ -92,7 +92,7 @@ export const pike: FishGuide = {
       rod: { type: 'casting', lengthM: [1.9, 2.4], loadG: [40, 130] },
       reel: { type: 'baitcaster', size: [300, 400] },
       line: { material: 'braid', diameterMm: [0.32, 0.36], strengthKg: [27, 36] },
-      leader: { material: 'wire', lengthCm: [30, 45], strengthKg: [35, 45] },
+      leader: { material: 'wire', lengthCm: [40, 50], strengthKg: [35, 45] },
       hook: { type: 'treble', sizes: ['1', '3/0'] },
       rig: 'wire-trace',
       offerings: [

@@ -31,7 +31,8 @@ export const asp: FishText = {
     spinning: {
       summary:
         'Compact, silver lures reach fish that keep their distance. Choose a reel that takes in at least {90 cm} of line a turn.',
-      leaderNote: 'No wire is needed, but it must absorb a collision at full speed.',
+      leaderNote:
+        'It must absorb a collision at full speed. Asp cannot cut it, but add fine wire among pike.',
       cold: 'Hop a [tail spinner](lure:tail-spinner) through the deep hole behind a groyne, slowly for once.',
       mild: 'Let a [sinking minnow](lure:sinking-minnow) drop for three seconds and bring it quickly across the [seam](term:seam).',
       warm: 'Cast {10 m} beyond a splash and start winding flat out as the lure lands. Keep it in the top {30 cm}.',

@@ -22,7 +22,7 @@ export const conger: FishText = {
       'Fresh [mackerel](fish:mackerel) and small tides make for the best wreck trips. Ripe adults leave for the deep ocean, [spawn](term:spawning) once and die.',
     autumn: 'They range more widely over open ground, and the shore gives up its largest fish.',
     winter:
-      'Mild, calm nights are still worth a try from deep rock marks. A hard frost ends it in the shallows.',
+      'Mild, calm nights are still worth a try from deep rock marks. A hard frost ends the fishing in the shallows.',
   },
   rhythm:
     'In shallow water they emerge at nightfall and hunt hardest for the next two hours. On deep wrecks they feed by day, as the tide slackens.',

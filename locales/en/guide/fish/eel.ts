@@ -6,12 +6,12 @@ export const eel: FishText = {
   fieldMarks: [
     'A snake-like body with one continuous fin round the tail.',
     'The lower jaw is longer than the upper.',
-    'The [dorsal fin](term:dorsal-fin) begins far behind the small, round breast fins.',
+    'The [dorsal fin](term:dorsal-fin) begins far behind the small, round pectoral fins.',
     'Olive and yellow while growing; black and silver, with large eyes, when ready to leave.',
   ],
   lookAlikes: {
     conger:
-      'On a [conger](fish:conger) the top jaw is the longer, and the back fin starts just behind the tips of the breast fins. Check every small one from a harbour or estuary.',
+      'On a [conger](fish:conger) the top jaw is the longer, and the back fin starts just behind the tips of the pectoral fins. Check every small one from a harbour or estuary.',
   },
   habitat:
     'Anywhere that it can reach from the sea, including ponds with no visible inlet. It spends the day in mud, stonework and roots.',
@@ -53,5 +53,5 @@ export const eel: FishText = {
   handling:
     'Lay it on its back on a wet [mat](term:unhooking-mat) and stroke it straight, and it will go quiet. If you cannot see the hook, cut the line at the lips and never probe. Keep its blood out of your eyes and any cuts.',
   rules:
-    'Fishing for eel, or keeping one, is banned in many countries and throughout EU seas. A few inland waters still allow it under tight limits. Unless you have checked, assume that it must go back at once.',
+    'Angling for eel, or keeping one, is banned in many countries and throughout EU seas. A few inland waters still allow it under tight limits. Unless you have checked, assume that it must go back at once.',
 };

@@ -19,7 +19,7 @@ export const garfish: FishText = {
     autumn:
       'Well-fed fish pass the headlands and narrows in September on their way out to the Atlantic.',
     winter:
-      'They spend it in the open ocean west of the British Isles. Only the mildest coasts keep a few.',
+      'They spend the winter in the open ocean west of the British Isles. Only the mildest coasts keep a few.',
   },
   rhythm:
     'One of the few fish that bite best at noon under a blue sky. Cloud, cold wind and darkness all put them down.',

@@ -74,7 +74,7 @@ export const lakeTrout: FishText = {
       warm: 'Save the marks of your winter humps. The deepest of them hold trout in high summer too.',
       bite: 'A slam, or the lure goes weightless as the fish overtakes it. Reel down quickly before you lift.',
       mistake:
-        'Forcing a green fish into the hole. Wait for the bubbles it burps up as it tires, then steer the head in.',
+        'Forcing a fish into the hole while it is still full of fight. Wait for the bubbles it burps up as it tires, then steer the head in.',
     },
   },
   handling:

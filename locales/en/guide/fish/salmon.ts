@@ -13,7 +13,7 @@ export const salmon: FishText = {
     'sea-trout':
       'A salmon’s tail is concave and flares from a slender wrist. A [sea trout](fish:sea-trout) is thicker there, with a straight tail edge and many more spots low on the side.',
     'brown-trout':
-      'A young salmon has blue-grey thumb marks, a forked tail, long breast fins and a plain [adipose fin](term:adipose-fin). A small [brown trout](fish:brown-trout) is stouter and more heavily spotted.',
+      'A young salmon has blue-grey thumb marks, a forked tail, long pectoral fins and a plain [adipose fin](term:adipose-fin). A small [brown trout](fish:brown-trout) is stouter and more heavily spotted.',
   },
   habitat:
     'Clean, fast rivers around the North Atlantic and Baltic, and a few great lakes. It rests in steady flow beside boulders and at the necks and tails of pools, using the same lies year after year.',

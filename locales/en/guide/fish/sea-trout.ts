@@ -81,7 +81,7 @@ export const seaTrout: FishText = {
     },
   },
   handling:
-    'Silver fish shed scales at a touch, so unhook them in a rubber net without lifting or beaching them. Return coloured fish and [kelts](term:kelt), which are poor eating and carry the next generation.',
+    'Silver fish shed scales at a touch, so unhook them in a rubber net without lifting or beaching them. Return coloured fish, which are about to spawn, and [kelts](term:kelt), which may spawn again. Both are poor eating.',
   rules:
     'Look up the minimum size, the autumn and winter closure, and the no-fishing zones around stream mouths. Rivers often need a migratory fish licence. In some areas only fish with a clipped [adipose fin](term:adipose-fin) may be kept.',
 };

@@ -2,7 +2,7 @@ import type { FishText } from '@/types/fishGuide';
 
 export const tusk: FishText = {
   summary:
-    'A thickset, leathery fish of deep northern rock, known too as torsk or cusk. It fights little, but its firm flesh is often compared to lobster.',
+    'A thickset, leathery fish of deep northern rock, known in America as cusk. It fights little, but its firm flesh is often compared to lobster.',
   fieldMarks: [
     'A single [dorsal fin](term:dorsal-fin) runs the whole length of the back.',
     'The fins are banded in black and rimmed with white.',

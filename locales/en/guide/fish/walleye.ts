@@ -41,7 +41,7 @@ export const walleye: FishText = {
       warm: 'Pop a [paddle tail](lure:paddle-tail-shad) sharply out of the edge of the weed and let it crash to the sand.',
       bite: 'A light tick, or a feeling that the jig has picked up a leaf. Snap the rod up without waiting.',
       mistake:
-        'Fishing memories. If the sounder or ten minutes of casting shows nothing, go to the next point.',
+        'Staying where they were last week. If the sounder or ten minutes of casting shows nothing, go to the next point.',
     },
     float: {
       summary:
