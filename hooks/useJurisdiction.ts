@@ -1,0 +1,19 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { findJurisdiction } from '@/services/findJurisdiction';
+import type { JurisdictionId } from '@/types/jurisdiction';
+import type { Position } from '@/types/measures';
+
+/** Returns `undefined` while loading, and `null` if `position` is `null` or in no jurisdiction. */
+export function useJurisdiction(
+  position: Position | null | undefined,
+): JurisdictionId | null | undefined {
+  const { data, isError } = useQuery({
+    queryKey: ['jurisdiction', position?.lat, position?.lon],
+    queryFn: position ? () => findJurisdiction(position) : skipToken,
+    networkMode: 'always',
+    staleTime: Infinity,
+    retry: false,
+  });
+  return position === null || isError ? null : data;
+}

@@ -1,0 +1,15 @@
+import type { LocalDate } from '@/types/measures';
+
+import { addDays } from './localTime';
+import { DAY_MS } from './time';
+
+/** Returns 0 for equal dates, and a negative count if `endDate` is the earlier one. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns every date from `startDate` to `endDate`, inclusive. */
+export function listDates(startDate: LocalDate, endDate: LocalDate): LocalDate[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(startDate, index));
+}
