@@ -25,6 +25,8 @@ const LOOKUP_COLUMNS: { [Kind in RecordKind]: LookupColumn<RecordFields[Kind]>[]
     { name: 'trip_id', type: 'string', isIndexed: true, from: (fish) => fish.tripId },
   ],
   lures: [],
+  licences: [],
+  plans: [],
 };
 
 /** A tombstone has no fields, and so empty lookups. */

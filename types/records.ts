@@ -1,5 +1,7 @@
 import type { FishId, LureId, RetrieveId } from './guideIds';
-import type { Instant, Position } from './measures';
+import type { JurisdictionId } from './jurisdiction';
+import type { Instant, LocalDate, Position } from './measures';
+import type { RegionId } from './region';
 import type { TideState, WaterKind, WaterTempOrigin } from './water';
 
 /** What sync needs to know of any record. A delete is an edit that sets `deletedAt`. */
@@ -106,12 +108,49 @@ export interface BoxLureFields {
   createdAt: Instant;
 }
 
+export interface LicenceFields {
+  title: string;
+  /** `null` is any other country. */
+  jurisdictionId: JurisdictionId | null;
+  /** The state, district or water that it applies to, as the angler typed it. May be empty. */
+  region: string;
+  validFrom: LocalDate;
+  /** Inclusive. `null` for a licence that never expires. */
+  validTo: LocalDate | null;
+  /** The media key of the PDF. */
+  fileKey: string;
+  createdAt: Instant;
+}
+
+export type PlanDestination =
+  { kind: 'region'; regionId: RegionId } | { kind: 'spot'; spotId: string };
+
+export interface ChecklistEntry {
+  id: string;
+  item: string;
+  done: boolean;
+}
+
+export interface PlanFields {
+  destination: PlanDestination;
+  startDate: LocalDate;
+  /** Inclusive. */
+  endDate: LocalDate;
+  /** The main target comes first. */
+  speciesIds: [FishId, ...FishId[]];
+  checklist: ChecklistEntry[];
+  notes: string;
+  createdAt: Instant;
+}
+
 /** Every kind of record that an angler owns and that sync carries. */
 export interface RecordFields {
   spots: SpotFields;
   trips: TripFields;
   catches: CatchFields;
   lures: BoxLureFields;
+  licences: LicenceFields;
+  plans: PlanFields;
 }
 export type RecordKind = keyof RecordFields;
 
@@ -120,3 +159,5 @@ export type Spot = Saved<'spots'>;
 export type Trip = Saved<'trips'>;
 export type Catch = Saved<'catches'>;
 export type BoxLure = Saved<'lures'>;
+export type Licence = Saved<'licences'>;
+export type Plan = Saved<'plans'>;

@@ -1,15 +1,19 @@
 import { z } from 'zod';
 
 import { FISH_IDS, LURE_IDS, RETRIEVE_IDS } from '@/types/guideIds';
+import { JURISDICTION_IDS } from '@/types/jurisdiction';
 import type { Span } from '@/types/measures';
 import type { RecordFields, RecordKind } from '@/types/records';
+import { REGION_IDS } from '@/types/region';
 import { TIDE_STATES, WATER_KINDS, WATER_TEMP_ORIGINS } from '@/types/water';
+import { countDaysBetween } from '@/utils/dateRange';
 import { isTimeZone } from '@/utils/localTime';
 
 import { LIMITS } from './limits';
 
 const within = ([low, high]: Span) => z.number().min(low).max(high);
 const instant = z.int().min(Date.UTC(1900, 0)).max(Date.UTC(2200, 0));
+const localDate = z.iso.date();
 const reading = z.number().nullable();
 const name = z.string().trim().min(1).max(LIMITS.nameChars);
 const notes = z.string().max(LIMITS.notesChars);
@@ -107,4 +111,49 @@ export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordFields[Kind
       createdAt: instant,
     })
     .refine(isNamed, 'A lure needs a name or a stock type'),
+  licences: z
+    .object({
+      title: name,
+      jurisdictionId: z.enum(JURISDICTION_IDS).nullable(),
+      region: z.string().max(LIMITS.nameChars),
+      validFrom: localDate,
+      validTo: localDate.nullable(),
+      fileKey: z.uuid(),
+      createdAt: instant,
+    })
+    .refine(
+      ({ validFrom, validTo }) => validTo === null || validTo >= validFrom,
+      'validTo must not be before validFrom',
+    ),
+  plans: z
+    .object({
+      destination: z.discriminatedUnion('kind', [
+        z.object({ kind: z.literal('region'), regionId: z.enum(REGION_IDS) }),
+        z.object({ kind: z.literal('spot'), spotId: z.uuid() }),
+      ]),
+      startDate: localDate,
+      endDate: localDate,
+      speciesIds: z
+        .tuple([z.enum(FISH_IDS)], z.enum(FISH_IDS))
+        .refine(
+          (speciesIds) => speciesIds.length <= LIMITS.speciesPerPlan,
+          `speciesIds must have at most ${LIMITS.speciesPerPlan} entries`,
+        ),
+      checklist: z
+        .array(
+          z.object({
+            id: z.uuid(),
+            item: z.string().trim().min(1).max(LIMITS.checklistItemChars),
+            done: z.boolean(),
+          }),
+        )
+        .max(LIMITS.checklistEntries),
+      notes,
+      createdAt: instant,
+    })
+    .refine(
+      ({ startDate, endDate }) =>
+        endDate >= startDate && countDaysBetween(startDate, endDate) < LIMITS.planDays,
+      `startDate to endDate must span 1 to ${LIMITS.planDays} days`,
+    ),
 };
