@@ -6,6 +6,7 @@ import { usePhone } from '@/hooks/usePhone';
 
 import { controlPanel } from './controlPanel';
 import { PermissionControls } from './PermissionControls';
+import { SampleDataControls } from './SampleDataControls';
 import { StoreControls } from './StoreControls';
 
 export function DevControls() {
@@ -17,6 +18,7 @@ export function DevControls() {
 
   return createPortal(
     <>
+      <SampleDataControls />
       <StoreControls />
       <PermissionControls />
     </>,
