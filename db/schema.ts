@@ -1,12 +1,20 @@
 import { appSchema, tableSchema, type ColumnSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-import type { RecordFields, RecordKind } from '@/types/records';
+import type { ConditionsSnapshot, RecordFields, RecordKind } from '@/types/records';
+import { foldText } from '@/utils/foldText';
+import { localDateOf } from '@/utils/localTime';
 
 export type Cell = string | number | null;
 
 interface LookupColumn<Fields> extends Pick<ColumnSchema, 'name' | 'type' | 'isIndexed'> {
   from(fields: Fields): Cell;
+}
+
+function isWeatherMissing(conditions: ConditionsSnapshot | null): boolean {
+  return (
+    !conditions || [conditions.airTempC, conditions.pressureHpa, conditions.windMs].includes(null)
+  );
 }
 
 /**
@@ -19,15 +27,69 @@ const LOOKUP_COLUMNS: { [Kind in RecordKind]: LookupColumn<RecordFields[Kind]>[]
     { name: 'start', type: 'number', isIndexed: true, from: (trip) => trip.start },
     { name: 'state', type: 'string', isIndexed: true, from: (trip) => trip.state },
     { name: 'spot_id', type: 'string', isIndexed: true, from: (trip) => trip.spotId },
+    { name: 'local_date', type: 'string', from: (trip) => localDateOf(trip.start, trip.timeZone) },
+    { name: 'species_id', type: 'string', from: (trip) => trip.targetSpeciesId },
+    { name: 'search_text', type: 'string', from: (trip) => foldText(trip.notes) },
+    {
+      name: 'needs_weather',
+      type: 'number',
+      from: ({ state, spotId, conditions }) =>
+        Number(state === 'ended' && spotId !== null && isWeatherMissing(conditions)),
+    },
   ],
   catches: [
     { name: 'caught_at', type: 'number', isIndexed: true, from: (fish) => fish.caughtAt },
-    { name: 'trip_id', type: 'string', isIndexed: true, from: (fish) => fish.tripId },
+    { name: 'trip_id', type: 'string', from: (fish) => fish.tripId },
+    { name: 'spot_id', type: 'string', from: (fish) => fish.spotId },
+    {
+      name: 'local_date',
+      type: 'string',
+      from: (fish) => localDateOf(fish.caughtAt, fish.timeZone),
+    },
+    { name: 'species_id', type: 'string', from: (fish) => fish.speciesId },
+    { name: 'fish_count', type: 'number', from: (fish) => fish.count },
+    { name: 'length_cm', type: 'number', from: (fish) => fish.lengthCm },
+    { name: 'lat', type: 'number', from: (fish) => fish.position?.lat ?? null },
+    { name: 'lon', type: 'number', from: (fish) => fish.position?.lon ?? null },
+    { name: 'stock_lure_id', type: 'string', from: (fish) => fish.lure?.stockId ?? null },
+    { name: 'fate', type: 'string', from: (fish) => fish.fate },
+    { name: 'photo_key', type: 'string', from: (fish) => fish.photoKey },
+    {
+      name: 'search_text',
+      type: 'string',
+      from: (fish) => foldText([fish.speciesName, fish.lure?.name, fish.notes].join(' ')),
+    },
+    {
+      name: 'needs_weather',
+      type: 'number',
+      from: ({ spotId, position, conditions }) =>
+        Number((spotId !== null || position !== null) && isWeatherMissing(conditions)),
+    },
   ],
   lures: [],
   licences: [],
   plans: [],
 };
+
+/** The column lists of SQLite's multi-column indexes, which `isIndexed` cannot declare. */
+const COMPOSITE_INDEXES: Record<string, string[]> = {
+  trips: ['local_date, start', 'needs_weather, local_date, start'],
+  catches: [
+    'local_date, caught_at',
+    'trip_id, caught_at',
+    'spot_id, local_date, caught_at',
+    'species_id, local_date, caught_at',
+    'species_id, length_cm desc, caught_at',
+    'fish_count, deleted_at, local_date',
+    'needs_weather, local_date, caught_at',
+  ],
+};
+
+function encodeCompositeIndexes(table: string): string {
+  return (COMPOSITE_INDEXES[table] ?? [])
+    .map((columns, index) => `create index ${table}_composite_${index} on ${table} (${columns});`)
+    .join('');
+}
 
 /** A tombstone has no fields, and so empty lookups. */
 export function lookupCells<Kind extends RecordKind>(
@@ -42,6 +104,7 @@ export function lookupCells<Kind extends RecordKind>(
 const recordTables = Object.entries(LOOKUP_COLUMNS).map(([kind, lookups]) =>
   tableSchema({
     name: kind,
+    unsafeSql: (sql) => sql + encodeCompositeIndexes(kind),
     columns: [
       { name: 'fields', type: 'string', isOptional: true },
       // Not `updated_at`, which the library would stamp with the device's own time.
@@ -54,7 +117,7 @@ const recordTables = Object.entries(LOOKUP_COLUMNS).map(([kind, lookups]) =>
 );
 
 /** Tables of JSON values by key that stay on this phone. */
-const SHELVES = ['forecasts'] as const;
+const SHELVES = ['forecasts', 'drafts', 'session_confirmations'] as const;
 export type ShelfName = (typeof SHELVES)[number];
 export type TableName = RecordKind | ShelfName;
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** While `when` holds, any way of leaving the screen asks first. */
-export function UnsavedGuard({ when }: { when: boolean }) {
+export function UnsavedGuard({ when, onDiscard }: { when: boolean; onDiscard?: () => unknown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -21,6 +21,7 @@ export function UnsavedGuard({ when }: { when: boolean }) {
       cancelLabel={t('common.unsaved.keep')}
       onConfirm={() => {
         setLeaving(null);
+        onDiscard?.();
         navigation.dispatch(leaving);
       }}
       onClose={() => setLeaving(null)}
