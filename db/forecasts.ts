@@ -4,7 +4,12 @@ import type { Spot } from '@/types/records';
 import type { Db } from './openDb';
 import { shelf } from './shelf';
 
-const forecasts = shelf<{ place: string; forecast: Forecast }>('forecasts');
+interface CachedForecast {
+  place: string;
+  forecast: Forecast;
+}
+
+const forecasts = shelf<CachedForecast>('forecasts');
 
 /** All that a spot's forecast depends on. */
 export function forecastPlaceOf({ lat, lon, water, tideStation }: Spot): string {
@@ -19,4 +24,14 @@ export async function readForecast(db: Db, spot: Spot): Promise<Forecast | null>
 
 export function keepForecast(db: Db, spot: Spot, forecast: Forecast): Promise<void> {
   return forecasts.write(db, spot.id, { place: forecastPlaceOf(spot), forecast });
+}
+
+/** Stores the forecasts in one write. A spot that has no entry keeps its cached forecast. */
+export function keepForecasts(db: Db, spots: Spot[], forecastsBySpotId: Record<string, Forecast>) {
+  const values = new Map<string, CachedForecast>();
+  for (const spot of spots) {
+    const forecast = forecastsBySpotId[spot.id];
+    if (forecast) values.set(spot.id, { place: forecastPlaceOf(spot), forecast });
+  }
+  return forecasts.writeMany(db, values);
 }

@@ -117,7 +117,15 @@ const recordTables = Object.entries(LOOKUP_COLUMNS).map(([kind, lookups]) =>
 );
 
 /** Tables of JSON values by key that stay on this phone. */
-const SHELVES = ['forecasts', 'drafts', 'session_confirmations'] as const;
+const SHELVES = [
+  'sync_state',
+  'refusals',
+  'upload_jobs',
+  'released_media',
+  'forecasts',
+  'drafts',
+  'session_confirmations',
+] as const;
 export type ShelfName = (typeof SHELVES)[number];
 export type TableName = RecordKind | ShelfName;
 
