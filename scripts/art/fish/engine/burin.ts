@@ -39,6 +39,11 @@ export function disc([x, y]: Point, radius: number): string {
   return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
+/** Groups `art` under a CSS class, so that a stylesheet can show or hide it. */
+export function groupLayer(className: string, art: string): string {
+  return `<g class="${className}">${art}</g>`;
+}
+
 const idOf = (source: string) => `i${createHash('sha1').update(source).digest('hex').slice(0, 10)}`;
 
 export function clipped(path: string, art: string): string {

@@ -2,7 +2,7 @@ import { lerp } from '@/utils/maths';
 
 import { INK } from '../../ink/drawing';
 import { polyline, shares, type Point } from '../../ink/geometry';
-import { clipped, filled, stroked, swell } from './burin';
+import { clipped, filled, groupLayer, stroked, swell } from './burin';
 import { CHALK, colourAlong } from './colour';
 import { paintMarkings, type Marking } from './markings';
 import { turned, wash, type Surface } from './surface';
@@ -89,10 +89,11 @@ export function drawFin(surface: Surface, look: FinLook, usualWash: readonly str
   const spines = rays
     .filter(({ spiny }) => spiny)
     .map(({ across }) => swell(rayLine(surface, across, 1.04), [3.6, 2.6, 0.5]));
-  return [
+  const parts = [
     clipped(`${rim}${polyline(root).replace('M', 'L')}Z`, membrane.join('')),
-    stroked(rim, 1.3),
+    groupLayer('outline', stroked(rim, 1.3)),
     filled(spines.join('')),
     itemNear(rays, 0).spiny ? '' : filled(swell(first, [2.4, 2.2, 1])),
-  ].join('');
+  ];
+  return groupLayer('fin', parts.join(''));
 }

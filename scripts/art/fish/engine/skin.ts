@@ -1,7 +1,7 @@
 import { lerp, smoothStep } from '@/utils/maths';
 
 import { polyline, shares } from '../../ink/geometry';
-import { areaBetween, clipped, filled, masked, swell } from './burin';
+import { areaBetween, clipped, filled, groupLayer, masked, swell } from './burin';
 import { paintMarkings, type Marking } from './markings';
 import { hatch, lineAlong, wash, type Field, type Surface } from './surface';
 
@@ -34,16 +34,15 @@ export function countershading(shade: number): Field {
 export function drawSkin(surface: Surface, skin: Skin, tone: Field, relief = ''): string {
   const [upper, lower] = [lineAlong(surface, 0, 300), lineAlong(surface, 1, 300)];
   const layers = [
-    wash(surface, skin.wash),
-    paintMarkings(surface, skin.flushes),
-    filled(hatch(surface, tone)),
-    paintMarkings(surface, skin.markings),
+    groupLayer('skin', wash(surface, skin.wash) + paintMarkings(surface, skin.flushes)),
+    groupLayer('hatching', filled(hatch(surface, tone))),
+    groupLayer('markings', paintMarkings(surface, skin.markings)),
     relief,
   ];
   return (
     clipped(areaBetween(upper, lower), layers.join('')) +
-    filled(swell(upper, [2, 2.4, 2.4, 1.8])) +
-    filled(swell(lower, [2, 2.8, 3.2, 1.8]))
+    groupLayer('outline', filled(swell(upper, [2, 2.4, 2.4, 1.8]))) +
+    groupLayer('outline', filled(swell(lower, [2, 2.8, 3.2, 1.8])))
   );
 }
 

@@ -2,7 +2,7 @@ import { INK } from '../../ink/drawing';
 import { polyline, shares } from '../../ink/geometry';
 import { drawBarbel, type Barbel } from './barbels';
 import type { Body, Outline } from './body';
-import { filled } from './burin';
+import { filled, groupLayer } from './burin';
 import { drawEye, type Eye } from './eye';
 import { drawFin } from './fin';
 import { pairedFinSurface, type PairedFin } from './finShapes';
@@ -41,19 +41,19 @@ export function drawTrunk(body: Body, fish: Trunk, tone = countershading(fish.sh
       ? heightsOf(follow(lateralLine.trace))
       : (x: number) => (body.backAt(x) + body.bellyAt(x)) / 2;
   const relief = [
-    scales ? drawScales(body, scales, head.gillAt, scaleRowAt) : '',
+    scales ? groupLayer('scales', drawScales(body, scales, head.gillAt, scaleRowAt)) : '',
     lateralLine ? drawLateralLine(body, lateralLine, scales?.count) : '',
     head.relief,
-    drawShadowOf(fish.pectoral),
+    groupLayer('pectoral', drawShadowOf(fish.pectoral)),
   ].join('');
   const paired = (fin: PairedFin, rays: number) =>
     drawFin(pairedFinSurface(fin), { rays, ...fin }, fish.finWash);
   return [
     drawSkin(body.surface, fish, head.model(tone), relief),
     fish.pelvic ? paired(fish.pelvic, 8) : '',
-    paired(fish.pectoral, 11),
+    groupLayer('pectoral', paired(fish.pectoral, 11)),
     drawMouth(fish.mouth, fish.wash),
-    drawEye(fish.eye),
+    groupLayer('eye', drawEye(fish.eye)),
     ...(fish.barbels ?? []).map(drawBarbel),
   ].join('');
 }
