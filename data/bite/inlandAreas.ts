@@ -41,19 +41,19 @@ export const INLAND = {
   highArctic: inland([[66, -170], [84, -170], [84, 35], [74, 35], [68, -24], [59, -42], [54, -56], [57, -78], [60, -96], [66, -115]]),
   alaska: inland(box([54.5, 70], [-169, -130])),
   /** East of the Rockies, from the Yukon to Labrador. */
-  borealCanada: inland([[49, -114], [56, -123], [60, -135], [69.5, -141], [68, -110], [60, -65], [53, -56], [50, -66], [47, -71], [47, -89], [49, -95]]),
-  atlanticCanada: inland([[43.3, -66.5], [47.4, -69], [49.3, -66], [52, -56], [47, -52], [44, -60]]),
+  borealCanada: inland([[49, -114], [56, -123], [60, -135], [69.5, -141], [68, -110], [60, -64], [53.5, -55.3], [51.8, -55.5], [50, -60], [49.6, -66], [47, -71], [47, -89], [49, -95]]),
+  atlanticCanada: inland([[43.3, -66.5], [46.8, -71], [49.8, -68], [52.2, -55.3], [49.5, -52.5], [46.5, -52], [44, -60]]),
   britishColumbia: inland([[48.2, -125], [54, -134], [60, -135], [56, -122], [49, -114]]),
   pacificStates: inland(box([32.5, 49.5], [-125, -116.5])),
   columbiaBasin: inland(box([45, 49.5], [-123, -116])),
-  rockies: inland(box([35.5, 49], [-117, -104])),
-  northernPlains: inland(box([39, 49], [-105, -95])),
+  rockies: inland(box([35.5, 49.5], [-117, -104])),
+  northernPlains: inland(box([37, 49.5], [-105, -95])),
   /** With the upper Mississippi, the Ohio and the St Lawrence. */
   greatLakes: inland([[39.5, -96], [50.5, -96], [49, -84], [47.3, -70.5], [45, -71.5], [42.5, -75], [39.5, -78]]),
   northEastStates: inland([[39, -79], [45.2, -75], [47.5, -69.3], [47, -67.5], [44.6, -66.8], [41, -69.7], [38.8, -74.7]]),
   /** The Ozarks, the Tennessee valley and the Appalachians. */
   uplandSouth: inland([[34, -96], [40, -96], [40, -75.5], [37, -77.5], [34, -82]]),
-  southernStates: inland([[32, -117], [37, -117], [40, -104], [40, -74], [35, -75], [24.4, -80], [25.5, -99]]),
+  southernStates: inland([[32, -117.5], [37, -117], [40, -104], [40, -74], [35, -75], [24.4, -80], [25.5, -99]]),
   mexico: inland(box([17, 32], [-117, -96])),
 
   patagonia: inland(box([-56, -33], [-76, -64])),
