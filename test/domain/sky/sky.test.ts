@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { moonAltitudeDeg, moonAt, moonDay, nearestNewOrFull } from '@/domain/sky/moon';
+import { northernMonthOf, seasonOf } from '@/domain/sky/season';
+import { lightPhaseOf, sunAt, sunDay } from '@/domain/sky/sun';
+import { timeZoneAt } from '@/domain/sky/timeZoneAt';
+import { addDays, isTimeZone, localDateOf, localTimeOf } from '@/utils/localTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
+
+const createLocation = (lat, lon) => ({ lat, lon, timeZone: timeZoneAt({ lat, lon }) });
+
+it.each([
+  [66.096, 29.715, '2020-06-11', 'up'],
+  [74.7, -94.83, '2024-06-15', 'up'],
+  [-78.16, 16.41, '2024-06-15', 'down'],
+])('gives no sunrise at %d, %d on %s, where the sun stays %s', (lat, lon, date, always) => {
+  expect(sunDay(createLocation(lat, lon), date)).toMatchObject({
+    sunrise: null,
+    sunset: null,
+    always,
+  });
+});
+
+it('gives Tromsø a first light but no sunrise at midwinter', () => {
+  const day = sunDay(createLocation(69.65, 18.96), '2026-12-21');
+  expect(day).toMatchObject({ firstLight: expect.any(Number), sunrise: null, always: 'down' });
+});
+
+it('lets the sun set before it rises in Luleå at midsummer', () => {
+  const { sunset, sunrise, always } = sunDay(createLocation(65.58, 22.15), '2026-06-21');
+  expect(sunset).toBeLessThan(sunrise);
+  expect(always).toBeNull();
+});
+
+it('moves sunrise an hour back on the clock when summer time ends', () => {
+  const berlin = createLocation(52.52, 13.4);
+  const getSunriseTime = (date) => localTimeOf(sunDay(berlin, date).sunrise, berlin.timeZone);
+  expect([getSunriseTime('2025-10-25'), getSunriseTime('2025-10-26')]).toEqual([
+    expect.stringMatching(/^07:5/),
+    expect.stringMatching(/^06:5/),
+  ]);
+});
+
+it('keeps every time within its local date, anywhere on Earth', () => {
+  const createDegreesArbitrary = (max) =>
+    fc.integer({ min: -10 * max, max: 10 * max }).map((n) => n / 10);
+  fc.assert(
+    fc.property(
+      createDegreesArbitrary(90),
+      createDegreesArbitrary(180),
+      fc.nat(730),
+      (lat, lon, days) => {
+        const location = createLocation(lat, lon);
+        expect(isTimeZone(location.timeZone)).toBe(true);
+        const date = addDays('2026-01-01', days);
+        const values = [sunDay(location, date), moonDay(location, date)].flatMap(Object.values);
+        for (const at of values.filter((value) => typeof value === 'number')) {
+          expect(localDateOf(at, location.timeZone)).toBe(date);
+        }
+      },
+    ),
+    {
+      seed: 1,
+      numRuns: 300,
+      examples: [
+        [1.87, -157.4, 0],
+        [-16.8, 180, 0],
+        [-16.8, -180, 0],
+      ],
+    },
+  );
+});
+
+it.each([
+  ['Utrecht', 52.1, 5.18],
+  ['Sydney', -33.87, 151.2],
+  ['Kiritimati, a day ahead of its longitude', 1.87, -157.4],
+])('tells dawn from dusk in %s', (_, lat, lon) => {
+  const location = createLocation(lat, lon);
+  const { sunrise, sunset } = sunDay(location, '2026-10-13');
+  const times = [sunrise - 2 * HOUR_MS, sunrise, (sunrise + sunset) / 2, sunset];
+  expect(times.map((at) => lightPhaseOf(sunAt(location, at)))).toEqual([
+    'night',
+    'dawn',
+    'day',
+    'dusk',
+  ]);
+});
+
+// The times in the next two tests are the US Naval Observatory's.
+it('finds the new moon of 15 January 2010 and counts days from it', () => {
+  const newMoon = Date.parse('2010-01-15T07:11Z');
+  expect(moonAt(newMoon)).toMatchObject({ name: 'new', litPct: expect.closeTo(0, 1) });
+  expect(nearestNewOrFull(newMoon - 2 * DAY_MS)).toEqual({
+    moon: 'new',
+    daysAway: expect.closeTo(2),
+  });
+  expect(nearestNewOrFull(newMoon + 12 * DAY_MS).moon).toBe('full');
+  expect(moonAt(newMoon + 12 * DAY_MS)).toMatchObject({ name: 'waxing-gibbous', waxing: true });
+});
+
+it('finds a moon that dips for only an hour and a half at Longyearbyen', () => {
+  const location = { lat: 78.22334, lon: 15.64689, timeZone: 'UTC' };
+  const { moonset, moonrise } = moonDay(location, '2026-01-25');
+  expect(Math.abs(moonset - Date.parse('2026-01-25T02:50Z'))).toBeLessThan(3 * MINUTE_MS);
+  expect(Math.abs(moonrise - Date.parse('2026-01-25T04:19Z'))).toBeLessThan(3 * MINUTE_MS);
+  expect(moonAltitudeDeg(location, (moonset + moonrise) / 2)).toBeLessThan(0);
+});
+
+it('reverses the seasons south of the equator', () => {
+  const dates = ['2026-02-28', '2026-03-01', '2026-08-31', '2026-11-30', '2026-12-01'];
+  const seasons = (lat) => dates.map((date) => seasonOf(date, lat)).join(' ');
+  expect(seasons(52)).toBe('winter spring summer autumn winter');
+  expect(seasons(-34)).toBe('summer autumn winter spring summer');
+  expect(northernMonthOf('2026-01-15', -34)).toBe(7);
+});
