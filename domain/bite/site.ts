@@ -63,7 +63,9 @@ export function surveySite(place: Place, forecast: Forecast | null, today: Local
   const hourly = forecast?.weather ? weatherUntil(forecast.weather.hourly, horizon) : NO_WEATHER;
   const tide = (mode === 'marine' && forecast?.tide) || null;
   const tideMovementAt = tide && tideMovement(tide);
-  const waterAt = waterTemperature(place, hourly);
+  const getForecastWater = waterTemperature(place, hourly);
+  const getSeasonalWater = waterTemperature(place, NO_WEATHER);
+  const waterAt = (at: Instant) => (at < horizon ? getForecastWater(at) : getSeasonalWater(at));
 
   const readStep = remembered((number: number): Step => {
     const at = number * STEP_MS;
