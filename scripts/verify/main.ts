@@ -1,22 +1,29 @@
-// npm run verify -- DATA_FOLDER [CHECK…] measures the app against real data kept outside the project.
+// npm run verify -- DATA_DIRECTORY [CHECK…] [--except CHECK] measures the app against external data.
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { modulesIn, report, type Figure } from '../figures';
 
 /** Each module in checks/ exports one of these as `check`. */
-export type Check = (dataFolder: string) => Figure[] | Promise<Figure[]>;
+export type Check = (dataDirectory: string) => Figure[] | Promise<Figure[]>;
 
-async function main([dataFolder, ...chosen]: string[]) {
-  if (!dataFolder) throw new Error('Name the data folder: npm run verify -- FOLDER');
-  if (!existsSync(dataFolder)) {
-    console.log(`There is no folder ${dataFolder}, so the checks against real data were not run.`);
+async function main() {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { except: { type: 'string', multiple: true, default: [] } },
+  });
+  const [dataDirectory, ...selectedChecks] = positionals;
+  if (!dataDirectory) throw new Error('Missing argument: npm run verify -- DATA_DIRECTORY');
+  if (!existsSync(dataDirectory)) {
+    console.log(`Directory ${dataDirectory} does not exist, so the data checks were skipped.`);
     return;
   }
-  for (const name of await modulesIn(path.join(__dirname, 'checks'), chosen)) {
+  for (const name of await modulesIn(path.join(__dirname, 'checks'), selectedChecks)) {
+    if (values.except.includes(name)) continue;
     const { check }: { check: Check } = await import(`./checks/${name}`);
-    report(name, await check(path.resolve(dataFolder)));
+    report(name, await check(path.resolve(dataDirectory)));
   }
 }
 
-void main(process.argv.slice(2));
+void main();
