@@ -40,7 +40,10 @@ it('never cools fresh water below freezing', () => {
 });
 
 it('bridges a day without air readings, but no more, and starts afresh after a long gap', () => {
-  const waterC = waterFromAir([...createAirSeries(7, 20), ...createAirSeries(10, null), ...createAirSeries(7, 5)], 'river');
+  const waterC = waterFromAir(
+    [...createAirSeries(7, 20), ...createAirSeries(10, null), ...createAirSeries(7, 5)],
+    'river',
+  );
   expect([waterC[7 * 24 + 20], waterC[9 * 24], waterC[17 * 24]]).toEqual([20, null, 5]);
 });
 
