@@ -1,7 +1,7 @@
 import type { Language } from '@/types/language';
 
 import type * as english from './en';
-import { GUIDE_TEXT as englishGuide } from './en/guide';
+import { GUIDE_TEXT as englishGuide } from './en/guide/index';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
