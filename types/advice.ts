@@ -1,101 +1,105 @@
 import type { Structure } from './fishGuide';
 import type { RetrieveId } from './guideIds';
 import type { LureColourId } from './lure';
-import type { Season, Span } from './measures';
+import type { Instant, Season, Span } from './measures';
 import type { Pace } from './retrieve';
 import type { BaitOffering, LureOffering, Setup } from './tackle';
 import type { Clarity, TideState, WaterKind } from './water';
 
-/** What advice is worked out from. `null` is a missing reading, and it sways nothing. */
-export interface Situation {
+/** The inputs of the ranking. `null` is a missing reading, which has no effect on the result. */
+export interface AdviceConditions {
   water: WaterKind;
   season: Season;
   sunAltitudeDeg: number;
   cloudPct: number | null;
   waterTempC: number | null;
-  iceLikely: boolean;
+  isIceLikely: boolean;
   windMs: number | null;
   tide: TideState;
   clarity: Clarity | null;
 }
 
-/** What only the angler can tell, by looking. */
-export interface WaterSeen {
+/** Inputs that no forecast provides, so the user reports them. */
+export interface WaterObservation {
   clarity: Clarity | null;
-  /** There is open water, although ice was thought likely. */
-  isOpen: boolean;
+  /** Overrides the estimate of ice. */
+  isIceFree: boolean;
 }
 
-// Each reason below stands for one whole translated sentence.
+export interface StoredWaterObservation extends WaterObservation {
+  observedAt: Instant;
+}
+
+// Each reason below is the key of one whole sentence in locales/*/advice.json.
 
 // prettier-ignore
-export type PlaceReason =
-  | Season | 'underIce' | 'lowLight' | 'daylight' | 'heat' | 'windward' | 'murk' | 'overcast'
-  | 'flood' | 'highWater' | 'ebb' | 'lowWater';
+export type LocationReason =
+  | Season | 'underIce' | 'lowLight' | 'daylight' | 'heat' | 'windward' | 'murky' | 'overcast'
+  | 'sunshine' | 'flood' | 'highWater' | 'ebb' | 'lowWater';
+
+/** Why a lure or bait cannot work in the conditions. */
+// prettier-ignore
+export type ExclusionReason =
+  | 'otherWater' | 'needsIce' | 'tooCold' | 'tooRough' | 'tooShallow' | 'tooDeep' | 'tooLight';
 
 // prettier-ignore
 export type OfferingReason =
   | 'firstChoice' | 'proven' | 'coversDepth' | 'throughIce' | 'slowForCold' | 'baitInCold'
-  | 'chase' | 'surfaceTime' | 'feltInDark' | 'scentInDark' | 'feltInColour' | 'scentInColour'
-  | 'subtleInClear' | 'castsInWind' | 'throughCover' | 'basking'
-  | 'runsHigh' | 'onTheLightSide' | 'tooFast' | 'outOfSeason' | 'hardToFind' | 'tooLoud'
-  | 'blownAbout' | 'snags' | 'brightForSurface' | 'needsOpenWater' | 'needsFlyRod' | 'needsBoat'
-  | 'addOn' | Obstacle;
+  | 'fastForWarm' | 'surfaceAtTwilight' | 'vibrationInDark' | 'scentInDark' | 'vibrationInMurk'
+  | 'scentInMurk' | 'subtleInClear' | 'castsInWind' | 'snagResistant' | 'surfaceInSun'
+  | 'partialDepth' | 'underweight' | 'tooFast' | 'outOfSeason' | 'hardToFind' | 'tooLoud'
+  | 'poorInWind' | 'snagProne' | 'brightForSurface' | 'needsOpenWater' | 'needsFlyRod'
+  | 'needsBoat' | 'beyondCast' | 'dropperOnly' | ExclusionReason;
 
-/** Why something is not worth trying at all. */
-// prettier-ignore
-export type Obstacle =
-  | 'otherWater' | 'needsIce' | 'tooCold' | 'tooRough' | 'tooShallow' | 'tooDeep' | 'tooLight';
+export type RetrieveReason = 'usual' | 'cold' | 'dark' | 'murky' | 'warm' | 'deep' | 'current';
+export type WeightReason = 'depth' | 'current' | 'tide' | 'wind';
 
-export type RetrieveReason = 'usual' | 'cold' | 'dark' | 'murk' | 'lively' | 'deep' | 'current';
-export type LoadReason = 'depth' | 'current' | 'tide' | 'wind';
-
-/** Where to begin. */
-export interface Lie {
+export interface FishLocation {
   depthM: Span;
   structure: Structure;
-  /** Weightiest first. */
-  reasons: readonly [PlaceReason, ...PlaceReason[]];
+  /** In descending order of effect. */
+  reasons: readonly [LocationReason, ...LocationReason[]];
 }
 
 /** The weight that takes a lure or bait down to the fish. */
-export interface Load {
+export interface WeightAdvice {
   part: 'head' | 'lure' | 'sinker';
   weightG: number;
-  reason: LoadReason;
+  reason: WeightReason;
 }
 
-interface Verdict {
-  /** The main thing to be said for or against it. */
+export interface Evaluation {
+  /** The main reason for or against the offering. */
   reason: OfferingReason;
-  /** Everything that counted, weightiest first. */
+  /** Every significant reason, with the strongest in its favour first. */
   reasons: readonly OfferingReason[];
-  obstacle: Obstacle | null;
+  exclusion: ExclusionReason | null;
   /** `null` for a lure that none of the fish's setups for this water can cast. */
   setup: Setup | null;
 }
 
-export interface LureAdvice extends Verdict {
+export interface LureAdvice extends Evaluation {
   kind: 'lure';
   offering: LureOffering;
   lengthCm: number;
-  load: Load | null;
-  /** `null` by day until the angler says how clear the water is. */
+  weight: WeightAdvice | null;
+  /** `null` by day while `clarity` is unknown. */
   colour: LureColourId | null;
   retrieve: { id: RetrieveId; pace: Pace; reason: RetrieveReason };
 }
 
-export interface BaitAdvice extends Verdict {
+export interface BaitAdvice extends Evaluation {
   kind: 'bait';
   offering: BaitOffering;
-  load: Load | null;
+  weight: WeightAdvice | null;
 }
 
 export type OfferingAdvice = LureAdvice | BaitAdvice;
 
 export interface Advice {
-  lie: Lie;
+  conditions: AdviceConditions;
+  location: FishLocation;
   start: OfferingAdvice & { setup: Setup };
-  /** Every lure that the fish takes, best first. Those with an obstacle come last. */
+  /** Every lure that the fish takes, best first. Excluded lures come last. */
   lures: LureAdvice[];
 }

@@ -6,29 +6,32 @@ import type { LureOffering, Offering, Setup } from '@/types/tackle';
 import type { WaterKind } from '@/types/water';
 import { middleOf } from '@/utils/spans';
 
-/** The guide's facts on lures and retrieves. */
-export interface Stock {
+export interface LureCatalog {
   lures: Record<LureId, Lure>;
   retrieves: Record<RetrieveId, Retrieve>;
 }
 
+type Equipment = 'fly-rod' | 'boat';
+
 export interface Candidate<Kind extends Offering = Offering> {
   offering: Kind;
   setup: Setup | null;
-  /** Whether it is used for this fish in this kind of water. */
-  belongs: boolean;
-  /** Points before conditions count: 0 for the guide's first choice, and fewer down its order. */
-  standing: number;
+  /** Whether the offering is used for this fish in this kind of water. */
+  matchesWater: boolean;
+  /** Equipment that this candidate requires and another setup for this water does not. */
+  extraEquipment: Equipment | null;
+  /** The score before conditions apply: 0 for the guide's first choice, negative for later ones. */
+  baseScore: number;
 }
 
-const NEXT_OFFERING = 0.5;
-const OTHER_SETUP = 1.8;
-const NEXT_SETUP = 0.2;
-const OUTSIDE_SETUPS = 2.6;
-const NEXT_OUTSIDER = 0.1;
+const OFFERING_INDEX_PENALTY = 0.5;
+const SECOND_SETUP_PENALTY = 1.8;
+const SETUP_INDEX_PENALTY = 0.2;
+const OTHER_LURE_PENALTY = 2.6;
+const OTHER_LURE_INDEX_PENALTY = 0.1;
 
 /** Rigs on which one lure can be swapped for another. */
-const LURE_RIGS: RigId[] = [
+const INTERCHANGEABLE_RIGS: RigId[] = [
   'leader-and-snap',
   'wire-trace',
   'wire-jig-head',
@@ -36,43 +39,71 @@ const LURE_RIGS: RigId[] = [
   'pirk-and-dropper',
 ];
 
-function canFish(setup: Setup, offering: LureOffering, lure: Lure): boolean {
+function isSetupCompatible(setup: Setup, offering: LureOffering, lure: Lure): boolean {
   const { rod } = setup;
   if (lure.family === 'ice' || setup.from === 'ice') return lure.family === setup.from;
   if (lure.family === 'fly') return 'flyWeight' in rod || setup.method === 'bombarda';
   if (setup.method === 'trolling') return offering.retrieves.includes('troll');
+  if (offering.retrieves.every((id) => id === 'troll')) return false;
   if (!offering.weightG) return setup.rig === lure.rig;
-  if (!('loadG' in rod) || !LURE_RIGS.includes(setup.rig)) return false;
+  if (!('loadG' in rod) || !INTERCHANGEABLE_RIGS.includes(setup.rig)) return false;
   const weightG = middleOf(offering.weightG);
   return weightG >= rod.loadG[0] && weightG <= rod.loadG[1];
 }
 
-/** Every lure and bait in a fish's entry. One that several setups use is listed with each. */
-export function listCandidates(guide: FishGuide, water: WaterKind, stock: Stock): Candidate[] {
-  const local = guide.setups.filter((setup) => setup.waters.includes(water));
+function getRequiredEquipment({ rod, method, from }: Setup, water: WaterKind): Equipment | null {
+  if ('flyWeight' in rod) return 'fly-rod';
+  // An angler on the open sea already has a boat.
+  return method === 'trolling' || (from === 'boat' && water !== 'open-sea') ? 'boat' : null;
+}
 
-  const inSetups = guide.setups.flatMap((setup) => {
-    const place = local.indexOf(setup);
-    const setupCost = place === 0 ? 0 : OTHER_SETUP + NEXT_SETUP * Math.max(0, place - 1);
-    return setup.offerings.map((offering, index) => ({
+/** Lists every lure and bait in `guide`. An offering appears once for each setup that uses it. */
+export function listCandidates(
+  guide: FishGuide,
+  water: WaterKind,
+  catalog: LureCatalog,
+): Candidate[] {
+  const localSetups = guide.setups.filter((setup) => setup.waters.includes(water));
+  const hasBasicSetup = localSetups.some(
+    (setup) => setup.from !== 'ice' && getRequiredEquipment(setup, water) === null,
+  );
+
+  function getExtraEquipment(setup: Setup): Equipment | null {
+    // Fly or trolling tackle is not extra where the guide's starting setup uses it.
+    const isSpecialistStart =
+      setup === guide.setups[0] && (setup.method === 'trolling' || 'flyWeight' in setup.rod);
+    return hasBasicSetup && !isSpecialistStart ? getRequiredEquipment(setup, water) : null;
+  }
+
+  const setupCandidates = localSetups.flatMap((setup, setupIndex) => {
+    const setupPenalty =
+      setupIndex === 0 ? 0 : SECOND_SETUP_PENALTY + SETUP_INDEX_PENALTY * (setupIndex - 1);
+    return setup.offerings.map((offering, index): Candidate => ({
       offering,
       setup,
-      belongs: place >= 0,
-      standing: -setupCost - NEXT_OFFERING * index,
+      matchesWater: true,
+      extraEquipment: getExtraEquipment(setup),
+      baseScore: -setupPenalty - OFFERING_INDEX_PENALTY * index,
     }));
   });
 
-  const outsiders = guide.otherLures.map((offering, index) => {
-    const lure = stock.lures[offering.id];
-    const setup = local.find((each) => canFish(each, offering, lure)) ?? null;
-    // Tackle that serves in lakes and on the coast alike is for brackish bays, where lake lures work.
+  const luresFromOtherWaters = guide.setups
+    .filter((setup) => !localSetups.includes(setup))
+    .flatMap(({ offerings }) => offerings.filter((offering) => offering.kind === 'lure'));
+  const otherLures = [...guide.otherLures, ...luresFromOtherWaters];
+  const otherCandidates = otherLures.map((offering, index): Candidate => {
+    const lure = catalog.lures[offering.id];
+    const setup = localSetups.find((local) => isSetupCompatible(local, offering, lure)) ?? null;
+    // A setup for both lake and coast is for brackish bays, where lake lures work.
     const isBrackish = water === 'coast' && setup !== null && setup.waters.includes('lake');
+    const lureEquipment = lure.family === 'fly' ? 'fly-rod' : null;
     return {
       offering,
       setup,
-      belongs: lure.waters.includes(water) || (isBrackish && lure.waters.includes('lake')),
-      standing: -OUTSIDE_SETUPS - NEXT_OUTSIDER * index,
+      matchesWater: lure.waters.includes(water) || (isBrackish && lure.waters.includes('lake')),
+      extraEquipment: setup ? getExtraEquipment(setup) : lureEquipment,
+      baseScore: -OTHER_LURE_PENALTY - OTHER_LURE_INDEX_PENALTY * index,
     };
   });
-  return [...inSetups, ...outsiders];
+  return [...setupCandidates, ...otherCandidates];
 }

@@ -4,42 +4,51 @@ import type { Span } from '@/types/measures';
 import type { LureOffering } from '@/types/tackle';
 import { clamp, lerp } from '@/utils/maths';
 
-import { chooseLoad, usualWeightG, type Ballast } from './chooseLoad';
-import type { Scene } from './readScene';
+import { chooseWeight, getTargetWeightG, type WeightedPart } from './chooseWeight';
+import { isVisibilityLow, type AdviceContext } from './classifyConditions';
 
-/** Where in the fish's range of sizes to start: the worse it can see, the larger. */
-function sizeShare({ clarity, light }: Scene): number {
-  if (clarity === 'murky' || light === 'night') return 0.7;
-  return clarity === 'clear' ? 0.2 : 0.35;
+/** A sinking lure of any weight reaches this depth. */
+const MAX_SHALLOW_DEPTH_M = 3;
+
+/** Returns a position from 0 to 1 in the size range. Lower visibility gives a larger lure. */
+function getSizeFraction(context: AdviceContext): number {
+  if (isVisibilityLow(context)) return 0.7;
+  return context.clarity === 'clear' ? 0.2 : 0.35;
 }
 
-function lengthAt({ lengthCm }: LureOffering, share: number): number {
+function interpolateLengthCm({ lengthCm }: LureOffering, fraction: number): number {
   const stepCm = lengthCm[1] <= 5 ? 0.5 : 1;
-  return clamp(Math.round(lerp(...lengthCm, share) / stepCm) * stepCm, ...lengthCm);
+  return clamp(Math.round(lerp(...lengthCm, fraction) / stepCm) * stepCm, ...lengthCm);
 }
 
 export function sizeLure(
   offering: LureOffering,
-  ballast: Ballast | null,
+  weightedPart: WeightedPart | null,
   depthM: Span,
-  scene: Scene,
-): Pick<LureAdvice, 'lengthCm' | 'load'> {
-  const share = sizeShare(scene);
-  const forDepthG = usualWeightG(depthM, scene);
-  if (ballast?.part !== 'lure') {
+  context: AdviceContext,
+): Pick<LureAdvice, 'lengthCm' | 'weight'> {
+  const sizeFraction = getSizeFraction(context);
+  const targetG = getTargetWeightG(depthM, context);
+  if (weightedPart?.part !== 'lure') {
     return {
-      lengthCm: lengthAt(offering, share),
-      load: ballast && chooseLoad(ballast, forDepthG, scene),
+      lengthCm: interpolateLengthCm(offering, sizeFraction),
+      weight: weightedPart && chooseWeight(weightedPart, targetG, context),
     };
   }
-  // A one-piece lure gets longer as it gets heavier.
-  const [lightG, heavyG] = ballast.rangeG;
-  const load = chooseLoad(ballast, Math.max(forDepthG, lerp(lightG, heavyG, share)), scene);
-  const weightShare = heavyG > lightG ? (load.weightG - lightG) / (heavyG - lightG) : share;
-  return { lengthCm: lengthAt(offering, weightShare), load };
+
+  // The length of a one-piece lure follows from its weight.
+  const [minG, maxG] = weightedPart.rangeG;
+  const sizeWeightG = lerp(minG, maxG, sizeFraction);
+  const depthWeightG = depthM[1] > MAX_SHALLOW_DEPTH_M ? targetG : 0;
+  const weight = chooseWeight(weightedPart, Math.max(sizeWeightG, depthWeightG), context);
+  const weightFraction = maxG > minG ? (weight.weightG - minG) / (maxG - minG) : sizeFraction;
+  return { lengthCm: interpolateLengthCm(offering, weightFraction), weight };
 }
 
-export function chooseColour(palette: Palette, { light, clarity }: Scene): LureColourId | null {
+export function chooseColour(
+  palette: Palette,
+  { light, clarity }: AdviceContext,
+): LureColourId | null {
   if (light === 'night') return palette.night;
   if (clarity === null) return null;
   return palette[light === 'twilight' || light === 'overcast' ? 'dull' : 'bright'][clarity];

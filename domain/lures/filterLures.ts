@@ -4,7 +4,7 @@ import type { Season, Span } from '@/types/measures';
 import type { WaterKind } from '@/types/water';
 import { overlapOf } from '@/utils/spans';
 
-import { luresFor } from './takersOf';
+import { listLureOfferings } from './lureOfferings';
 
 export const DEPTH_BANDS = ['surface', 'shallow', 'middling', 'deep', 'deepest'] as const;
 export type DepthBand = (typeof DEPTH_BANDS)[number];
@@ -43,11 +43,11 @@ export function filterLures(
   lures: readonly Lure[],
   { family, fish, depth, water, season }: LureFilter,
 ): Lure[] {
-  const taken = fish && new Set(luresFor(fish).map(({ id }) => id));
+  const fishLureIds = fish && new Set(listLureOfferings(fish).map(({ id }) => id));
   return lures.filter(
     (lure) =>
       (!family || lure.family === family) &&
-      (!taken || taken.has(lure.id)) &&
+      (!fishLureIds || fishLureIds.has(lure.id)) &&
       (!depth || worksAt(lure, depth)) &&
       (!water || lure.waters.includes(water)) &&
       (!season || lure.seasons.includes(season)),

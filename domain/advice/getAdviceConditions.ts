@@ -1,4 +1,4 @@
-import type { Situation, WaterSeen } from '@/types/advice';
+import type { AdviceConditions, WaterObservation } from '@/types/advice';
 import type { Instant } from '@/types/measures';
 import { localDateOf } from '@/utils/localTime';
 
@@ -7,7 +7,11 @@ import { conditionsAt } from '../bite/conditions';
 import type { Site } from '../bite/site';
 import { seasonOf } from '../sky/season';
 
-export function situationAt(site: Site, at: Instant, { clarity, isOpen }: WaterSeen): Situation {
+export function getAdviceConditions(
+  site: Site,
+  at: Instant,
+  { clarity, isIceFree }: WaterObservation,
+): AdviceConditions {
   const { place } = site;
   const { sunAltitudeDeg, cloudPct, windMs, water, tide } = conditionsAt(site, at);
   return {
@@ -16,7 +20,7 @@ export function situationAt(site: Site, at: Instant, { clarity, isOpen }: WaterS
     sunAltitudeDeg,
     cloudPct,
     waterTempC: water.tempC,
-    iceLikely: !isOpen && cautionsFor(site, null, at).some(({ code }) => code === 'ice'),
+    isIceLikely: !isIceFree && cautionsFor(site, null, at).some(({ code }) => code === 'ice'),
     windMs,
     tide: tide?.state ?? 'unknown',
     clarity,
