@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { listRecentLures } from '@/db/listRecentLures';
 import { listRecords } from '@/db/readRecords';
@@ -8,6 +9,7 @@ import type { BoxLure, LureUse } from '@/types/records';
 
 import { useAction } from './useAction';
 import { useStored } from './useStored';
+import { showToast } from './useToast';
 
 const MOST_RECENT = 5;
 
@@ -28,4 +30,11 @@ export function useRecentLures(): LureUse[] {
   );
 }
 
-export const useAddToBox = () => useAction(addToBox);
+export function useAddToBox() {
+  const { t } = useTranslation();
+  return useAction(async (phone, lure: LureUse) => {
+    const addedLure = await addToBox(phone, lure);
+    showToast({ message: t('lures.box.added') });
+    return addedLure;
+  });
+}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { findInBox } from '@/domain/lures/lureUse';
 import { useAddToBox, useTackleBox } from '@/hooks/useTackleBox';
-import { showToast } from '@/hooks/useToast';
 import type { LureUse } from '@/types/records';
 
 interface AddToBoxProps {
@@ -15,15 +14,13 @@ interface AddToBoxProps {
 export function AddToBox({ lure, onAdded }: AddToBoxProps) {
   const { t } = useTranslation();
   const box = useTackleBox();
-  const adding = useAddToBox();
+  const addAction = useAddToBox();
 
-  async function add() {
-    const added = await adding.run(lure);
-    if (!added) return;
-    showToast({ message: t('lures.box.added') });
-    onAdded?.(added);
+  async function addLure() {
+    const addedLure = await addAction.run(lure);
+    if (addedLure) onAdded?.(addedLure);
   }
 
   if (!box || findInBox(lure, box)) return null;
-  return <Chip icon="plus" label={t('lures.box.add')} onPress={add} />;
+  return <Chip icon="plus" label={t('lures.box.add')} onPress={addLure} />;
 }

@@ -9,21 +9,24 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { GAP, GUTTER } from '@/constants/theme';
-import { LURES, STOCK_LIST } from '@/data/guide/lures';
-import { lureFinder, wordsFor } from '@/domain/lures/lureFinder';
+import { STOCK_LIST } from '@/data/guide/lures';
 import { fromBox, fromStock, readTypedLure } from '@/domain/lures/lureUse';
 import { useFormat } from '@/hooks/useFormat';
 import { useLureWords } from '@/hooks/useLureWords';
 import { useRecentLures, useTackleBox } from '@/hooks/useTackleBox';
 import type { LureUse } from '@/types/records';
+import { nameSearch } from '@/utils/nameSearch';
 
 import { AddToBox } from './AddToBox';
 import { LureThumb } from './LureThumb';
 
+const SECTIONS = ['recent', 'box', 'stock', 'typed'] as const;
+
 interface Entry {
-  section: 'recent' | 'box' | 'stock' | 'typed';
+  section: (typeof SECTIONS)[number];
   lure: LureUse;
   detail: string;
+  photoKey?: string | null;
 }
 
 interface LureSheetProps {
@@ -40,31 +43,43 @@ function useEntries(query: string, stockOnly: boolean): readonly Entry[] {
   const box = useTackleBox();
   const recent = useRecentLures();
 
-  const find = useMemo(() => {
-    const own = (section: Entry['section'], lure: LureUse): Entry => {
-      const owned = box?.find(({ id }) => id === lure.boxId);
-      return { section, lure, detail: owned ? words.details(owned) : '' };
+  const findEntries = useMemo(() => {
+    const createUserEntry = (section: Entry['section'], lure: LureUse): Entry => {
+      const boxLure = box?.find(({ id }) => id === lure.boxId);
+      return {
+        section,
+        lure,
+        detail: boxLure ? words.details(boxLure) : '',
+        photoKey: boxLure?.photoKey,
+      };
     };
     const unused = box?.filter(({ id }) => !recent.some(({ boxId }) => boxId === id)) ?? [];
     const owned = [
-      ...recent.map((lure) => own('recent', lure)),
-      ...unused.map((lure) => own('box', fromBox(lure))),
+      ...recent.map((lure) => createUserEntry('recent', lure)),
+      ...unused.map((lure) => createUserEntry('box', fromBox(lure))),
     ];
     const stock = STOCK_LIST.map(({ id, family }): Entry => ({
       section: 'stock',
       lure: fromStock(id),
       detail: t(`lures.family.${family}`),
     }));
-    return lureFinder(stockOnly ? stock : [...owned, ...stock], ({ lure, detail }) =>
-      [lure.name, detail, lure.stockId && wordsFor(LURES[lure.stockId])].join(' '),
-    );
+    const entries = stockOnly ? stock : [...owned, ...stock];
+    const searchEntries = nameSearch(entries, ({ lure, detail }) => [
+      ...words.listSearchNames(lure),
+      detail,
+    ]);
+    const getSectionIndex = ({ section }: Entry) => SECTIONS.indexOf(section);
+    return (text: string) =>
+      text.trim() === ''
+        ? entries
+        : searchEntries(text).sort((a, b) => getSectionIndex(a) - getSectionIndex(b));
   }, [box, recent, stockOnly, words, t]);
 
   const typed = stockOnly ? null : readTypedLure(query, box ?? [], STOCK_LIST, language);
   const isNew = typed !== null && typed.name !== null && typed.boxId === null;
   return isNew
-    ? [...find(query), { section: 'typed', lure: typed, detail: t('lures.picker.useTyped') }]
-    : find(query);
+    ? [...findEntries(query), { section: 'typed', lure: typed, detail: t('lures.picker.useTyped') }]
+    : findEntries(query);
 }
 
 /** Recent and box lures first, then the stock list, then whatever was typed. It closes on a pick. */
@@ -79,7 +94,8 @@ export function LureSheet({ stockOnly = false, onPick, onClose }: LureSheetProps
     onPick(lure);
   }
 
-  function renderEntry({ item: { section, lure, detail }, index }: { item: Entry; index: number }) {
+  function renderEntry({ item, index }: { item: Entry; index: number }) {
+    const { section, lure, detail, photoKey } = item;
     return (
       <View>
         {entries[index - 1]?.section !== section && (
@@ -89,7 +105,7 @@ export function LureSheet({ stockOnly = false, onPick, onClose }: LureSheetProps
         )}
         <Row
           role="button"
-          leading={<LureThumb stockId={lure.stockId} />}
+          leading={<LureThumb stockId={lure.stockId} photoKey={photoKey} />}
           title={words.name(lure)}
           detail={detail || undefined}
           onPress={() => pick(lure)}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { PICTURES } from '@/assets/guide/lure';
 import { Plate } from '@/components/guide/Plate';
+import { StoredPhoto } from '@/components/media/StoredPhoto';
 import { Icon } from '@/components/ui/Icon';
 import { SMALL_RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
@@ -9,9 +10,15 @@ import type { LureId } from '@/types/guideIds';
 
 export const THUMB = { width: 76, height: 41 };
 
-/** The drawing of a stock type for a row, or a plain hook for a lure of no known type. */
-export function LureThumb({ stockId }: { stockId: LureId | null }) {
+interface LureThumbProps {
+  stockId: LureId | null;
+  photoKey?: string | null;
+}
+
+/** A row's thumbnail: the user's photo, else the stock type's drawing, else a hook icon. */
+export function LureThumb({ stockId, photoKey }: LureThumbProps) {
   const styles = useStyles();
+  if (photoKey) return <StoredPhoto mediaKey={photoKey} style={THUMB} />;
   if (stockId) return <Plate picture={PICTURES[stockId]} width={THUMB.width} />;
   return (
     <View style={styles.unknown}>
