@@ -1,0 +1,139 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PICTURES } from '@/assets/guide/lure';
+import { openEntry } from '@/components/guide/openEntry';
+import { Plate } from '@/components/guide/Plate';
+import { RigThumb } from '@/components/rigs/RigThumb';
+import { Notice } from '@/components/ui/Notice';
+import { Panel, PanelBody } from '@/components/ui/Panel';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
+import { GAP, PANEL_PADDING } from '@/constants/theme';
+import { FISH_GUIDES } from '@/data/guide/fish';
+import { getHeadlineKey } from '@/domain/advice/getHeadlineKey';
+import { useAdvice, useBoxAdvice } from '@/hooks/useAdvice';
+import { useFormat } from '@/hooks/useFormat';
+import type { SpotSite } from '@/hooks/useOutlook';
+import type { Advice } from '@/types/advice';
+import type { Species } from '@/types/species';
+import { dotted } from '@/utils/dotted';
+
+import { AdviceReasonsSheet } from './AdviceReasonsSheet';
+import { BestOwnedRow } from './BoxAdviceRows';
+import { formatLocation, formatOffering } from './formatAdvice';
+import { IceFreeToggle } from './WaterObservationInputs';
+
+export interface StartPanelProps {
+  spotSite: SpotSite;
+  target: Species;
+}
+
+function StartSummary({ advice: { start, location } }: { advice: Advice }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { offering } = start;
+  const { title, presentation, weight, hook, colour } = formatOffering(start, t, format);
+  const details = dotted(weight, hook, colour);
+  return (
+    <Tappable onPress={() => openEntry(offering)} style={styles.summary}>
+      <View style={styles.picture}>
+        {offering.kind === 'lure' ? (
+          <Plate picture={PICTURES[offering.id]} style={styles.plate} />
+        ) : (
+          <RigThumb id={start.setup.rig} />
+        )}
+      </View>
+      <View style={styles.summaryText}>
+        <Text variant="strong">{title}</Text>
+        <Text>{formatLocation(location, t, format)}</Text>
+        <Text>{presentation}</Text>
+        {details !== '' && (
+          <Text variant="small" tone="soft">
+            {details}
+          </Text>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+export function StartPanel({ spotSite, target }: StartPanelProps) {
+  const { t } = useTranslation();
+  const advice = useAdvice(spotSite, target);
+  const bestOwned = useBoxAdvice(advice)?.best;
+  const [isSheetOpen, setSheetOpen] = useState(false);
+
+  if (!advice) {
+    return (
+      <Panel label={t('advice.title')}>
+        <PanelBody>
+          <Text tone="soft">{t('advice.unknownHere')}</Text>
+        </PanelBody>
+      </Panel>
+    );
+  }
+
+  const openSpecies = (params: { view: string; method?: string }) =>
+    router.push({ pathname: '/guide/fish/[id]', params: { id: target.id, ...params } });
+  const setupLink = (
+    <TextLink
+      label={t('advice.fullSetup')}
+      onPress={() => openSpecies({ view: 'catch', method: advice.start.setup.method })}
+    />
+  );
+
+  return (
+    <>
+      <Panel label={t('advice.title')} action={setupLink}>
+        <PanelBody>
+          {FISH_GUIDES[target.id].status === 'protected' && (
+            <Notice
+              kind="caution"
+              action={{ label: t('advice.rules'), onPress: () => openSpecies({ view: 'rules' }) }}
+            >
+              {t('advice.protected')}
+            </Notice>
+          )}
+          <StartSummary advice={advice} />
+          <Text variant="small" tone="soft">
+            {t('advice.caveat')}
+          </Text>
+          <IceFreeToggle spotSite={spotSite} conditions={advice.conditions} />
+        </PanelBody>
+        <View style={styles.reasonRow}>
+          <Text variant="small" style={styles.reason}>
+            {t(`advice.${getHeadlineKey(advice)}`)}
+          </Text>
+          <TextLink label={t('advice.why')} onPress={() => setSheetOpen(true)} />
+        </View>
+        {bestOwned && <BestOwnedRow {...bestOwned} />}
+      </Panel>
+      {isSheetOpen && (
+        <AdviceReasonsSheet
+          spotSite={spotSite}
+          advice={advice}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  picture: { width: '36%' },
+  plate: { minHeight: 83 },
+  summaryText: { flex: 1 },
+  reasonRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAP,
+    paddingHorizontal: PANEL_PADDING,
+  },
+  reason: { flexGrow: 1, flexBasis: 140, paddingVertical: 8 },
+});

@@ -1,0 +1,66 @@
+import type { TFunction } from 'i18next';
+
+import { formatHookSizes } from '@/components/lures/formatLureSize';
+import { BAITS } from '@/data/guide/baits';
+import { LURES } from '@/data/guide/lures';
+import { LURE_COLOURS } from '@/data/guide/lures/colours';
+import { RETRIEVES } from '@/data/guide/retrieves';
+import { RIGS } from '@/data/guide/rigs';
+import type { Format } from '@/hooks/useFormat';
+import type { FishLocation, LureAdvice, OfferingAdvice } from '@/types/advice';
+import type { BaitOffering } from '@/types/tackle';
+import { dotted } from '@/utils/dotted';
+
+export function formatLocation(
+  { depthM, structure }: FishLocation,
+  t: TFunction,
+  format: Format,
+): string {
+  return dotted(format.measure('depthM', depthM), t(`structures.${structure}`));
+}
+
+export function formatReasons({ reasons }: OfferingAdvice, t: TFunction): string {
+  return reasons.map((reason) => t(`advice.offering.${reason}`)).join(' ');
+}
+
+export function formatBaitAmount({ amount }: BaitOffering, t: TFunction, format: Format): string {
+  if ('lengthCm' in amount) return format.measure('tackleCm', amount.lengthCm);
+  if ('diameterMm' in amount) return format.measure('smallMm', amount.diameterMm);
+  return t('advice.pieces', { pieces: [...new Set(amount.pieces)].join('–') });
+}
+
+/** The pace is omitted for a retrieve that has only one. */
+function formatRetrieve({ id, pace }: LureAdvice['retrieve'], t: TFunction, format: Format) {
+  const [slowestPace, fastestPace] = RETRIEVES[id].paces;
+  return dotted(format.name(RETRIEVES[id]), slowestPace !== fastestPace && t(`lures.pace.${pace}`));
+}
+
+/** Formats each part of `advice` as a short phrase. A part that does not apply is `null`. */
+export function formatOffering(advice: OfferingAdvice, t: TFunction, format: Format) {
+  const weight =
+    advice.weight &&
+    t(`lures.size.${advice.weight.part}`, {
+      weight: format.measure('tackleG', advice.weight.weightG),
+    });
+  if (advice.kind === 'bait') {
+    const size = formatBaitAmount(advice.offering, t, format);
+    return {
+      title: t('advice.nameWithSize', { name: format.name(BAITS[advice.offering.id]), size }),
+      size,
+      presentation: advice.setup && format.name(RIGS[advice.setup.rig]),
+      weight,
+      hook: null,
+      colour: null,
+    };
+  }
+  const { offering, lengthCm, retrieve, colour } = advice;
+  const size = format.measure('tackleCm', lengthCm);
+  return {
+    title: t('advice.nameWithSize', { name: format.name(LURES[offering.id]), size }),
+    size,
+    presentation: formatRetrieve(retrieve, t, format),
+    weight,
+    hook: formatHookSizes(offering, t),
+    colour: colour && format.name(LURE_COLOURS[colour]),
+  };
+}
