@@ -48,12 +48,14 @@ export interface RetrieveLeg {
 export interface RetrieveDiagram {
   from: 'bank' | 'boat';
   rodTip: DiagramPoint;
-  /** Which way the water moves past the angler. */
-  flow?: 'left' | 'right';
+  /** The direction of the current or, if `from` is `boat`, of the boat. */
+  direction?: 'left' | 'right';
+  /** The x coordinate of a clump of weed. */
+  weedX?: number;
   start: DiagramPoint;
   legs: readonly RetrieveLeg[];
   /** Where each step's number stands. */
   marks: readonly DiagramPoint[];
-  /** SVG path data for an inset 84 by 36, where the movement is from side to side. */
-  fromAbove?: string;
+  /** An inset for lateral movement: its top left corner, and SVG path data within 84 by 36. */
+  topView?: { origin: DiagramPoint; path: string };
 }

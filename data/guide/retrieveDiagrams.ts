@@ -35,6 +35,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
   },
   'slow-roll': {
     ...BANK,
+    weedX: 158,
     start: [292, TOP],
     legs: [
       move(1, 2, [272, 130], [292, 130]),
@@ -96,7 +97,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
       move(3, 2.2, [62, 92]),
     ],
     marks: marks([284, 84], [204, 82], [76, 112]),
-    fromAbove: 'M82 18 Q76 4 64 5 Q60 30 46 31 Q42 6 28 5 Q24 30 8 30',
+    topView: { origin: [212, 102], path: 'M82 18 Q76 4 64 5 Q60 30 46 31 Q42 6 28 5 Q24 30 8 30' },
   },
   'lift-and-drop': {
     ...BANK,
@@ -161,7 +162,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
       ),
     ],
     marks: marks([290, 18], [254, 62], [170, 62]),
-    fromAbove: 'M82 18 L72 7 L60 29 L48 7 L36 29 L24 7 L12 29 L4 18',
+    topView: { origin: [212, 86], path: 'M82 18 L72 7 L60 29 L48 7 L36 29 L24 7 L12 29 L4 18' },
   },
   'pop-and-pause': {
     ...BANK,
@@ -179,7 +180,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
   troll: {
     from: 'boat',
     rodTip: [116, 12],
-    flow: 'right',
+    direction: 'left',
     start: [128, 52],
     legs: [
       pause(1, 1.4),
@@ -192,7 +193,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
   },
   'dead-drift': {
     ...BANK,
-    flow: 'left',
+    direction: 'left',
     start: [244, 10],
     legs: [
       move(1, 0.6, [294, TOP], [284, 14]),
@@ -203,7 +204,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
   },
   swing: {
     ...BANK,
-    flow: 'right',
+    direction: 'right',
     start: [74, 10],
     legs: [
       move(1, 0.6, [116, TOP], [106, 14]),
@@ -212,7 +213,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
       pause(3, 1.8),
     ],
     marks: marks([132, 22], [190, 68], [286, 80]),
-    fromAbove: 'M26 3 Q74 4 78 32',
+    topView: { origin: [34, 100], path: 'M26 3 Q74 4 78 32' },
   },
   strip: {
     ...BANK,

@@ -1,0 +1,1 @@
+export { LureKey as default } from '@/components/lures/LureKey';
