@@ -1,20 +1,44 @@
 import { listRecords } from '@/db/readRecords';
 import { writeRecords } from '@/db/writeRecords';
 import { findInBox, fromBox } from '@/domain/lures/lureUse';
-import type { LureUse } from '@/types/records';
+import type { BoxLure, BoxLureFields, LureUse } from '@/types/records';
 
 import type { Phone } from './phone';
 
-/** Gives the lure as one from the box. One that is there already is not added again. */
-export async function addToBox({ db, clock, newId }: Phone, lure: LureUse): Promise<LureUse> {
-  const owned = findInBox(lure, await listRecords(db, 'lures'));
-  if (owned) return fromBox(owned);
+type BoxLureDetails = Omit<BoxLureFields, 'createdAt'>;
 
-  const id = newId();
+/** Returns `lure` with its `boxId`. If the box already holds it, no record is created. */
+export async function addToBox(phone: Phone, lure: LureUse): Promise<LureUse> {
+  const existingLure = findInBox(lure, await listRecords(phone.db, 'lures'));
+  if (existingLure) return fromBox(existingLure);
+
   const { stockId, name } = lure;
-  const blank = { colour: '', lengthCm: null, weightG: null, photoKey: null, notes: '' };
-  await writeRecords(db, [
-    { kind: 'lures', id, put: { ...blank, stockId, name, createdAt: clock.now() } },
-  ]);
-  return { stockId, name, boxId: id };
+  const emptyDetails = { colour: '', lengthCm: null, weightG: null, photoKey: null, notes: '' };
+  return { stockId, name, boxId: await createBoxLure(phone, { ...emptyDetails, stockId, name }) };
+}
+
+export async function createBoxLure(
+  { db, clock, newId }: Phone,
+  details: BoxLureDetails,
+): Promise<string> {
+  const id = newId();
+  await writeRecords(db, [{ kind: 'lures', id, put: { ...details, createdAt: clock.now() } }]);
+  return id;
+}
+
+/** Does not change catches, which store their own copy of the lure's name. */
+export function editBoxLure(
+  { db }: Phone,
+  id: string,
+  edit: Partial<BoxLureDetails>,
+): Promise<void> {
+  return writeRecords(db, [{ kind: 'lures', id, edit }]);
+}
+
+export function removeBoxLure({ db }: Phone, id: string): Promise<void> {
+  return writeRecords(db, [{ kind: 'lures', id, remove: true }]);
+}
+
+export function restoreBoxLure({ db }: Phone, lure: BoxLure): Promise<void> {
+  return writeRecords(db, [{ kind: 'lures', id: lure.id, put: lure }]);
 }
