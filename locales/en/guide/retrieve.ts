@@ -48,14 +48,14 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
     when: 'In cold or coloured water and after dark, when fish need time to find a lure and will not hurry.',
     take: 'Often no more than a growing weight, like weed. Strike at anything that feels different.',
     mistake:
-      'Speeding up without noticing. If it grounds at this pace, use a lighter lure rather than a faster hand.',
+      'Speeding up without noticing. If it hits bottom at this pace, use a lighter lure rather than a faster hand.',
   },
   'fast-burn': {
     summary: 'Wind so fast that a fish must strike at once or lose its meal.',
     steps: [
       {
         title: 'Cast beyond them',
-        detail: 'Land the lure well past any feeding fish, and close the reel as it touches down.',
+        detail: 'Land the lure well past any feeding fish, and start winding as it touches down.',
       },
       {
         title: 'Wind flat out',
@@ -67,7 +67,7 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
         detail: 'Hold the speed to the very end. A following fish turns away when its prey slows.',
       },
     ],
-    when: 'In warm, clear water, for [asp](fish:asp), [mackerel](fish:mackerel), [bluefish](fish:bluefish) and anything else that is chasing [fry](term:fry) at the top.',
+    when: 'In warm, clear water, for [asp](fish:asp), [mackerel](fish:mackerel), [bluefish](fish:bluefish) and anything else that is chasing [fry](term:fry) at the top. From a boat, wind a [pirk](lure:pirk) up just as fast for [saithe](fish:saithe).',
     take: 'A violent wrench. The fish hooks itself, so set the [drag](term:drag) to give line.',
     mistake: 'Using a lure that rolls over or skips out at speed. Try it close in first.',
   },
@@ -98,12 +98,13 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
     steps: [
       {
         title: 'Wind it down',
-        detail: 'Make five or six quick turns to bring the lure to its depth.',
+        detail:
+          'Make five or six quick turns to bring a plug to its depth. Let a soft lure sink there instead.',
       },
       {
         title: 'Twitch twice',
         detail:
-          '[Snap](term:snap) the rod tip down about {20 cm} on a slightly slack line, and return it at once.',
+          'Flick the rod tip down about {20 cm} on a slightly slack line, and return it at once.',
       },
       {
         title: 'Pause',
@@ -111,7 +112,7 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
           'Wait two seconds in mild water and up to ten in cold. Use the reel only to gather slack.',
       },
     ],
-    when: 'In clear water, for [perch](fish:perch), [pike](fish:pike), [trout](fish:brown-trout) and [bass](fish:smallmouth-bass) that hunt by sight.',
+    when: 'In clear water, for [perch](fish:perch), [pike](fish:pike), [trout](fish:brown-trout) and [smallmouth bass](fish:smallmouth-bass) that hunt by sight.',
     take: 'The line jumps in the pause, or the next twitch meets something solid.',
     mistake: 'Twitching on a tight line, which only drags the lure forwards.',
   },
@@ -121,7 +122,8 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
     steps: [
       {
         title: 'Jerk down',
-        detail: 'With the rod pointing at the water, make one crisp stroke of about {30 cm}.',
+        detail:
+          'With the rod pointing at the water, make one crisp downward stroke of about {30 cm}.',
       },
       {
         title: 'Give slack',
@@ -142,10 +144,10 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
     steps: [
       {
         title: 'Let it sink',
-        detail: 'Close the reel and watch the line. It goes slack when the lure lands.',
+        detail: 'Tighten the line after the cast and watch it. It goes slack when the lure lands.',
       },
       {
-        title: 'Two turns',
+        title: 'Lift it',
         detail: 'Make two quick turns of the handle, or lift the rod from ten o’clock to eleven.',
       },
       {
@@ -274,7 +276,7 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
       {
         title: 'Check the action',
         detail:
-          'Hold the lure beside the boat and adjust your speed until it swims well, usually at {3-5 km/h}.',
+          'Hold the lure beside the boat and adjust your speed until it swims well: about {2-3 km/h} for [zander](fish:zander), and {3-5 km/h} for [pike](fish:pike) or [salmon](fish:salmon).',
       },
       {
         title: 'Let out line',
@@ -319,7 +321,7 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
       {
         title: 'Cast across',
         detail:
-          'Aim across and a little downstream. A squarer cast fishes faster, and a longer angle slower.',
+          'Aim across and a little downstream. The further downstream you aim, the slower the lure comes round.',
       },
       {
         title: 'Let it come round',
@@ -331,7 +333,7 @@ export const TEXT: Record<RetrieveId, RetrieveText> = {
           'Leave it straight below you for a few seconds. Then take a step downstream and cast again.',
       },
     ],
-    when: 'For [salmon](fish:salmon), [sea trout](fish:sea-trout) and [trout](fish:brown-trout) in rivers, and for [bass](fish:sea-bass) in a tidal current.',
+    when: 'For [salmon](fish:salmon), [sea trout](fish:sea-trout) and [brown trout](fish:brown-trout) in rivers, and for [sea bass](fish:sea-bass) in a tidal current.',
     take: 'A slow, heavy draw. Let the fish turn before you lift the rod.',
     mistake:
       'Casting again and again from one place. Keep moving, so that each fish sees the lure afresh.',

@@ -46,7 +46,7 @@ export const FLIES = {
     summary:
       'A slim brown [nymph](term:nymph) of feather fibre and copper wire. It imitates the young of the [large dark olive](insect:large-dark-olive) and its relatives.',
     action:
-      'It slips in quietly and drifts below the surface. A lift of the rod makes it rise as if to [hatch](term:hatch).',
+      'It slips in quietly and drifts below the surface. A lift of the rod makes it rise as if to hatch.',
     shines:
       'In clear streams and lakes, for [brown trout](fish:brown-trout) and [grayling](fish:grayling) that you can see feeding.',
     leave: 'In deep, fast or muddy water, where it is too light and too small.',
@@ -58,7 +58,7 @@ export const FLIES = {
   },
   'gold-head-nymph': {
     summary:
-      'A shaggy fur [nymph](term:nymph) with a metal bead at its head. It could be a [freshwater shrimp](prey:freshwater-shrimp), a caddis [pupa](term:pupa) or a [march brown](insect:march-brown).',
+      'A shaggy fur [nymph](term:nymph) with a metal bead at its head. It could be a [freshwater shrimp](prey:freshwater-shrimp), a caddis [pupa](term:pupa) or the young of a [march brown](insect:march-brown).',
     action: 'It sinks quickly and tumbles along near the bottom with a glint.',
     shines:
       'As the first fly on an unknown river when nothing is rising, and for [rainbow trout](fish:rainbow-trout) in lakes.',
@@ -90,7 +90,7 @@ export const FLIES = {
       'On lakes from early spring, for [rainbow trout](fish:rainbow-trout) and [brown trout](fish:brown-trout) cruising in a light ripple.',
     leave: 'In fast rivers and muddy water, or when fish are chasing [fry](term:fry).',
     rigging:
-      'Fish two or three on [droppers](term:dropper), on a long [fluorocarbon](term:fluorocarbon) [leader](term:leader) and a floating line, with the heaviest at the end.',
+      'Where the rules allow, fish two or three on [droppers](term:dropper), on a long [fluorocarbon](term:fluorocarbon) [leader](term:leader) and a floating line, with the heaviest at the end.',
     mistake: 'Pulling it. Only gather the slack, and wait for the line to draw away.',
     instead:
       'A [pheasant tail nymph](lure:pheasant-tail-nymph) near weed beds, or a [woolly bugger](lure:woolly-bugger) if they want to chase.',
@@ -103,7 +103,7 @@ export const FLIES = {
       'In a [riffle](term:riffle) or a brisk [glide](term:glide) at the start of a [hatch](term:hatch), for [brown trout](fish:brown-trout) and [grayling](fish:grayling).',
     leave: 'In cold floods and deep, slow pools.',
     rigging:
-      'Fish two or three on [droppers](term:dropper) about {80 cm} apart, on a floating line.',
+      'Where the rules allow, fish two or three on [droppers](term:dropper) about {80 cm} apart, on a floating line.',
     mistake:
       'Pointing the rod down a tight line, so that fish pluck and are gone. Hold the tip up and let the line sag.',
     instead:
@@ -128,7 +128,7 @@ export const FLIES = {
       'A hand-long fly of hair, feather and tinsel. It has the outline of a [roach](fish:roach) or [perch](fish:perch) and almost no weight.',
     action: 'It surges and slims on the pull, then hangs and swells in the pause.',
     shines:
-      'In shallow bays in spring, and whenever cold [pike](fish:pike) want something that hardly sinks.',
+      'In shallow bays once spawning is over, and whenever cold [pike](fish:pike) want something that hardly sinks.',
     leave: 'In strong wind or deep water, and on a rod lighter than an 8-weight.',
     rigging:
       'Use a short, stout [leader](term:leader) ending in {40 cm} of wire. Flatten the barb, and wear glasses when you cast.',
@@ -145,7 +145,7 @@ export const FLIES = {
       'Wherever fish are chasing [fry](term:fry) within a fly cast: [sea trout](fish:sea-trout) and [sea bass](fish:sea-bass) on the coast, [perch](fish:perch) and big [brown trout](fish:brown-trout) inland.',
     leave: 'When fish are feeding on insects, or lie deeper than your line will sink.',
     rigging:
-      'Tie it on with a loop. Use a short [leader](term:leader) on a sinking line and a long one on a floater, or cast it with a [bombarda](rig:bombarda).',
+      'Tie it on with a loop. Use a short [leader](term:leader) on a sinking line and a long one on a floating line, or cast it with a [bombarda](rig:bombarda).',
     mistake: 'Slowing down for a following fish. Pull faster instead.',
     instead:
       'A [shrimp fly](lure:shrimp-fly) over coastal shallows, or a [woolly bugger](lure:woolly-bugger) for a slower swim.',
@@ -184,7 +184,7 @@ export const FLIES = {
     action: 'It shoots ahead on a short pull, then hovers with its fibres waving.',
     shines:
       'Over eelgrass and bladderwrack for coastal [sea trout](fish:sea-trout). Pink is the winter colour, and sandy grey suits the rest of the year.',
-    leave: 'In heavy surf or thick water, where fish cannot find it.',
+    leave: 'In heavy surf or muddy water, where fish cannot find it.',
     rigging:
       'Tie it with a loop to a long [fluorocarbon](term:fluorocarbon) [leader](term:leader). With a spinning rod, fish it behind a [bombarda](rig:bombarda).',
     mistake: 'Leaving out the pauses. That is when a following fish takes it.',

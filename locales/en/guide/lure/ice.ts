@@ -9,14 +9,14 @@ export const ICE_LURES = {
       'For larger [perch](fish:perch), [zander](fish:zander) and [walleye](fish:walleye) on early and late ice. It searches well beyond the hole.',
     leave: 'In the dead of winter, when fish will not chase, and among sunken branches.',
     rigging:
-      'Hang it from a loop or small [snap](term:snap), with a [swivel](term:swivel) {50 cm} above. Lead fish up the middle of the hole, as the nose hook catches the ice.',
+      'Hang it from a loop or small [snap](term:snap), with a [swivel](term:swivel) {50 cm} above. Guide fish up the middle of the hole, as the nose hook catches the ice.',
     mistake: 'Never letting it settle. Most takes come after it has hung still for a few seconds.',
     instead:
       'An [ice spoon](lure:ice-spoon) for more flash, or a baited [mormyshka](lure:mormyshka) for fish that only look.',
   },
   'ice-spoon': {
     summary:
-      'A slim little spoon that hangs upright, with a hook or short chain below. It flashes like a dying [fry](term:fry).',
+      'A slim little spoon that hangs upright, with a hook or short chain below. It flashes like dying [fry](term:fry).',
     action: 'It flutters out sideways as it drops, then swings back under the hole.',
     shines:
       'As the first lure down a new hole, to call in [perch](fish:perch) and catch quickly while the [shoal](term:shoal) is keen.',
@@ -29,7 +29,7 @@ export const ICE_LURES = {
   },
   mormyshka: {
     summary:
-      'A bead of tungsten or lead cast on a tiny hook. It imitates a [water flea](prey:water-flea), a [freshwater shrimp](prey:freshwater-shrimp) or a [midge](insect:midge) larva.',
+      'A bead of tungsten or lead fixed on a tiny hook. It imitates a [water flea](prey:water-flea), a [freshwater shrimp](prey:freshwater-shrimp) or a [midge](insect:midge) larva.',
     action: 'It quivers on the spot while you raise it very slowly from the bottom.',
     shines:
       'In midwinter, when [perch](fish:perch), [roach](fish:roach) and [whitefish](fish:whitefish) take nothing larger.',

@@ -57,7 +57,7 @@ export const JERKBAITS = {
     mistake:
       'Slowing down when a fish follows. Real prey bolts, so give two fast turns and then stop.',
     instead:
-      'A [soft swimbait](lure:soft-swimbait) to go deeper, or a [bucktail spinner](lure:bucktail-spinner) in a wave.',
+      'A [soft swimbait](lure:soft-swimbait) to go deeper, or a [bucktail spinner](lure:bucktail-spinner) in choppy water.',
   },
   'soft-swimbait': {
     summary:

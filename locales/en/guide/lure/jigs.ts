@@ -79,7 +79,7 @@ export const JIGS = {
     action: 'It swims level and quietly, with a flicker underneath.',
     shines:
       'In clear, cool water, for [perch](fish:perch), [black crappie](fish:black-crappie) and [smallmouth bass](fish:smallmouth-bass) that hang off the bottom near prey.',
-    leave: 'In weed, which stops the blade, and in thick mud.',
+    leave: 'In weed, which stops the blade, and in muddy water.',
     rigging:
       'Thread on a slim [paddle-tail shad](lure:paddle-tail-shad) and check that the blade clears its belly. Tie it straight to [fluorocarbon](term:fluorocarbon).',
     mistake:

@@ -9,9 +9,9 @@ export const PLUGS = {
       'Over shallows and weed at dusk and after dark. On a river you can float it down under branches that no cast could reach.',
     leave: 'When fish are deep, or into a wind, in which it tumbles and falls short.',
     rigging:
-      'Tie it on with a [non-slip loop](knot:non-slip-loop) or use a light [snap](term:snap). A heavy [swivel](term:swivel) or [trace](term:trace) pulls its nose down and deadens it.',
+      'Tie it on with a [non-slip loop](knot:non-slip-loop) or use a light [snap](term:snap). A heavy [swivel](term:swivel) or [trace](term:trace) pulls its nose down, so for [pike](fish:pike) choose the thinnest wire.',
     mistake:
-      'Pulling harder when it touches a [snag](term:snag). Give slack and it usually floats free.',
+      'Pulling harder when its lip jams in a [snag](term:snag). Give slack and it usually floats free.',
     instead:
       'A [sinking minnow](lure:sinking-minnow) in fast or deep water, or a [jointed minnow](lure:jointed-minnow) for more movement at night.',
   },
@@ -54,7 +54,7 @@ export const PLUGS = {
       'Trolled along a [drop-off](term:drop-off) at {3-4 km/h}, for summer [zander](fish:zander), [walleye](fish:walleye) and [pike](fish:pike).',
     leave: 'From a shelving bank or over weed. It ploughs in well before it reaches you.',
     rigging:
-      'Thin line and a long lead make it dive deeper, so note how much is out when a fish takes. Use a [wire trace](rig:wire-trace) for [pike](fish:pike).',
+      'It dives deeper on thinner line and with more line out, so note how much is out when a fish takes. Use a [wire trace](rig:wire-trace) for [pike](fish:pike).',
     mistake: 'Towing a fouled lure. If the rod tip stops trembling, wind in and clear the hooks.',
     instead:
       'A [paddle-tail shad](lure:paddle-tail-shad) to work one spot, or a [trolling spoon](lure:trolling-spoon) on a weight to go deeper still.',
@@ -66,7 +66,7 @@ export const PLUGS = {
       'After dark for [zander](fish:zander) and [sea trout](fish:sea-trout), and behind a rowing boat or kayak.',
     leave: 'In fast current, which rolls it over, or when you need a long cast.',
     rigging:
-      'Give it a loop or a round [snap](term:snap). Brake the line just before it lands so that the tail hook does not catch the [leader](term:leader).',
+      'Give it a loop or a round [snap](term:snap). Brake the line just before it lands so that the tail hook does not catch the [leader](term:leader). Add wire where there are [pike](fish:pike).',
     mistake:
       'Fishing it at the speed of a one-piece plug. Wind only just fast enough to feel the tail.',
     instead:
@@ -89,7 +89,7 @@ export const PLUGS = {
   },
   'deep-crankbait': {
     summary:
-      'A round-bodied plug with a lip almost as long as itself. It imitates a [crayfish](prey:crayfish) or small fish grubbing along the bottom.',
+      'A round-bodied plug with a long, broad lip. It imitates a [crayfish](prey:crayfish) or small fish grubbing along the bottom.',
     action: 'It digs down hard, rattles, and kicks up silt wherever the lip strikes.',
     shines:
       'On points, humps and gravel bars in summer, to find a [shoal](term:shoal) and stir it into feeding.',

@@ -20,7 +20,7 @@ export const SEA_LURES = {
       'A leaf-shaped metal jig, flat on one side and keeled on the other, with hooks on short cords. It imitates a crippled fish.',
     action: 'It kicks on to its side at the top of each lift, then rocks and slides down slowly.',
     shines:
-      'On a slow [drift](term:drift) over deep marks, when [cod](fish:cod), [pollack](fish:pollack) and [haddock](fish:haddock) ignore a hard-worked lure.',
+      'On a slow [drift](term:drift) over deep ground, when [cod](fish:cod), [pollack](fish:pollack) and [haddock](fish:haddock) ignore a hard-worked lure.',
     leave: 'When wind or tide pulls the line far from upright. It then stops fluttering.',
     rigging:
       'Tie the [leader](term:leader) to the solid ring that holds the hooks. Thin [braid](term:braid) and a springy rod do the work.',
@@ -36,7 +36,7 @@ export const SEA_LURES = {
       'From rocks, piers and beaches when [mackerel](fish:mackerel), [saithe](fish:saithe) or [sea bass](fish:sea-bass) are chasing far out, and into any headwind.',
     leave: 'In shallow, weedy ground and after dark, when fish want something slow.',
     rigging:
-      'Use thin [braid](term:braid) and a [leader](term:leader) strong enough for hard casting. One single hook snags less and makes unhooking quick.',
+      'Use thin [braid](term:braid) and a [leader](term:leader) strong enough for hard casting. A single hook snags less and makes unhooking quick.',
     mistake: 'Fishing only the top. Count it down to a new depth on each cast.',
     instead:
       'A [soft sand eel](lure:soft-sand-eel) to slow down, or [mackerel feathers](lure:mackerel-feathers) to find a [shoal](term:shoal).',
@@ -65,7 +65,7 @@ export const SEA_LURES = {
     leave:
       'Among big [mackerel](fish:mackerel) or [saithe](fish:saithe), which break its fine [droppers](term:dropper).',
     rigging:
-      'Use the lightest sinker that keeps the string straight. Tie it on before you draw the hooks from the packet, and check how many hooks are allowed.',
+      'Use the lightest sinker that keeps the string straight. Tie the string on before you draw the hooks from the packet, and check how many hooks are allowed.',
     mistake:
       'Jerking hard. [Herring](fish:herring) have soft mouths, so lift gently and wind evenly.',
     instead:
@@ -95,7 +95,7 @@ export const SEA_LURES = {
     leave:
       'Where small [saithe](fish:saithe) seize it before it gets down, and over wrecks, where each extra hook is another [snag](term:snag).',
     rigging:
-      'Hang one to three on short, stiff [dropper loops](knot:dropper-loop), well apart. A [mackerel strip](bait:mackerel-strip) on the hook adds [ling](fish:ling) and [tusk](fish:tusk).',
+      'Hang one to three on short, stiff [dropper loops](knot:dropper-loop), well apart. A [mackerel strip](bait:mackerel-strip) on the hook also tempts [ling](fish:ling) and [tusk](fish:tusk).',
     mistake:
       'Using too light a [leader](term:leader). Two good fish pulling against each other will break it.',
     instead:
@@ -125,7 +125,7 @@ export const SEA_LURES = {
       'In deep, dark water with a strip of fish on the hook, for [redfish](fish:redfish), [tusk](fish:tusk), [ling](fish:ling) and [cod](fish:cod).',
     leave: 'In clear shallows, where a slim and natural lure does better.',
     rigging:
-      'Put a bead inside the head to keep it off the hook, and hang it from a [dropper loop](knot:dropper-loop) above a [pirk](lure:pirk) or lead.',
+      'Put a bead inside the head to keep it off the hook, and hang it from a [dropper loop](knot:dropper-loop) above a [pirk](lure:pirk) or sinker.',
     mistake: 'Burying the hook point in a lump of bait. Use a slim strip, hooked once.',
     instead:
       'A [rubber eel](lure:rubber-eel) in a fast tide, or a [slow jig](lure:slow-jig) fished alone over rough ground.',
@@ -138,7 +138,7 @@ export const SEA_LURES = {
       'On open, windy coasts for [sea trout](fish:sea-trout), and for [garfish](fish:garfish) and [mackerel](fish:mackerel) when they arrive.',
     leave: 'In knee-deep bays in winter, where it sinks too fast to be fished slowly.',
     rigging:
-      'Use thin [braid](term:braid) and {1 m} of [fluorocarbon](term:fluorocarbon). On a line-through model, put a bead before the hook; jumping fish throw those less often.',
+      'Use thin [braid](term:braid) and {1 m} of [fluorocarbon](term:fluorocarbon). A model that slides on the line, with a bead before the hook, loses fewer jumping fish.',
     mistake: 'Standing in one place. Fan out a few casts, take ten steps and cast again.',
     instead:
       'A [coastal wobbler](lure:coastal-wobbler) to slow down, or a [shrimp fly](lure:shrimp-fly) for fish that only follow.',
@@ -168,7 +168,7 @@ export const SEA_LURES = {
     rigging:
       'Use [braid](term:braid), {1 m} of [fluorocarbon](term:fluorocarbon) against the rocks, and a strong [snap](term:snap). Rinse the hooks in fresh water afterwards.',
     mistake:
-      'Always casting at the horizon. Bass hunt in the wash, so cast along the shore and through each [gully](term:gully).',
+      'Always casting at the horizon. These fish hunt in the wash, so cast along the shore and through each [gully](term:gully).',
     instead:
       'A [soft jerkbait](lure:soft-jerkbait) among weed, or a [casting jig](lure:casting-jig) in an onshore wind.',
   },

@@ -3,7 +3,7 @@ import type { LureText } from '@/types/lure';
 export const SOFT_PLASTICS = {
   'paddle-tail-shad': {
     summary:
-      'A soft fish whose tail kicks even at a crawl. The weight of its [jig head](term:jig-head) sets the depth, so it can imitate almost any prey fish.',
+      'A soft fish whose tail kicks even at a crawl. The weight of its [jig head](term:jig-head) sets the depth, and it can imitate almost any prey fish.',
     action: 'The tail thumps and the body rolls, both as you wind and as it sinks.',
     shines:
       'Nearly everywhere, and above all for [zander](fish:zander), [perch](fish:perch), [pike](fish:pike) and [cod](fish:cod) near the bottom in cool water.',
@@ -13,7 +13,7 @@ export const SOFT_PLASTICS = {
     mistake:
       'Using too heavy a head. Choose the lightest with which you can still tell when it lands.',
     instead:
-      'A [pin-tail](lure:pin-tail) when fish are dour, or a [curly-tail grub](lure:curly-tail-grub) for a softer action.',
+      'A [pin-tail](lure:pin-tail) when fish are sluggish, or a [curly-tail grub](lure:curly-tail-grub) for a softer action.',
   },
   'curly-tail-grub': {
     summary:
@@ -69,7 +69,7 @@ export const SOFT_PLASTICS = {
     mistake:
       'Letting it fall on a tight line, which stops the shimmy. Leave slack but watch it, because fish swallow this lure quickly.',
     instead:
-      'A [finesse stick](lure:finesse-stick) in deeper water, or a [spinnerbait](lure:spinnerbait) when the wind gets up.',
+      'A [finesse stick](lure:finesse-stick) in deeper water, or a [spinnerbait](lure:spinnerbait) when the wind rises.',
   },
   'ribbon-worm': {
     summary:
@@ -100,7 +100,7 @@ export const SOFT_PLASTICS = {
   },
   'soft-tube': {
     summary:
-      'A hollow soft cylinder with a fringe of tentacles. It is a [goby](prey:goby) or [crayfish](prey:crayfish) on the bottom, and a dying fish above it.',
+      'A hollow soft cylinder with a fringe of tentacles. It passes for a [goby](prey:goby) or [crayfish](prey:crayfish) on the bottom, and for a dying fish above it.',
     action: 'It spirals down on a slack line, and the fringe flares at each stop.',
     shines:
       'Dragged over rock and sand for [smallmouth bass](fish:smallmouth-bass), or jigged in white over deep water for [lake trout](fish:lake-trout).',
@@ -135,6 +135,6 @@ export const SOFT_PLASTICS = {
       'Use a [jig head](term:jig-head) of {2-5 g} with a small open hook, on fine [braid](term:braid) and [fluorocarbon](term:fluorocarbon). Keep stretchy bodies in their own bag, as they melt other plastics.',
     mistake: 'Adding weight in order to feel it. The slow fall is what gets the bite.',
     instead:
-      'A [pin-tail](lure:pin-tail) held above a dirty bottom, or a [soft craw](lure:soft-craw) in cover.',
+      'A [pin-tail](lure:pin-tail) held above silt or debris, or a [soft craw](lure:soft-craw) in cover.',
   },
 } satisfies Record<string, LureText>;

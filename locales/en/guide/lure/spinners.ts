@@ -26,7 +26,7 @@ export const SPINNERS = {
       'Over a [drop-off](term:drop-off) or through a deep pool, for [perch](fish:perch) and [walleye](fish:walleye) that lie below the reach of an ordinary spinner.',
     leave: 'In shallows and over weed, where it dives into trouble before you can start winding.',
     rigging:
-      'Tie it straight to a [fluorocarbon](term:fluorocarbon) [leader](term:leader). For [walleye](fish:walleye), thread half an [earthworm](bait:earthworm) on the hook.',
+      'Clip it to a small [snap](term:snap) on a [fluorocarbon](term:fluorocarbon) [leader](term:leader). For [walleye](fish:walleye), thread half an [earthworm](bait:earthworm) on the hook.',
     mistake:
       'Starting to wind at once. Count it down first, and watch the line, because it is already fishing as it sinks.',
     instead:
@@ -39,7 +39,7 @@ export const SPINNERS = {
       'The blades thump hard and make the skirt pulse. It runs high, just over the weed tops.',
     shines:
       'For [muskellunge](fish:muskellunge) and [pike](fish:pike) on weedy flats in summer and early autumn, when they will chase.',
-    leave: 'In near-freezing water, and among floating weed, of which one strand stops the blades.',
+    leave: 'In near-freezing water, and among floating weed, since one strand stops the blades.',
     rigging:
       'Use a stiff [wire trace](rig:wire-trace) with a ball-bearing [swivel](term:swivel), heavy [braid](term:braid) and a [baitcaster](term:baitcaster) with low gears. Big blades pull hard.',
     mistake:
@@ -52,8 +52,8 @@ export const SPINNERS = {
       'A heavy spinner with a long rubber sleeve over its body, often called a Flying C. Running [salmon](fish:salmon) do not feed, so it is made to provoke them.',
     action: 'It sinks fast, and the blade turns even when it is travelling with the current.',
     shines:
-      'On a spate river that is dropping and clearing. Cast across in high water, and upstream as the level falls.',
-    leave: 'In very low, clear water, and on beats that allow only fly fishing.',
+      'On a river that is dropping and clearing after rain. Cast across in high water, and upstream as the level falls.',
+    leave: 'In very low, clear water, and on stretches that allow only fly fishing.',
     rigging:
       'Fit a ball-bearing [swivel](term:swivel) {1 m} above it. Fish take it deeply, so change the [treble](term:treble) for a single hook if you will release them; some rivers insist on it.',
     mistake:
@@ -77,7 +77,7 @@ export const SPINNERS = {
   },
   spinnerbait: {
     summary:
-      'A V of wire with blades on one arm and a skirted single hook on the other. From below it looks like a knot of small fish.',
+      'A V of wire with blades on one arm and a skirted single hook on the other. From below it looks like a cluster of small fish.',
     action:
       'The blades flash and thump above the skirt, and the wire fends off reeds and branches.',
     shines:

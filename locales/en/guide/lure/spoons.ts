@@ -11,7 +11,7 @@ export const SPOONS = {
     leave:
       'In thick weed, or when cold fish want something that hangs still. It has to keep moving or it sinks.',
     rigging:
-      'Clip it by its split ring to a [snap](term:snap) with a [swivel](term:swivel), or it will twist the line. Use a [wire trace](rig:wire-trace) wherever [pike](fish:pike) live.',
+      'Clip its split ring to a [snap](term:snap) with a [swivel](term:swivel), or it will twist the line. Use a [wire trace](rig:wire-trace) wherever [pike](fish:pike) live.',
     mistake:
       'Winding so fast that it spins. Watch it at your feet and keep to the speed at which it only rocks.',
     instead:
@@ -21,12 +21,12 @@ export const SPOONS = {
     summary:
       'A long, narrow spoon with a shallow S-bend, shaped like a [smelt](prey:smelt) or [sand eel](prey:sand-eel). It is the classic spinning lure for [salmon](fish:salmon).',
     action:
-      'It darts and flickers in a tight wobble, and holds its line in a current that would spin a broad spoon.',
+      'It darts and flickers in a tight wobble, and keeps its course in a current that would spin a broad spoon.',
     shines: 'On wide rivers in high water, and off windy lake shores where distance counts.',
     leave:
-      'In low, clear summer water, where its splash and flash alarm fish, and in slow shallows, where it grounds.',
+      'In low, clear summer water, where its splash and flash alarm fish, and in slow shallows, where it hits bottom.',
     rigging:
-      'Put a ball-bearing [swivel](term:swivel) {1 m} up the line. Many rivers require one single hook in place of the [treble](term:treble).',
+      'Put a ball-bearing [swivel](term:swivel) {1 m} up the line. Some rivers require a single hook in place of the [treble](term:treble).',
     mistake:
       'Winding hard against the current, which lifts it over the fish. Let the flow work it and wind only as it slows.',
     instead:
@@ -67,11 +67,11 @@ export const SPOONS = {
       'For [salmon](fish:salmon) and [lake trout](fish:lake-trout) scattered over deep water, often close to the [thermocline](term:thermocline) in summer.',
     leave: 'From the bank, or without some way of taking it down and knowing how deep it runs.',
     rigging:
-      'Run it behind a downrigger, diving plane or lead, on at least {2 m} of [leader](term:leader) with a ball-bearing [swivel](term:swivel).',
+      'Run it behind a downrigger, diving plane or sinker, on at least {2 m} of [leader](term:leader) with a ball-bearing [swivel](term:swivel).',
     mistake:
       'Setting it below the fish on the sounder. They hunt upwards, so run it a little above them.',
     instead:
-      'A [deep-diving minnow](lure:deep-diving-minnow) gets down unaided, and a [slender spoon](lure:slender-spoon) suits a simple flat line.',
+      'A [deep-diving minnow](lure:deep-diving-minnow) gets down unaided, and a [slender spoon](lure:slender-spoon) can be trolled shallow with no added weight.',
   },
   'jigging-spoon': {
     summary:
@@ -80,7 +80,8 @@ export const SPOONS = {
       'It jumps on the lift, then tips over and flashes on the way down. Most takes come as it falls.',
     shines:
       'When the sounder shows [perch](fish:perch), [walleye](fish:walleye) or [lake trout](fish:lake-trout) packed under prey fish in deep water.',
-    leave: 'When fish are shallow or spread out. It covers very little ground.',
+    leave:
+      'When fish are shallow or spread out. Also when you mean to release [perch](fish:perch) or [zander](fish:zander) and they lie deeper than about {10 m}, as the change in pressure can kill them.',
     rigging:
       'Join a stiff [fluorocarbon](term:fluorocarbon) [leader](term:leader) to [braid](term:braid) with a [swivel](term:swivel). The stiffness keeps the hook from catching the line.',
     mistake:

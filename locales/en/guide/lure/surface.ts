@@ -26,7 +26,7 @@ export const SURFACE_LURES = {
     mistake:
       'Stopping when a fish misses it. Keep the rhythm and the fish will usually come again.',
     instead:
-      'A [popper](lure:popper) in a choppier surface, or a [soft jerkbait](lure:soft-jerkbait) just below it.',
+      'A [popper](lure:popper) in choppier water, or a [soft jerkbait](lure:soft-jerkbait) just below it.',
   },
   'prop-bait': {
     summary:
@@ -63,7 +63,7 @@ export const SURFACE_LURES = {
       'On still, warm nights, when [largemouth bass](fish:largemouth-bass), [chub](fish:chub) and [wels](fish:wels) hunt by sound.',
     leave: 'In waves or fast current, which trip it over.',
     rigging:
-      'Tie it to stout [monofilament](term:monofilament). Have a head torch and pliers ready before you unhook a fish in the dark.',
+      'Tie it to stout [monofilament](term:monofilament), or to wire where there are [pike](fish:pike). Have a head torch and pliers ready before you unhook a fish in the dark.',
     mistake: 'Varying the pace at night. An even beat is what lets a fish home in on it.',
     instead:
       'A [prop bait](lure:prop-bait) in a breeze, or a [jointed minnow](lure:jointed-minnow) wound slowly enough to leave a wake.',
