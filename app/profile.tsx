@@ -13,6 +13,12 @@ export default function ProfileRoute() {
     <Screen title={t('profile.title')}>
       <Panel>
         <Row
+          icon="toolbox-outline"
+          title={t('lures.box.title')}
+          trailing={isPro ? undefined : t('pro.tag')}
+          onPress={() => router.push('/tackle-box')}
+        />
+        <Row
           icon="star"
           title={t('pro.title')}
           trailing={t(isPro ? 'profile.proActive' : 'profile.free')}

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { StoredWaterObservation } from '@/types/advice';
 import type { FishId } from '@/types/guideIds';
 import { LANGUAGES, type Language } from '@/types/language';
 import type { UnitSystem } from '@/types/measures';
@@ -21,6 +22,8 @@ export interface Settings {
   spotIds: Record<WaterMode, string | null>;
   /** The store's last answer, so that Pro works offline and from the first frame. */
   isPro: boolean;
+  /** The clarity and ice that the user last reported, by spot id. */
+  waterObservations: Record<string, StoredWaterObservation>;
 }
 
 function deviceLanguage(): Language {
@@ -43,6 +46,7 @@ export const settingsStore = create<Settings>()(
       targets: { freshwater: 'pike', marine: 'cod' },
       spotIds: { freshwater: null, marine: null },
       isPro: false,
+      waterObservations: {},
     }),
     {
       name: 'settings',

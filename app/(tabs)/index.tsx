@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { StartHere } from '@/components/advice/StartHere';
 import { ForecastCredits } from '@/components/forecast/ForecastCredits';
 import { Greyed } from '@/components/forecast/Greyed';
 import { NoSpot } from '@/components/forecast/NoSpot';
@@ -41,6 +42,7 @@ export default function HomeRoute() {
         <>
           <BiteNow outlook={outlook} />
           <MainActions />
+          <StartHere spotSite={outlook} target={outlook.target} />
           <Greyed when={outlook.isStale}>
             {outlook.own && <DayStrip days={outlook.own.timeline.days} />}
             {outlook.forecast?.weather && <SkyPanel known={outlook} />}

@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as advice } from './advice.json';
 export { default as appearance } from './appearance.json';
 export { default as common } from './common.json';
 export { default as device } from './device.json';
@@ -22,6 +23,7 @@ export { default as session } from './session.json';
 export { default as species } from './species.json';
 export { default as spotForm } from './spotForm.json';
 export { default as spots } from './spots.json';
+export { default as structures } from './structures.json';
 export { default as tackle } from './tackle.json';
 export { default as transfer } from './transfer.json';
 export { default as why } from './why.json';
