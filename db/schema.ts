@@ -124,6 +124,8 @@ const SHELVES = [
   'released_media',
   'forecasts',
   'drafts',
+  'imports',
+  'import_undo_batches',
   'session_confirmations',
 ] as const;
 export type ShelfName = (typeof SHELVES)[number];

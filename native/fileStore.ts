@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '@/types/files';
 
@@ -9,6 +9,18 @@ export const fileStore: FileStore = {
   },
 
   readBytes: async (uri) => new File(uri).bytes(),
+
+  async readRange(uri, offset, length) {
+    const file = new File(uri);
+    if (offset >= file.size) return new Uint8Array(0);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(Math.min(length, file.size - offset));
+    } finally {
+      handle.close();
+    }
+  },
 
   async writeBytes(path, bytes) {
     const destination = new File(Paths.document, path);

@@ -4,6 +4,8 @@ export interface FileStore {
   findUri(path: string): Promise<string | null>;
   /** Reads a stored, picked or shared file. */
   readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Reads up to `length` bytes from `offset`. Returns fewer at the end of the file. */
+  readRange(uri: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
   /** Creates or replaces the file atomically, with any missing parent directories. */
   writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Returns the names of the files directly in `directory`, or none if it does not exist. */

@@ -33,6 +33,11 @@ export const browserFileStore: FileStore = {
 
   readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 
+  async readRange(uri, offset, length) {
+    const blob = await (await fetch(uri)).blob();
+    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  },
+
   async writeBytes(path, bytes) {
     await (await openCache()).put(getCacheKey(path), new Response(bytes));
     objectUrls.delete(path);

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, openAsBlob } from 'node:fs';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -13,6 +13,11 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       existsSync(resolvePath(path)) ? pathToFileURL(resolvePath(path)).href : null,
 
     readBytes: async (uri) => new Uint8Array(await readFile(fileURLToPath(uri))),
+
+    async readRange(uri, offset, length) {
+      const blob = await openAsBlob(fileURLToPath(uri));
+      return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+    },
 
     async writeBytes(path, bytes) {
       await mkdir(dirname(resolvePath(path)), { recursive: true });
