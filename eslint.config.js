@@ -50,7 +50,7 @@ const NOT_IN_HERMES = [
 ].map((ban) => ({ ...ban, message: 'It is missing or unreliable on phones.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'out', 'ios', 'android', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'out', 'ios', 'android', 'test-results', 'dev/public']),
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { Photos } from '@/types/photos';
 
@@ -31,7 +32,14 @@ export const photos: Photos = {
       let image = await context.renderAsync();
       nativeObjects.push(image);
       if (Math.max(image.width, image.height) > maxEdgePx) {
-        context.resize(image.width >= image.height ? { width: maxEdgePx } : { height: maxEdgePx });
+        const dimension = image.width >= image.height ? 'width' : 'height';
+        // Android resizes bilinearly, which aliases when one step shrinks by more than half.
+        if (Platform.OS === 'android') {
+          for (let edgePx = image[dimension] / 2; edgePx > maxEdgePx; edgePx /= 2) {
+            context.resize({ [dimension]: Math.round(edgePx) });
+          }
+        }
+        context.resize({ [dimension]: maxEdgePx });
         image = await context.renderAsync();
         nativeObjects.push(image);
       }
