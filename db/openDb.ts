@@ -30,3 +30,8 @@ export function openDb(ports: Pick<Ports, 'clock' | 'newId' | 'openDatabase'>, n
 export function watchTables(db: Db, tables: readonly TableName[], onChange: () => void) {
   return db.database.experimentalSubscribe([...tables], onChange);
 }
+
+/** Deletes every row and the sync cursor. */
+export function eraseDatabase({ database }: Db): Promise<void> {
+  return database.write(() => database.unsafeResetDatabase());
+}

@@ -1,12 +1,21 @@
 import { Q, type Model } from '@nozbe/watermelondb';
 
 import { RECORD_SCHEMAS } from '@/domain/records/schemas';
+import { diffMediaKeys } from '@/domain/sync/diffMediaKeys';
+import type { Instant } from '@/types/measures';
 import type { RecordFields, RecordKind } from '@/types/records';
 
 import type { Db } from './openDb';
 import { prepareRow } from './prepareRow';
 import { fieldsOf } from './readRecords';
 import { lookupCells } from './schema';
+import {
+  getUploadJobId,
+  releasedMediaTable,
+  uploadJobsTable,
+  type UploadJob,
+} from './sync/localTables';
+import { estimateServerTime } from './sync/serverClock';
 
 type ChangeOf<Kind extends RecordKind> = { kind: Kind; id: string } & (
   | /** Creates the record, or replaces it, which also undoes a delete. */
@@ -17,51 +26,86 @@ type ChangeOf<Kind extends RecordKind> = { kind: Kind; id: string } & (
 );
 export type Change = { [Kind in RecordKind]: ChangeOf<Kind> }[RecordKind];
 
-/** The cells that a change sets, or `null` if it leaves the record as it is. */
-function changedCells<Kind extends RecordKind>(
-  change: ChangeOf<Kind>,
-  row: Model | undefined,
-  stamp: number,
-) {
-  const present = row?._getRaw('deleted_at') === null ? fieldsOf<Kind>(row) : null;
-  if (!present && !('put' in change)) return null;
-  if ('remove' in change)
-    return { fields: null, deleted_at: stamp, ...lookupCells(change.kind, null) };
+/** A validated change. Fields are `null` for a record that is deleted or does not exist yet. */
+interface RecordEdit {
+  kind: RecordKind;
+  id: string;
+  row: Model | undefined;
+  previousFields: RecordFields[RecordKind] | null;
+  nextFields: RecordFields[RecordKind] | null;
+}
 
-  const wanted = { ...present, ...('put' in change ? change.put : change.edit) };
-  const checked = RECORD_SCHEMAS[change.kind].parse(wanted);
+/** Returns the existing rows, keyed by `kind/id`. */
+async function fetchRows(db: Db, changes: Change[]): Promise<Map<string, Model>> {
+  const rows = new Map<string, Model>();
+  for (const kind of new Set(changes.map((change) => change.kind))) {
+    const ids = changes.filter((change) => change.kind === kind).map(({ id }) => id);
+    const query = db.database.get(kind).query(Q.where('id', Q.oneOf(ids)));
+    for (const row of await query.fetch()) rows.set(`${kind}/${row.id}`, row);
+  }
+  return rows;
+}
+
+/** Throws if the result is invalid. Returns `null` if `change` leaves the record as it is. */
+function validateChange(change: Change, row: Model | undefined): RecordEdit | null {
+  const { kind, id } = change;
+  const previousFields = row?._getRaw('deleted_at') === null ? fieldsOf(row) : null;
+  if (!previousFields && !('put' in change)) return null;
+  if ('remove' in change) return { kind, id, row, previousFields, nextFields: null };
+
+  const mergedFields = { ...previousFields, ...('put' in change ? change.put : change.edit) };
+  const parsedFields = RECORD_SCHEMAS[kind].parse(mergedFields);
   // A saved record may be put back as it was read, and its id and stamp have columns of their own.
-  const fields = JSON.stringify({ ...wanted, ...checked, id: undefined, updatedAt: undefined });
-  if (present && fields === JSON.stringify(present)) return null;
-  return { fields, deleted_at: null, ...lookupCells(change.kind, checked) };
+  const nextFields = { ...mergedFields, ...parsedFields, id: undefined, updatedAt: undefined };
+  const isUnchanged =
+    previousFields && JSON.stringify(nextFields) === JSON.stringify(previousFields);
+  return isUnchanged ? null : { kind, id, row, previousFields, nextFields };
 }
 
-/** Checks a change, and returns the step that prepares its row, if there is anything to save. */
-function plan(db: Db, change: Change, row: Model | undefined): (() => Model)[] {
-  const stamp = Math.max(db.clock.now(), Number(row?._getRaw('edited_at') ?? 0) + 1);
-  const changed = changedCells(change, row, stamp);
-  if (!changed) return [];
-  const cells = { ...changed, edited_at: stamp, edit_id: db.newId() };
-  return [() => prepareRow(db, change.kind, change.id, row, cells)];
+function prepareRecordRow(db: Db, { kind, id, row, nextFields }: RecordEdit, serverTime: Instant) {
+  const editedAt = Math.max(serverTime, Number(row?._getRaw('edited_at') ?? 0) + 1);
+  return prepareRow(db, kind, id, row, {
+    fields: nextFields && JSON.stringify(nextFields),
+    edited_at: editedAt,
+    edit_id: db.newId(),
+    deleted_at: nextFields ? null : editedAt,
+    ...lookupCells(kind, nextFields),
+  });
 }
 
-/** Checks the changes and saves all of them or none, marked as pending. One change a record. */
+function collectMediaChanges(edits: RecordEdit[], now: Instant) {
+  const uploadJobs = new Map<string, UploadJob>();
+  const releasedMedia = new Map<string, Instant>();
+  for (const { kind, id, previousFields, nextFields } of edits) {
+    const { addedKeys, removedKeys } = diffMediaKeys(previousFields, nextFields);
+    for (const mediaKey of addedKeys) {
+      const job = { kind, recordId: id, mediaKey, refusal: null };
+      uploadJobs.set(getUploadJobId(job), job);
+    }
+    for (const mediaKey of removedKeys) releasedMedia.set(mediaKey, now);
+  }
+  return { uploadJobs, releasedMedia };
+}
+
+/**
+ * Validates `changes` and saves all of them or none, marked as pending. Pass one change per record.
+ * A newly named media file is queued for upload in the same batch, so store the file first.
+ */
 export function writeRecords(db: Db, changes: Change[]): Promise<void> {
   return db.database.write(async () => {
-    const rows = new Map<string, Model>();
-    for (const kind of new Set(changes.map((change) => change.kind))) {
-      const ids = changes.filter((change) => change.kind === kind).map(({ id }) => id);
-      for (const row of await db.database
-        .get(kind)
-        .query(Q.where('id', Q.oneOf(ids)))
-        .fetch()) {
-        rows.set(`${kind}/${row.id}`, row);
-      }
-    }
-    // Preparing a row alters its cached copy, so every change is checked before any is prepared.
-    const steps = changes.flatMap((change) =>
-      plan(db, change, rows.get(`${change.kind}/${change.id}`)),
+    const [rows, serverTime] = await Promise.all([fetchRows(db, changes), estimateServerTime(db)]);
+    const edits = changes.flatMap(
+      (change) => validateChange(change, rows.get(`${change.kind}/${change.id}`)) ?? [],
     );
-    await db.database.batch(steps.map((step) => step()));
+    const { uploadJobs, releasedMedia } = collectMediaChanges(edits, db.clock.now());
+    const prepareUploadRows = await uploadJobsTable.planWrites(db, uploadJobs);
+    const prepareReleaseRows = await releasedMediaTable.planWrites(db, releasedMedia);
+
+    // Preparing a row mutates its cached copy, so it comes after everything that can throw.
+    await db.database.batch([
+      ...edits.map((edit) => prepareRecordRow(db, edit, serverTime)),
+      ...prepareUploadRows(),
+      ...prepareReleaseRows(),
+    ]);
   });
 }

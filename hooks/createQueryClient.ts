@@ -9,17 +9,20 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** A cache for one owner, in which a query that names its tables follows each write to them. */
-export function createQueryClient(db: Db): QueryClient {
-  const client = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
-  for (const table of TABLE_NAMES) {
-    const readers = { predicate: (query: Query) => query.meta?.tables.includes(table) ?? false };
-    // A first read still under way would otherwise be kept, though it began before the write.
-    watchTables(
+export function createQueryClient(): QueryClient {
+  return new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
+}
+
+/** Refetches each query after a write to one of its `meta.tables`. Returns the unsubscribe function. */
+export function invalidateOnWrites(client: QueryClient, db: Db): () => void {
+  const unsubscribers = TABLE_NAMES.map((table) => {
+    const filters = { predicate: (query: Query) => query.meta?.tables.includes(table) ?? false };
+    // Without the cancel, an initial fetch that started before the write would be kept.
+    return watchTables(
       db,
       [table],
-      () => void client.cancelQueries(readers).then(() => client.invalidateQueries(readers)),
+      () => void client.cancelQueries(filters).then(() => client.invalidateQueries(filters)),
     );
-  }
-  return client;
+  });
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,15 +1,68 @@
-import { useState } from 'react';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
-import { openDb } from '@/db/openDb';
+import {
+  createOwnerManager,
+  getCurrentDatabaseName,
+  type OwnerManager,
+} from '@/services/account/ownerManager';
+import type { Phone } from '@/services/phone';
+import { accountRepository, accountStore } from '@/store/accountStore';
 import type { Ports } from '@/types/ports';
 
-import { createQueryClient } from './createQueryClient';
+import { createQueryClient, invalidateOnWrites } from './createQueryClient';
+import { showToast } from './useToast';
 
-/** The database and query cache of whoever is using the app. */
+// One per JavaScript runtime, so that screens and background tasks share database instances.
+let ownerManager: OwnerManager | undefined;
+let sessionRestored: Promise<void> | undefined;
+
+export function getOwnerManager(ports: Ports): OwnerManager {
+  ownerManager ??= createOwnerManager(ports, accountRepository);
+  return ownerManager;
+}
+
+async function restoreSession(ports: Ports): Promise<void> {
+  await accountStore.persist.rehydrate();
+  await getOwnerManager(ports).restoreSession().catch(ports.crashes.record);
+}
+
+/** Returns the current owner's `Phone` outside React: at start, and in a background task. */
+export async function loadPhone(ports: Ports): Promise<Phone> {
+  sessionRestored ??= restoreSession(ports);
+  await sessionRestored;
+  return getOwnerManager(ports).getPhone();
+}
+
+/** The current owner's `Phone`, and a query cache that is cleared whenever the owner changes. */
 export function useOwnerData(ports: Ports) {
-  const [owner] = useState(() => {
-    const db = openDb(ports, 'guest');
-    return { phone: { ...ports, db }, queryClient: createQueryClient(db) };
-  });
-  return owner;
+  const phone = useSyncExternalStore(accountStore.subscribe, getOwnerManager(ports).getPhone);
+  const [queryClient] = useState(createQueryClient);
+
+  useLayoutEffect(() => invalidateOnWrites(queryClient, phone.db), [queryClient, phone.db]);
+
+  // A store listener runs before the next render, so no frame shows the previous owner's data.
+  useEffect(
+    () =>
+      accountStore.subscribe((state, previous) => {
+        if (getCurrentDatabaseName(state) === getCurrentDatabaseName(previous)) return;
+        queryClient.clear();
+        showToast(null);
+      }),
+    [queryClient],
+  );
+
+  useEffect(
+    () => ports.watchConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
+    [ports],
+  );
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      focusManager.setFocused(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return { phone, queryClient };
 }

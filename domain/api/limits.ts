@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/utils/time';
+import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 export const MB = 1_000_000;
 
@@ -13,4 +13,7 @@ export const API_LIMITS = {
   /** How far ahead of the server's clock an edit may be stamped. */
   clockAheadMs: 5 * MINUTE_MS,
   mediaBytes: 25 * MB,
+  /** How long a released file is kept, in case an offline phone restores a record that names it. */
+  mediaRetentionMs: 30 * DAY_MS,
+  forecastBatchSpots: 20,
 } as const;

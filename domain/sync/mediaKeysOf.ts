@@ -8,6 +8,6 @@ const key = lowerCaseUuid.nullish().catch(null);
 const keyFields = z.object({ photoKey: key, fileKey: key });
 
 export function mediaKeysOf(fields: unknown): string[] {
-  const keys = Object.values(keyFields.safeParse(fields).data ?? {});
+  const keys = Object.values(keyFields.safeParse(fields ?? {}).data ?? {});
   return [...new Set(keys)].filter((named) => typeof named === 'string');
 }

@@ -3,14 +3,12 @@ import path from 'node:path';
 
 import { sql } from 'kysely';
 
+import { API_LIMITS } from '@/domain/api/limits';
 import { DAY_MS } from '@/utils/time';
 
 import { withAccountLocked } from '../accounts/accounts';
 import type { Context } from '../context';
 import { accountDir, incomingDir, mediaPath, nullIfGone } from './folder';
-
-/** Time for a phone that was offline to bring back a record that names the file. */
-const KEPT_AFTER_RELEASE_MS = 30 * DAY_MS;
 
 /** An account stays in the queue until its folder is gone, so a failure is tried again. */
 export async function purgeDeletedAccounts({ db, log, mediaDir }: Context): Promise<void> {
@@ -29,7 +27,7 @@ export async function purgeDeletedAccounts({ db, log, mediaDir }: Context): Prom
  * record has named yet is kept: its record may still be on its way.
  */
 export async function removeReleasedFiles({ db, clock, mediaDir }: Context): Promise<void> {
-  const cutOff = clock.now() - KEPT_AFTER_RELEASE_MS;
+  const cutOff = clock.now() - API_LIMITS.mediaRetentionMs;
   const accounts = await db
     .selectFrom('media_holds')
     .select('account_id as id')

@@ -4,13 +4,23 @@ import type { SpotFields } from '@/types/records';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 
-export async function readSpot(db: Database, accountId: string, id: string): Promise<SpotFields> {
-  const record = await db
+/** Returns the account's live spots among `ids`, keyed by id. */
+export async function readSpots(
+  db: Database,
+  accountId: string,
+  ids: string[],
+): Promise<Map<string, SpotFields>> {
+  const rows = await db
     .selectFrom('records')
-    .select('fields')
-    .where((row) => row.and({ account_id: accountId, id, kind: 'spots' }))
-    .executeTakeFirst();
-  if (!record?.fields)
-    throw new ApiError('not-found', 'The account has no such spot. Push it first.');
-  return RECORD_SCHEMAS.spots.parse(record.fields);
+    .select(['id', 'fields'])
+    .where((row) => row.and({ account_id: accountId, kind: 'spots', deleted_at: null }))
+    .where((row) => row('id', '=', row.fn.any(row.val(ids))))
+    .execute();
+  return new Map(rows.map(({ id, fields }) => [id, RECORD_SCHEMAS.spots.parse(fields)]));
+}
+
+export async function readSpot(db: Database, accountId: string, id: string): Promise<SpotFields> {
+  const [spot] = (await readSpots(db, accountId, [id])).values();
+  if (!spot) throw new ApiError('not-found', 'The account has no such spot. Push it first.');
+  return spot;
 }

@@ -30,6 +30,7 @@ beforeAll(async () => {
     'POST /account/deletion': { body: { requestId, code }, status: 400 },
     'GET /sync': { status: 200 },
     'GET /forecast': { path: `/forecast?spotId=${spot.id}`, status: 404 },
+    'POST /forecast/batch': { body: { spotIds: [spot.id] }, status: 200 },
     'POST /sync': {
       body: { records: [{ ...deleted(spot), userId: owner.account.id }] },
       status: 200,
@@ -80,7 +81,13 @@ it.each([
 it("neither shows nor changes anything for another account's token", async () => {
   for (const { route, status, bytes } of await tryEveryRoute(await signIn(backend))) {
     expect(status, route).toBe(attempts[route].status);
-    for (const secret of [owner.account.id, owner.account.address, 'Secret bay', '%PDF']) {
+    for (const secret of [
+      owner.account.id,
+      owner.account.address,
+      'Secret bay',
+      '%PDF',
+      'hourly',
+    ]) {
       expect(bytes.toString(), route).not.toContain(secret);
     }
   }
