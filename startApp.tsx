@@ -7,6 +7,7 @@ import { preventAutoHideAsync as holdSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { FONT_FILES } from '@/constants/fonts';
+import { loadPhone } from '@/hooks/useOwnerData';
 import { settingsStore } from '@/store/settingsStore';
 import { systemStore } from '@/store/systemStore';
 import type { Ports } from '@/types/ports';
@@ -16,7 +17,12 @@ import { App } from './App';
 /** Reads what the first screen needs from the phone. Nothing here waits for a network or a store. */
 async function prepare(ports: Ports): Promise<void> {
   ports.watchAccessNeeds((needs) => systemStore.setState(needs));
-  await Promise.all([holdSplash(), loadFonts(FONT_FILES), settingsStore.persist.rehydrate()]);
+  await Promise.all([
+    holdSplash(),
+    loadFonts(FONT_FILES),
+    settingsStore.persist.rehydrate(),
+    loadPhone(ports),
+  ]);
   Promise.resolve(ports.billing?.isPro() ?? false).then(
     (isPro) => settingsStore.setState({ isPro }),
     ports.crashes.record,

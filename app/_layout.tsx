@@ -2,13 +2,16 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
+import { BackgroundSync } from '@/components/account/BackgroundSync';
 import { IncomingShares } from '@/components/shell/IncomingShares';
+import { usePhone } from '@/hooks/usePhone';
 import { usePalette, useReducedMotion } from '@/hooks/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 export { Loading as SuspenseFallback } from '@/components/ui/Loading';
 
 export default function RootLayout() {
+  const { db } = usePhone();
   const { isDark, page } = usePalette();
   const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(
@@ -18,7 +21,9 @@ export default function RootLayout() {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, animation }} />
+      {/* The key remounts every screen when the owner changes, which clears their state. */}
+      <Stack key={db.name} screenOptions={{ headerShown: false, animation }} />
+      <BackgroundSync />
       <IncomingShares />
     </ThemeProvider>
   );

@@ -5,13 +5,16 @@ import type { Ports } from '@/types/ports';
 import { commonPorts } from './commonPorts';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
+import { createApiTransport, watchConnectivity } from './network';
 import { photos } from './photos';
+import { secureStore } from './secureStore';
 import { shareFile } from './shareFile';
 import { ShareReceiver } from './ShareReceiver';
 import { watchAccessNeeds } from './watchAccessNeeds';
 
 export const nativePorts: Ports = {
   ...commonPorts,
+  apiTransport: createApiTransport(process.env.EXPO_PUBLIC_API_URL),
   billing: null,
   crashes: { record: (error) => console.error(error) },
   files: fileStore,
@@ -19,7 +22,9 @@ export const nativePorts: Ports = {
   // JSI would need manual linking on Android.
   openDatabase: (spec) => new SQLiteAdapter({ ...spec, jsi: false }),
   photos,
+  secureStore,
   shareFile,
   ShareReceiver,
   watchAccessNeeds,
+  watchConnectivity,
 };

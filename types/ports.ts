@@ -3,9 +3,11 @@ import type { AppSchema } from '@nozbe/watermelondb/Schema';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { ComponentType } from 'react';
 
+import type { SecureStore } from './account';
 import type { Billing } from './billing';
 import type { ExternalFile, FileStore, OutgoingFile, ShareReceiverProps } from './files';
 import type { Instant, Position } from './measures';
+import type { ApiTransport, WatchConnectivity } from './network';
 import type { Photos } from './photos';
 
 export interface Clock {
@@ -41,6 +43,8 @@ export interface AccessNeeds {
 
 /** What the app needs from the device. Each entry point hands in its own set. */
 export interface Ports {
+  /** `null` in a build that has no API address. Use cases call `phone.api`, not this. */
+  apiTransport: ApiTransport | null;
   /** `null` in a build that has no store. */
   billing: Billing | null;
   clock: Clock;
@@ -53,10 +57,12 @@ export interface Ports {
   photos: Photos;
   /** Opens the system's file picker. Resolves to `null` if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<ExternalFile | null>;
+  secureStore: SecureStore;
   /** Opens the system's share sheet. */
   shareFile(file: OutgoingFile): Promise<void>;
   /** While mounted, reports each file shared from another app, including one that launched it. */
   ShareReceiver: ComponentType<ShareReceiverProps>;
   /** Reports the system's settings now, and again whenever they change. */
   watchAccessNeeds(onChange: (needs: Partial<AccessNeeds>) => void): void;
+  watchConnectivity: WatchConnectivity;
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { StartHere } from '@/components/advice/StartHere';
+import { SignInOffer } from '@/components/account/SignInOffer';
 import { ForecastCredits } from '@/components/forecast/ForecastCredits';
 import { Greyed } from '@/components/forecast/Greyed';
 import { NoSpot } from '@/components/forecast/NoSpot';
@@ -42,6 +43,7 @@ export default function HomeRoute() {
         <>
           <BiteNow outlook={outlook} />
           <MainActions />
+          <SignInOffer />
           <StartHere spotSite={outlook} target={outlook.target} />
           <Greyed when={outlook.isStale}>
             {outlook.own && <DayStrip days={outlook.own.timeline.days} />}

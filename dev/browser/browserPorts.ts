@@ -4,19 +4,23 @@ import type { Ports } from '@/types/ports';
 import { ShareControls } from '../controls/ShareControls';
 import { sandboxBilling } from '../sandboxBilling';
 import { browserFileStore } from './browserFileStore';
+import { browserNetwork } from './browserNetwork';
 import { browserPhotos } from './browserPhotos';
+import { browserSecureStore } from './browserSecureStore';
 import { downloadFile } from './downloadFile';
 import { openBrowserDatabase } from './openBrowserDatabase';
 import { watchMediaQueries } from './watchMediaQueries';
 
 export const browserPorts: Ports = {
   ...commonPorts,
+  ...browserNetwork,
   billing: sandboxBilling,
   crashes: { record: (error) => console.error(error) },
   files: browserFileStore,
   haptics: { play: async (feel) => console.info(`Haptics: ${feel}`) },
   openDatabase: openBrowserDatabase,
   photos: browserPhotos,
+  secureStore: browserSecureStore,
   shareFile: downloadFile,
   ShareReceiver: ShareControls,
   watchAccessNeeds: watchMediaQueries,

@@ -4,6 +4,7 @@ import { createPortal } from 'react-dom';
 import { writeRecords, type Change } from '@/db/writeRecords';
 import { usePhone } from '@/hooks/usePhone';
 
+import { AccountControls } from './AccountControls';
 import { controlPanel } from './controlPanel';
 import { PermissionControls } from './PermissionControls';
 import { SampleDataControls } from './SampleDataControls';
@@ -19,6 +20,7 @@ export function DevControls() {
   return createPortal(
     <>
       <SampleDataControls />
+      <AccountControls />
       <StoreControls />
       <PermissionControls />
     </>,

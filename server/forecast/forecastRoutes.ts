@@ -3,10 +3,12 @@ import { forecastQuerySchema, forecastReplySchema } from '@/domain/api/forecast'
 import type { Routes } from '../context';
 import { sendJson } from '../http/json';
 import { readSpot } from '../sync/readSpot';
+import { forecastBatchRoutes } from './forecastBatchRoutes';
 import { forecastWriter } from './forecastWriter';
 
 export const forecastRoutes: Routes = async (app, { context }) => {
   const writeForecast = forecastWriter(context);
+  app.register(forecastBatchRoutes, { db: context.db, writeForecast });
 
   app.get(
     '/forecast',

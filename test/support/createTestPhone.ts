@@ -15,6 +15,7 @@ export function createTestPhone(overrides = {}) {
   onTestFinished(() => rmSync(directory, { recursive: true }));
   const clock = { at: Date.parse('2026-10-13T12:00Z'), now: () => clock.at };
   const ports = {
+    apiTransport: null,
     billing: null,
     clock,
     crashes: {
@@ -29,5 +30,5 @@ export function createTestPhone(overrides = {}) {
     openDatabase: sqliteIn(directory),
     ...overrides,
   };
-  return { ...ports, db: openDb(ports, 'guest') };
+  return { api: null, ...ports, db: openDb(ports, 'guest') };
 }
