@@ -2,8 +2,9 @@ import { Q, type Model } from '@nozbe/watermelondb';
 
 import { RECORD_SCHEMAS } from '@/domain/records/schemas';
 import { diffMediaKeys } from '@/domain/sync/diffMediaKeys';
+import { isNewer } from '@/domain/sync/isNewer';
 import type { Instant } from '@/types/measures';
-import type { RecordFields, RecordKind } from '@/types/records';
+import type { RecordFields, RecordKind, Version } from '@/types/records';
 
 import type { Db } from './openDb';
 import { prepareRow } from './prepareRow';
@@ -15,11 +16,15 @@ import {
   uploadJobsTable,
   type UploadJob,
 } from './sync/localTables';
+import { readVersion } from './sync/rawRecords';
 import { estimateServerTime } from './sync/serverClock';
+
+/** The version of a restored record. The record keeps it, and loses to a newer stored one. */
+type RestoredVersion = Pick<Version, 'updatedAt' | 'editId'>;
 
 type ChangeOf<Kind extends RecordKind> = { kind: Kind; id: string } & (
   | /** Creates the record, or replaces it, which also undoes a delete. */
-    { put: RecordFields[Kind] }
+    { put: RecordFields[Kind]; version?: RestoredVersion }
     /** Changes the named fields only. A record deleted meanwhile stays deleted. */
   | { edit: Partial<RecordFields[Kind]> }
   | { remove: true }
@@ -33,6 +38,7 @@ interface RecordEdit {
   row: Model | undefined;
   previousFields: RecordFields[RecordKind] | null;
   nextFields: RecordFields[RecordKind] | null;
+  version?: RestoredVersion;
 }
 
 /** Returns the existing rows, keyed by `kind/id`. */
@@ -57,17 +63,24 @@ function validateChange(change: Change, row: Model | undefined): RecordEdit | nu
   const parsedFields = RECORD_SCHEMAS[kind].parse(mergedFields);
   // A saved record may be put back as it was read, and its id and stamp have columns of their own.
   const nextFields = { ...mergedFields, ...parsedFields, id: undefined, updatedAt: undefined };
+  const version = 'put' in change ? change.version : undefined;
+  if (version) {
+    const isSuperseded = row && !isNewer(version, readVersion(row._raw));
+    return isSuperseded ? null : { kind, id, row, previousFields, nextFields, version };
+  }
   const isUnchanged =
     previousFields && JSON.stringify(nextFields) === JSON.stringify(previousFields);
   return isUnchanged ? null : { kind, id, row, previousFields, nextFields };
 }
 
-function prepareRecordRow(db: Db, { kind, id, row, nextFields }: RecordEdit, serverTime: Instant) {
-  const editedAt = Math.max(serverTime, Number(row?._getRaw('edited_at') ?? 0) + 1);
+function prepareRecordRow(db: Db, edit: RecordEdit, serverTime: Instant) {
+  const { kind, id, row, nextFields, version } = edit;
+  const editedAt =
+    version?.updatedAt ?? Math.max(serverTime, Number(row?._getRaw('edited_at') ?? 0) + 1);
   return prepareRow(db, kind, id, row, {
     fields: nextFields && JSON.stringify(nextFields),
     edited_at: editedAt,
-    edit_id: db.newId(),
+    edit_id: version?.editId ?? db.newId(),
     deleted_at: nextFields ? null : editedAt,
     ...lookupCells(kind, nextFields),
   });
