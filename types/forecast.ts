@@ -33,6 +33,20 @@ export interface Weather {
   hourly: HourlyWeather;
 }
 
+/** Daily values averaged over past years. Each series splits the year into equal periods. */
+export interface SeasonalMeans extends Pick<Weather, 'credit' | 'sample'> {
+  firstYear: number;
+  lastYear: number;
+  meanC: Series;
+  highC: Series;
+  lowC: Series;
+  rainMm: Series;
+  cloudPct: Series;
+  meanWindMs: Series;
+  /** Marine places only. It covers fewer years, because the marine archive is short. */
+  seaTempC?: Series;
+}
+
 export interface TideStation {
   id: string;
   name: string;
@@ -62,6 +76,8 @@ export interface Forecast {
   weather?: Weather;
   /** Why there is no weather. */
   weatherGap?: 'no-server' | 'unavailable';
+  /** Absent if the weather server has no archive. */
+  seasonal?: SeasonalMeans;
   tide?: Tide;
   /** Why a marine place has no tide. */
   tideGap?: 'no-station' | 'too-small' | 'removed';

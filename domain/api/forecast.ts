@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
 import type { Forecast } from '@/types/forecast';
+import { REGION_IDS } from '@/types/region';
 
 const series = z.array(z.number().nullable());
 
-const weather = z.object({
-  fetchedAt: z.int(),
+const attribution = z.object({
   credit: z.object({ name: z.string(), url: z.string().nullable() }),
   sample: z.boolean(),
+});
+
+const weather = attribution.extend({
+  fetchedAt: z.int(),
   hourly: z.object({
     start: z.int(),
     airTempC: series,
@@ -21,6 +25,18 @@ const weather = z.object({
     seaTempC: series.optional(),
     waveM: series.optional(),
   }),
+});
+
+const seasonal = attribution.extend({
+  firstYear: z.int(),
+  lastYear: z.int(),
+  meanC: series,
+  highC: series,
+  lowC: series,
+  rainMm: series,
+  cloudPct: series,
+  meanWindMs: series,
+  seaTempC: series.optional(),
 });
 
 const tideStation = z.object({
@@ -42,9 +58,13 @@ const tide = z.object({
 /** The query of `GET /forecast`. A spot that has not been pushed yet is `not-found`. */
 export const forecastQuerySchema = z.object({ spotId: z.uuid() });
 
+/** The query of `GET /forecast/region`. */
+export const regionForecastQuerySchema = z.object({ regionId: z.enum(REGION_IDS) });
+
 export const forecastReplySchema = z.object({
   weather: weather.optional(),
   weatherGap: z.enum(['no-server', 'unavailable']).optional(),
+  seasonal: seasonal.optional(),
   tide: tide.optional(),
   tideGap: z.enum(['no-station', 'too-small', 'removed']).optional(),
 }) satisfies z.ZodType<Forecast>;

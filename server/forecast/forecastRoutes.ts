@@ -1,4 +1,9 @@
-import { forecastQuerySchema, forecastReplySchema } from '@/domain/api/forecast';
+import { REGIONS } from '@/data/regions';
+import {
+  forecastQuerySchema,
+  forecastReplySchema,
+  regionForecastQuerySchema,
+} from '@/domain/api/forecast';
 
 import type { Routes } from '../context';
 import { sendJson } from '../http/json';
@@ -14,7 +19,7 @@ export const forecastRoutes: Routes = async (app, { context }) => {
     '/forecast',
     {
       schema: {
-        summary: 'Weather and tide at a saved spot',
+        summary: 'Weather, seasonal means and tide at a saved spot',
         querystring: forecastQuerySchema,
         response: { 200: forecastReplySchema },
       },
@@ -22,6 +27,21 @@ export const forecastRoutes: Routes = async (app, { context }) => {
     async ({ session: { accountId }, query }, reply) => {
       const spot = await readSpot(context.db, accountId, query.spotId);
       return sendJson(reply, await writeForecast(spot, accountId));
+    },
+  );
+
+  app.get(
+    '/forecast/region',
+    {
+      schema: {
+        summary: 'Weather, seasonal means and tide in a named region',
+        querystring: regionForecastQuerySchema,
+        response: { 200: forecastReplySchema },
+      },
+    },
+    async ({ session: { accountId }, query }, reply) => {
+      const place = { ...REGIONS[query.regionId], tideStation: { use: 'nearest' } } as const;
+      return sendJson(reply, await writeForecast(place, accountId));
     },
   );
 };

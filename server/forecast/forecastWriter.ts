@@ -11,6 +11,7 @@ import { jsonMembers } from '../http/json';
 import { predictTide } from '../tide/predictTide';
 import { stationForSpot } from '../tide/stations';
 import { gridCellOf } from '../weather/gridCellOf';
+import { createSeasonalMeansLookup } from './createSeasonalMeansLookup';
 import { lookUpWeather } from './lookUpWeather';
 
 /** About 40 MB of weather and 20 MB of tide. */
@@ -18,22 +19,26 @@ const ENTRIES_IN_MEMORY = 1000;
 const TIDE_DAYS_BACK = 1;
 const TIDE_DAYS_AHEAD = 43;
 
+/** A saved spot, or a region with the nearest tide station. */
+type ForecastPlace = Pick<SpotFields, 'lat' | 'lon' | 'water' | 'tideStation'>;
+
 const bytesOf = (part: object) => Buffer.from(jsonMembers(part));
 const gapOf = (gap: Forecast['tideGap']) => [Buffer.from(`,"tideGap":"${gap}"`)];
 
 /**
- * Writes the JSON of a spot's `Forecast`. Spots share weather by cell and tide by station, so those
+ * Writes the JSON of a place's `Forecast`. Places share weather by cell and tide by station, so those
  * long series are kept in memory as bytes and only joined for each request.
  */
 export function forecastWriter(context: Context) {
   const { clock, rates } = context;
+  const lookUpSeasonalMeans = createSeasonalMeansLookup(context);
   const weatherByCell = new LruMap<{ bytes: Buffer; refreshAt: Instant }>(ENTRIES_IN_MEMORY);
   const lookupsUnderWay = new Map<string, Promise<Buffer>>();
   const tideByStation = new LruMap<Promise<Buffer>>(ENTRIES_IN_MEMORY);
 
-  async function weatherOf(spot: SpotFields, accountId: string): Promise<Buffer> {
-    const cell = gridCellOf(spot);
-    const mode = MODE_OF_WATER[spot.water];
+  async function weatherOf(place: ForecastPlace, accountId: string): Promise<Buffer> {
+    const cell = gridCellOf(place);
+    const mode = MODE_OF_WATER[place.water];
     const key = `${cell.lat},${cell.lon} ${mode}`;
     const known = weatherByCell.get(key);
     if (known && known.refreshAt > clock.now()) return known.bytes;
@@ -41,9 +46,9 @@ export function forecastWriter(context: Context) {
     await rates.spend('weatherLookupsPerAccount', accountId);
     const lookup =
       lookupsUnderWay.get(key) ??
-      lookUpWeather(context, cell, mode)
-        .then(({ part, refreshAt }) => {
-          const bytes = bytesOf(part);
+      Promise.all([lookUpWeather(context, cell, mode), lookUpSeasonalMeans(cell, mode)])
+        .then(([{ part, refreshAt }, seasonal]) => {
+          const bytes = bytesOf({ ...part, seasonal });
           weatherByCell.set(key, { bytes, refreshAt });
           return bytes;
         })
@@ -52,9 +57,9 @@ export function forecastWriter(context: Context) {
     return lookup;
   }
 
-  async function tideOf(spot: SpotFields): Promise<Buffer[]> {
-    if (MODE_OF_WATER[spot.water] !== 'marine') return [];
-    const station = await stationForSpot(spot);
+  async function tideOf(place: ForecastPlace): Promise<Buffer[]> {
+    if (MODE_OF_WATER[place.water] !== 'marine') return [];
+    const station = await stationForSpot(place);
     if (typeof station === 'string') return gapOf(station);
 
     const today = Math.floor(clock.now() / DAY_MS);
@@ -66,8 +71,8 @@ export function forecastWriter(context: Context) {
     return [Buffer.from(`,"tide":{${jsonMembers({ station })},`), await curve, Buffer.from('}')];
   }
 
-  return async (spot: SpotFields, accountId: string): Promise<Buffer> => {
-    const [weather, tide] = await Promise.all([weatherOf(spot, accountId), tideOf(spot)]);
+  return async (place: ForecastPlace, accountId: string): Promise<Buffer> => {
+    const [weather, tide] = await Promise.all([weatherOf(place, accountId), tideOf(place)]);
     return Buffer.concat([Buffer.from('{'), weather, ...tide, Buffer.from('}')]);
   };
 }

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 import type { Context } from '../context';
 import { askWeatherServer, type WeatherSource } from '../weather/askWeatherServer';
+import { getCellKey } from '../weather/getCellKey';
 import type { Readings } from '../weather/readReply';
 import { sharedCopy } from '../weather/sharedCopy';
 import { AIR_VARIABLES, SEA_VARIABLES } from '../weather/variables';
@@ -66,16 +67,15 @@ export async function lookUpWeather(
   const source = context.weather;
   if (!source) return { part: { weatherGap: 'no-server' }, refreshAt: Infinity };
 
-  // The address is in the key so that one server's readings never get another's credit.
-  const place = `${cell.lat},${cell.lon} ${source.sample ? 'sample' : source.urls.forecast}`;
+  const cellKey = getCellKey(source, cell);
   const [air, sea] = await Promise.all([
     sharedCopy(context, {
       ...LIFE,
-      key: `air ${mode} ${place}`,
+      key: `air ${mode} ${cellKey}`,
       fetch: () => fetchAir(source, cell, mode),
     }),
     mode === 'marine'
-      ? sharedCopy(context, { ...LIFE, key: `sea ${place}`, fetch: () => fetchSea(source, cell) })
+      ? sharedCopy(context, { ...LIFE, key: `sea ${cellKey}`, fetch: () => fetchSea(source, cell) })
       : undefined,
   ]);
   const refreshAt = Math.min(air.refreshAt, sea?.refreshAt ?? Infinity);

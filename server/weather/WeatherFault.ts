@@ -5,6 +5,7 @@ export class WeatherFault extends Error {
       | `status-${number}`
       | 'no-answer'
       | 'refused'
+      | 'deferred'
       | 'garbled'
       | 'no-readings'
       | 'uneven-times'

@@ -14,11 +14,13 @@ const POLL_MS = 50;
 const CLAIMED_UNTIL = sql<Date>`now() + interval '15 seconds'`;
 const IS_UNCLAIMED = sql<boolean>`(upstream_cache.claimed_until > now()) is not true`;
 
-interface Wanted<Value> {
+interface CacheRequest<Value> {
   key: string;
   freshForMs: number;
   /** How long a copy is still better than nothing. */
   keptForMs: number;
+  /** Overrides `RETRY_AFTER_MS`. */
+  retryAfterMs?: number;
   fetch(): Promise<Value>;
 }
 
@@ -55,23 +57,26 @@ async function claim({ db }: Context, key: string, now: Instant): Promise<boolea
   return claimed !== undefined;
 }
 
-async function refresh<Value>({ db, clock, log }: Context, wanted: Wanted<Value>): Promise<void> {
-  const outcome = await wanted.fetch().then(
+async function refresh<Value>(
+  { db, clock, log }: Context,
+  request: CacheRequest<Value>,
+): Promise<void> {
+  const outcome = await request.fetch().then(
     (value) => ({
       value: JSON.stringify(value),
       fetched_at: clock.now(),
-      refresh_at: clock.now() + wanted.freshForMs,
-      discard_at: clock.now() + wanted.keptForMs,
+      refresh_at: clock.now() + request.freshForMs,
+      discard_at: clock.now() + request.keptForMs,
     }),
     (err: unknown) => {
       log.warn({ err }, 'An upstream server gave nothing usable');
-      return { refresh_at: clock.now() + RETRY_AFTER_MS };
+      return { refresh_at: clock.now() + (request.retryAfterMs ?? RETRY_AFTER_MS) };
     },
   );
   await db
     .updateTable('upstream_cache')
     .set({ ...outcome, claimed_until: null })
-    .where('key', '=', wanted.key)
+    .where('key', '=', request.key)
     .execute();
 }
 
@@ -81,20 +86,20 @@ async function refresh<Value>({ db, clock, log }: Context, wanted: Wanted<Value>
  */
 export async function sharedCopy<Value>(
   context: Context,
-  wanted: Wanted<Value>,
+  request: CacheRequest<Value>,
 ): Promise<Lookup<Value>> {
   const now = context.clock.now();
   for (;;) {
-    const entry = await readEntry(context, wanted.key);
+    const entry = await readEntry(context, request.key);
     if (entry && entry.refresh_at > now) {
-      // Only `wanted.fetch` stores values under this key.
+      // Only `request.fetch` stores values under this key.
       const value = entry.value as Value;
       const fetchedAt = entry.fetched_at;
       const isUsable = fetchedAt !== null && entry.discard_at > now;
       return { copy: isUsable ? { value, fetchedAt } : null, refreshAt: entry.refresh_at };
     }
-    if ((!entry || entry.isUnclaimed) && (await claim(context, wanted.key, now)))
-      await refresh(context, wanted);
+    if ((!entry || entry.isUnclaimed) && (await claim(context, request.key, now)))
+      await refresh(context, request);
     else await pause(POLL_MS);
   }
 }

@@ -64,6 +64,16 @@ export const AIR_VARIABLES = {
   },
 } satisfies Record<string, Variable>;
 
+/** The daily variables of `/v1/archive`. */
+export const ARCHIVE_VARIABLES = {
+  meanC: { ...AIR_VARIABLES.airTempC, names: ['temperature_2m_mean'] },
+  highC: { ...AIR_VARIABLES.airTempC, names: ['temperature_2m_max'] },
+  lowC: { ...AIR_VARIABLES.airTempC, names: ['temperature_2m_min'] },
+  rainMm: { ...AIR_VARIABLES.rainMm, names: ['precipitation_sum'], possible: [0, 1900] },
+  cloudPct: { ...AIR_VARIABLES.cloudPct, names: ['cloud_cover_mean', 'cloudcover_mean'] },
+  meanWindMs: { ...AIR_VARIABLES.windMs, names: ['wind_speed_10m_mean', 'windspeed_10m_mean'] },
+} satisfies Record<string, Variable>;
+
 /** The hourly variables of `/v1/marine`. */
 export const SEA_VARIABLES = {
   seaTempC: { names: ['sea_surface_temperature'], ...temperature, possible: [-3, 40] },

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Instant } from '@/types/measures';
-import { mean, roundTo, sum } from '@/utils/maths';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@/utils/time';
+import { mean, roundTo } from '@/utils/maths';
+import { DAY_MS, SECOND_MS } from '@/utils/time';
 
 import { sampleAir, sampleSea } from './sampleWeather';
 
@@ -29,6 +29,8 @@ export const APIS = ['forecast', 'marine', 'archive'] as const;
 type Api = (typeof APIS)[number];
 
 const LONGEST_SPAN_DAYS = 40 * 366;
+/** Daily values come from fewer samples, which keeps ten archive years quick to generate. */
+const DAILY_SAMPLE_COUNT = 4;
 
 const UNITS: [pattern: RegExp, unit: string, decimals: number][] = [
   [/temperature/, '°C', 1],
@@ -44,7 +46,7 @@ const UNITS: [pattern: RegExp, unit: string, decimals: number][] = [
 /** A daily variable is an hourly one with one of these endings. */
 const OVER_A_DAY: Record<string, (values: number[]) => number> = {
   mean,
-  sum,
+  sum: (values) => 24 * mean(values),
   min: (values) => Math.min(...values),
   max: (values) => Math.max(...values),
 };
@@ -97,10 +99,11 @@ export function answerQuery(api: Api, parameters: unknown, now: Instant) {
   const query = querySchema.parse(parameters);
   const place = { lat: query.latitude, lon: query.longitude };
   const days = daysOf(api, query, now);
-  const hours = days.flatMap((day) =>
-    Array.from({ length: 24 }, (_, hour) => day + hour * HOUR_MS),
+  const samplesPerDay = query.hourly ? 24 : DAILY_SAMPLE_COUNT;
+  const sampleTimes = days.flatMap((day) =>
+    Array.from({ length: samplesPerDay }, (_, index) => day + (index * DAY_MS) / samplesPerDay),
   );
-  const readings = hours.map((at): Record<string, number> =>
+  const readings = sampleTimes.map((at): Record<string, number> =>
     api === 'marine' ? sampleSea(place, at) : sampleAir(place, at, query.cell_selection === 'sea'),
   );
 
@@ -109,7 +112,9 @@ export function answerQuery(api: Api, parameters: unknown, now: Instant) {
     const ending = name.lastIndexOf('_');
     const reduce = OVER_A_DAY[name.slice(ending + 1)] ?? unknownVariable(name);
     const values = hourly(name.slice(0, ending));
-    return days.map((_, day) => reduce(values.slice(24 * day, 24 * (day + 1))));
+    return days.map((_, day) =>
+      reduce(values.slice(samplesPerDay * day, samplesPerDay * (day + 1))),
+    );
   }
 
   return {
@@ -119,7 +124,7 @@ export function answerQuery(api: Api, parameters: unknown, now: Instant) {
     timezone: 'GMT',
     timezone_abbreviation: 'GMT',
     elevation: 0,
-    ...block(query, 'hourly', hours, hourly),
+    ...block(query, 'hourly', sampleTimes, hourly),
     ...block(query, 'daily', days, daily),
   };
 }
