@@ -63,8 +63,8 @@ export function surveySite(place: Place, forecast: Forecast | null, today: Local
   const hourly = forecast?.weather ? weatherUntil(forecast.weather.hourly, horizon) : NO_WEATHER;
   const tide = (mode === 'marine' && forecast?.tide) || null;
   const tideMovementAt = tide && tideMovement(tide);
-  const getForecastWater = waterTemperature(place, hourly);
-  const getSeasonalWater = waterTemperature(place, NO_WEATHER);
+  const getForecastWater = waterTemperature(place, hourly, forecast?.seasonal);
+  const getSeasonalWater = waterTemperature(place, NO_WEATHER, forecast?.seasonal);
   const waterAt = (at: Instant) => (at < horizon ? getForecastWater(at) : getSeasonalWater(at));
 
   const readStep = remembered((number: number): Step => {

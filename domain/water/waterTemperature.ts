@@ -1,10 +1,11 @@
-import type { HourlyWeather } from '@/types/forecast';
+import type { HourlyWeather, SeasonalMeans } from '@/types/forecast';
 import type { Instant } from '@/types/measures';
 import type { SpotFields } from '@/types/records';
 import type { WaterTempOrigin } from '@/types/water';
 import { localDateOf, startOfDay } from '@/utils/localTime';
 import { HOUR_MS } from '@/utils/time';
 
+import { getMeanWaterTempC } from '../weather/seasonalMeans';
 import { hourIndexOf, readingAt } from '../weather/series';
 import { waterFromAir } from './airLag';
 import { seasonalWater } from './seasonal';
@@ -29,6 +30,7 @@ export function isEstimate(origin: WaterTempOrigin): boolean {
 export function waterTemperature(
   place: Place,
   hourly: HourlyWeather,
+  seasonalMeans?: SeasonalMeans,
 ): (at: Instant) => WaterTemperature {
   const { water, timeZone, measuredWater: measured } = place;
   // A reading speaks for all of its day, so that the day's curve has no step where it was typed.
@@ -43,6 +45,8 @@ export function waterTemperature(
     }
     const tempC = readingAt(fromWeather, hourIndexOf(hourly, at));
     if (tempC !== null) return { tempC, origin: isFresh ? 'air-lag' : 'sea-surface' };
+    const meanTempC = seasonalMeans ? getMeanWaterTempC(seasonalMeans, water, at) : null;
+    if (meanTempC !== null) return { tempC: meanTempC, origin: 'seasonal' };
     seasonalAt ??= seasonalWater(place);
     return { tempC: seasonalAt(at), origin: 'seasonal' };
   };

@@ -31,6 +31,7 @@ beforeAll(async () => {
     'GET /sync': { status: 200 },
     'GET /forecast': { path: `/forecast?spotId=${spot.id}`, status: 404 },
     'POST /forecast/batch': { body: { spotIds: [spot.id] }, status: 200 },
+    'GET /forecast/region': { path: '/forecast/region?regionId=vanern', status: 200 },
     'POST /sync': {
       body: { records: [{ ...deleted(spot), userId: owner.account.id }] },
       status: 200,

@@ -20,6 +20,8 @@ let answer;
 beforeAll(async () => {
   angler = await signIn(backend);
   backend.weatherServer.intercept = (url, reply) => {
+    // Seasonal means are covered in seasonalMeans.test.ts.
+    if (url.searchParams.has('start_date')) return reply.code(403).send();
     asked.push(url);
     return answer?.(reply, url);
   };
@@ -85,6 +87,7 @@ describe('weather', () => {
   it('uses each address and the key', async () => {
     const { source } = backend.weatherServer;
     const urls = {
+      ...source.urls,
       forecast: `${source.urls.forecast}/v1/forecast`,
       marine: `${source.urls.marine}/`,
     };
