@@ -1,4 +1,5 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import { Share } from 'react-native';
 
 import type { Ports } from '@/types/ports';
 
@@ -24,6 +25,9 @@ export const nativePorts: Ports = {
   photos,
   secureStore,
   shareFile,
+  async shareText(message) {
+    await Share.share({ message });
+  },
   ShareReceiver,
   watchAccessNeeds,
   watchConnectivity,

@@ -60,6 +60,7 @@ export interface Ports {
   secureStore: SecureStore;
   /** Opens the system's share sheet. */
   shareFile(file: OutgoingFile): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** While mounted, reports each file shared from another app, including one that launched it. */
   ShareReceiver: ComponentType<ShareReceiverProps>;
   /** Reports the system's settings now, and again whenever they change. */

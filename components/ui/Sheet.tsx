@@ -21,54 +21,58 @@ export interface SheetProps {
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, tall, children }: SheetProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const content = <Suspense fallback={<Loading />}>{children}</Suspense>;
+export function Sheet(props: SheetProps) {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={props.title}
       animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={props.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + 32 }]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
-          <View style={styles.header}>
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" size={22} label={t('common.close')} onPress={onClose} />
-          </View>
-          <View style={tall ? styles.tall : styles.body}>
-            {tall ? (
-              content
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {content}
-              </ScrollView>
-            )}
-            <ToastBar errorsOnly />
-          </View>
-          {footer && <View style={styles.content}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+      <SheetFrame {...props} />
     </Modal>
+  );
+}
+
+/** The scrim and sheet without a `Modal`, for a route that is itself presented modally. */
+export function SheetFrame({ title, onClose, footer, tall, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const content = <Suspense fallback={<Loading />}>{children}</Suspense>;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, { paddingTop: insets.top + 32 }]}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <IconButton icon="close" size={22} label={t('common.close')} onPress={onClose} />
+        </View>
+        <View style={tall ? styles.tall : styles.body}>
+          {tall ? (
+            content
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {content}
+            </ScrollView>
+          )}
+          <ToastBar errorsOnly />
+        </View>
+        {footer && <View style={styles.content}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -22,6 +22,12 @@ export const browserPorts: Ports = {
   photos: browserPhotos,
   secureStore: browserSecureStore,
   shareFile: downloadFile,
+  shareText: (text) =>
+    downloadFile({
+      name: 'shared.txt',
+      mimeType: 'text/plain',
+      chunks: [new TextEncoder().encode(text)],
+    }),
   ShareReceiver: ShareControls,
   watchAccessNeeds: watchMediaQueries,
 };
