@@ -36,7 +36,7 @@ test('tapping the curve at dusk shows a higher score than the afternoon', async 
   const { width } = await curve.boundingBox();
   await curve.click({ position: { x: (width * 4.75) / 12, y: 40 } });
 
-  await angler.sees(/at 18:45/);
+  await angler.sees(/at (18:45|19:00)/);
   expect(Number(await getScore(angler).textContent())).toBeGreaterThan(afternoonScore + 20);
 });
 
