@@ -1,5 +1,5 @@
 import { SPECIES } from '@/data/species';
-import { findPersonalBest, type PersonalBest } from '@/db/catches';
+import { findPersonalBest, listPersonalBests, type PersonalBest } from '@/db/catches';
 import type { Db } from '@/db/openDb';
 import { findTrip, findTripAt } from '@/db/trips';
 import { writeRecords } from '@/db/writeRecords';
@@ -7,7 +7,7 @@ import { getCupTier } from '@/domain/awards/cups';
 import { isDuringTrip } from '@/domain/log/tripRules';
 import type { Instant } from '@/types/measures';
 import type { Catch, CatchFields, Trip } from '@/types/records';
-import type { CupTier } from '@/types/species';
+import { CUP_TIERS, type CupTier } from '@/types/species';
 
 import type { Phone } from '../phone';
 import { captureConditions } from './captureConditions';
@@ -45,7 +45,7 @@ export interface SavedCatch {
   award: Award | null;
 }
 
-export function createAward(best: PersonalBest): Award {
+function createAward(best: PersonalBest): Award {
   return { best, tier: getCupTier(best.lengthCm, SPECIES[best.speciesId].cupsCm) };
 }
 
@@ -132,4 +132,11 @@ export function deleteCatch({ db }: Phone, id: string): Promise<void> {
 
 export function restoreCatch({ db }: Phone, deleted: Catch): Promise<void> {
   return writeRecords(db, [{ kind: 'catches', id: deleted.id, put: deleted }]);
+}
+
+/** Returns the personal best of each species, highest cup first and then longest first. */
+export async function listAwards(db: Db): Promise<Award[]> {
+  const getRank = ({ tier }: Award) => (tier ? CUP_TIERS.indexOf(tier) : -1);
+  const awards = (await listPersonalBests(db)).map(createAward);
+  return awards.sort((a, b) => getRank(b) - getRank(a) || b.best.lengthCm - a.best.lengthCm);
 }

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
+
+import { createCatchDraft, restoreCatchDraft, type CatchPreset } from '@/services/log/catchDrafts';
+
+import { getDeviceCalendar } from './getDeviceCalendar';
+import { usePhone } from './usePhone';
+import { useSetting } from './useSettings';
+import { useChosenSpot } from './useSpots';
+import { useTarget } from './useTarget';
+
+/** Loads a new catch's draft once per mount: an interrupted one if it exists, otherwise the defaults. */
+export function useCatchDraft(preset: CatchPreset) {
+  const phone = usePhone();
+  const spot = useChosenSpot();
+  const target = useTarget();
+  const units = useSetting('units');
+
+  async function loadDraft() {
+    const restoredDraft = await restoreCatchDraft(phone.db, preset, units);
+    if (restoredDraft) return { draft: restoredDraft, isRestored: true, isLive: false };
+    const { timeZone } = getDeviceCalendar();
+    const settings = { targetSpeciesId: target.id, spotId: spot?.id ?? null, timeZone, units };
+    return {
+      draft: await createCatchDraft(phone, preset, settings),
+      isRestored: false,
+      isLive: !preset.tripId,
+    };
+  }
+
+  const { data, refetch } = useQuery({
+    queryKey: ['catchDraft', useId()],
+    queryFn: loadDraft,
+    enabled: spot !== undefined,
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+    throwOnError: true,
+  });
+  return { loaded: data, reloadDraft: refetch };
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { SPECIES } from '@/data/species';
+import type { CatchSpecies } from '@/domain/log/catchDraft';
+import type { CatchPlace } from '@/domain/log/catchPlace';
+import { writeCoordinates } from '@/domain/spots/parseCoordinates';
+import type { Instant } from '@/types/measures';
+import type { CatchFields, TripFields } from '@/types/records';
+import { dotted } from '@/utils/dotted';
+import { localTimeOf, offsetMinutes } from '@/utils/localTime';
+import { MINUTE_MS } from '@/utils/time';
+
+import { getDeviceCalendar } from './getDeviceCalendar';
+import { useFormat } from './useFormat';
+import { useSpots } from './useSpots';
+
+/** Formats the parts of catches and trips that several screens show. */
+export function useLogFormat() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const spots = useSpots();
+
+  const getSpotName = (spotId: string | null) => spots?.find(({ id }) => id === spotId)?.name;
+  const formatSpecies = ({ speciesId, speciesName }: CatchSpecies) =>
+    speciesId ? format.name(SPECIES[speciesId]) : (speciesName ?? '');
+
+  return {
+    getSpotName,
+    formatSpecies,
+    formatCatchTitle: (record: CatchFields) =>
+      record.count > 1
+        ? t('logbook.speciesTimes', {
+            species: formatSpecies(record),
+            quantity: format.number(record.count),
+          })
+        : formatSpecies(record),
+    formatSize: ({ lengthCm, weightKg }: CatchFields) =>
+      dotted(
+        lengthCm !== null && format.measure('lengthCm', lengthCm),
+        weightKg !== null && format.measure('fishKg', weightKg),
+      ),
+    formatPlace: ({ spotId, position }: CatchPlace) =>
+      getSpotName(spotId) ?? (position ? writeCoordinates(position) : t('logbook.place.none')),
+    formatTripTimes: ({ start, end, timeZone }: TripFields) =>
+      end === null
+        ? t('session.trip.from', { time: format.time(start, timeZone) })
+        : dotted(format.timeSpan(start, end, timeZone), format.duration(end - start)),
+    /** Returns `undefined` if the phone's clock shows the same time as `timeZone`. */
+    formatForeignZone(at: Instant, timeZone: string): string | undefined {
+      const minutes = offsetMinutes(at, timeZone);
+      if (minutes === offsetMinutes(at, getDeviceCalendar().timeZone)) return undefined;
+      const offset = (minutes < 0 ? '−' : '+') + localTimeOf(Math.abs(minutes) * MINUTE_MS, 'UTC');
+      const zoneName = !timeZone.startsWith('Etc/') && timeZone.replaceAll('_', ' ');
+      return dotted(t('logbook.localTime', { offset }), zoneName);
+    },
+  };
+}
