@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Cup } from '@/components/awards/Cup';
+import { CatchThumb } from '@/components/catches/CatchThumb';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useAwards } from '@/hooks/useLogbook';
+import { useLogFormat } from '@/hooks/useLogFormat';
+import { useLureWords } from '@/hooks/useLureWords';
+import type { Catch } from '@/types/records';
+import { dotted } from '@/utils/dotted';
+
+import { LogRow } from './LogRow';
+import { openCatch } from './navigation';
+
+export function CatchRow({ record }: { record: Catch }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { formatCatchTitle, formatSize, getSpotName } = useLogFormat();
+  const lureWords = useLureWords();
+  const award = useAwards()?.find(({ best }) => best.id === record.id);
+  const { caughtAt, timeZone, spotId, lure } = record;
+
+  return (
+    <LogRow
+      thumbnail={<CatchThumb speciesId={record.speciesId} photoKey={record.photoKey} />}
+      title={formatCatchTitle(record)}
+      result={
+        <Text variant="smallStrong" tone="accent">
+          {formatSize(record)}
+        </Text>
+      }
+      detail={dotted(
+        format.time(caughtAt, timeZone),
+        getSpotName(spotId),
+        lure && lureWords.name(lure),
+      )}
+      badge={
+        award && (
+          <>
+            <Tag icon="star" label={t('logbook.personalBest')} />
+            {award.tier && <Cup tier={award.tier} size={22} />}
+          </>
+        )
+      }
+      onPress={() => openCatch(record.id)}
+    />
+  );
+}

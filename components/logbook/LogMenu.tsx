@@ -1,0 +1,74 @@
+import { router, type Href } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Panel';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tag } from '@/components/ui/Tag';
+
+/** The Log tab's menu for adding, importing and exporting records. */
+export function LogMenu() {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+
+  function openRoute(href: Href) {
+    setOpen(false);
+    router.push(href);
+  }
+
+  return (
+    <>
+      <Tag opens label={t('logbook.menu.title')} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('logbook.menu.title')} onClose={() => setOpen(false)}>
+          <Panel>
+            <Row icon="fish" title={t('common.logCatch')} onPress={() => openRoute('/catch/new')} />
+            <Row
+              icon="history"
+              title={t('logbook.menu.pastTrip')}
+              onPress={() => openRoute('/trip/new')}
+            />
+            <Row
+              icon="calendar-outline"
+              title={t('session.form.planTitle')}
+              onPress={() => openRoute({ pathname: '/trip/new', params: { kind: 'planned' } })}
+            />
+          </Panel>
+          <Panel>
+            <Row
+              icon="file-import-outline"
+              title={t('logbook.menu.import')}
+              onPress={() => openRoute('/import')}
+            />
+            <Row
+              icon="file-export-outline"
+              title={t('logbook.menu.export')}
+              onPress={() => openRoute('/export')}
+            />
+          </Panel>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function TransferButtons() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        variant="outlined"
+        icon="file-import-outline"
+        label={t('logbook.menu.import')}
+        onPress={() => router.push('/import')}
+      />
+      <Button
+        variant="quiet"
+        label={t('logbook.menu.export')}
+        onPress={() => router.push('/export')}
+      />
+    </>
+  );
+}
