@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SessionStrip } from '@/components/session/SessionStrip';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -38,21 +39,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.pair}>
-        {tab('index')}
-        {tab('guide')}
-      </View>
-      <Tappable
-        aria-label={t('common.logCatch')}
-        onPress={() => router.push('/catch/new')}
-        style={styles.disc}
-      >
-        <Icon name="plus" size={30} tone="onAccent" />
-      </Tappable>
-      <View role="tablist" style={styles.pair}>
-        {tab('log')}
-        {tab('spots')}
+    <View role="navigation">
+      <SessionStrip />
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.pair}>
+          {tab('index')}
+          {tab('guide')}
+        </View>
+        <Tappable
+          aria-label={t('common.logCatch')}
+          onPress={() => router.navigate('/catch/new')}
+          style={styles.disc}
+        >
+          <Icon name="plus" size={30} tone="onAccent" />
+        </Tappable>
+        <View role="tablist" style={styles.pair}>
+          {tab('log')}
+          {tab('spots')}
+        </View>
       </View>
     </View>
   );
