@@ -130,7 +130,7 @@ export function SessionScreen({ session }: { session: Session }) {
         </>
       )}
       <TripCatches catches={catches} />
-      {outlook && <StartHere known={outlook} target={target} />}
+      {outlook && <StartHere spotSite={outlook} target={target} />}
       <DriftPanel trip={trip} catches={catches} />
       {outlook && <ForecastCredits forecast={outlook.forecast} />}
       {isEnding && (

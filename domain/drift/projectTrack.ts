@@ -1,0 +1,36 @@
+import type { Position } from '@/types/measures';
+
+const METRES_PER_DEGREE = 111_320;
+/** A shorter track is not enlarged further, so that receiver noise stays small. */
+const MIN_EXTENT_M = 60;
+
+/** Returns a north-up projection that fits `positions` into a box centred on the origin. */
+export function createTrackProjection(
+  positions: readonly Position[],
+  widthPx: number,
+  heightPx: number,
+) {
+  const [origin = { lat: 0, lon: 0 }] = positions;
+  const metresPerDegreeLon = METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
+  // The modulo keeps a track across the antimeridian contiguous.
+  const getEastM = ({ lon }: Position) =>
+    (((lon - origin.lon + 540) % 360) - 180) * metresPerDegreeLon;
+  const getSouthM = ({ lat }: Position) => (origin.lat - lat) * METRES_PER_DEGREE;
+
+  function measureAxis(getOffsetM: (position: Position) => number) {
+    const offsetsM = positions.map(getOffsetM);
+    const minM = offsetsM.reduce((a, b) => Math.min(a, b), 0);
+    const maxM = offsetsM.reduce((a, b) => Math.max(a, b), 0);
+    return { centreM: (minM + maxM) / 2, extentM: Math.max(maxM - minM, MIN_EXTENT_M) };
+  }
+
+  const [east, south] = [measureAxis(getEastM), measureAxis(getSouthM)];
+  const metresPerPixel = Math.max(east.extentM / widthPx, south.extentM / heightPx);
+  return {
+    metresPerPixel,
+    projectPosition: (position: Position): [x: number, y: number] => [
+      (getEastM(position) - east.centreM) / metresPerPixel,
+      (getSouthM(position) - south.centreM) / metresPerPixel,
+    ],
+  };
+}
