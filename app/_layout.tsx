@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { BackgroundSync } from '@/components/account/BackgroundSync';
 import { IncomingShares } from '@/components/shell/IncomingShares';
 import { usePhone } from '@/hooks/usePhone';
+import { LogTasks } from '@/components/shell/LogTasks';
 import { usePalette, useReducedMotion } from '@/hooks/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -25,6 +26,7 @@ export default function RootLayout() {
       <Stack key={db.name} screenOptions={{ headerShown: false, animation }} />
       <BackgroundSync />
       <IncomingShares />
+      <LogTasks />
     </ThemeProvider>
   );
 }

@@ -13,6 +13,11 @@ export default function ProfileRoute() {
     <Screen title={t('profile.title')}>
       <Panel>
         <Row
+          icon="trophy-outline"
+          title={t('logbook.prize.title')}
+          onPress={() => router.push('/prize-fish')}
+        />
+        <Row
           icon="toolbox-outline"
           title={t('lures.box.title')}
           trailing={isPro ? undefined : t('pro.tag')}

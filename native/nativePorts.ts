@@ -11,6 +11,7 @@ import { photos } from './photos';
 import { secureStore } from './secureStore';
 import { shareFile } from './shareFile';
 import { ShareReceiver } from './ShareReceiver';
+import { trackRecorder } from './trackRecorder';
 import { watchAccessNeeds } from './watchAccessNeeds';
 
 export const nativePorts: Ports = {
@@ -29,6 +30,7 @@ export const nativePorts: Ports = {
     await Share.share({ message });
   },
   ShareReceiver,
+  trackRecorder,
   watchAccessNeeds,
   watchConnectivity,
 };

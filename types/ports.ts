@@ -9,6 +9,7 @@ import type { ExternalFile, FileStore, OutgoingFile, ShareReceiverProps } from '
 import type { Instant, Position } from './measures';
 import type { ApiTransport, WatchConnectivity } from './network';
 import type { Photos } from './photos';
+import type { TrackRecorder } from './trackRecorder';
 
 export interface Clock {
   now(): Instant;
@@ -63,6 +64,7 @@ export interface Ports {
   shareText(text: string): Promise<void>;
   /** While mounted, reports each file shared from another app, including one that launched it. */
   ShareReceiver: ComponentType<ShareReceiverProps>;
+  trackRecorder: TrackRecorder;
   /** Reports the system's settings now, and again whenever they change. */
   watchAccessNeeds(onChange: (needs: Partial<AccessNeeds>) => void): void;
   watchConnectivity: WatchConnectivity;

@@ -7,6 +7,7 @@ import { browserFileStore } from './browserFileStore';
 import { browserNetwork } from './browserNetwork';
 import { browserPhotos } from './browserPhotos';
 import { browserSecureStore } from './browserSecureStore';
+import { browserTrackRecorder } from './browserTrackRecorder';
 import { downloadFile } from './downloadFile';
 import { openBrowserDatabase } from './openBrowserDatabase';
 import { watchMediaQueries } from './watchMediaQueries';
@@ -29,5 +30,6 @@ export const browserPorts: Ports = {
       chunks: [new TextEncoder().encode(text)],
     }),
   ShareReceiver: ShareControls,
+  trackRecorder: browserTrackRecorder,
   watchAccessNeeds: watchMediaQueries,
 };

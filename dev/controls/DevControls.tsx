@@ -6,6 +6,7 @@ import { usePhone } from '@/hooks/usePhone';
 
 import { AccountControls } from './AccountControls';
 import { controlPanel } from './controlPanel';
+import { DriftControls } from './DriftControls';
 import { PermissionControls } from './PermissionControls';
 import { SampleDataControls } from './SampleDataControls';
 import { StoreControls } from './StoreControls';
@@ -23,6 +24,7 @@ export function DevControls() {
       <AccountControls />
       <StoreControls />
       <PermissionControls />
+      <DriftControls />
     </>,
     controlPanel,
   );
