@@ -123,6 +123,7 @@ const SHELVES = [
   'upload_jobs',
   'released_media',
   'forecasts',
+  'region_forecasts',
   'photo_embeddings',
   'drafts',
   'imports',

@@ -3,6 +3,7 @@ import { modelAt } from '@/domain/bite/modelAt';
 import type { Site } from '@/domain/bite/site';
 import { scoreTimeline, type Timeline } from '@/domain/bite/timeline';
 import type { BiteModel } from '@/types/bite';
+import type { LocalDate } from '@/types/measures';
 import type { Species } from '@/types/species';
 
 export interface Scoring {
@@ -17,8 +18,18 @@ export interface Outlook {
   windowed: Scoring & { isGeneral: boolean };
 }
 
-export function outlookFor(site: Site, target: Species, isPro: boolean): Outlook {
-  const scoring = (model: BiteModel) => ({ model, timeline: scoreTimeline(site, model) });
+/** Covers the forecast's days from today, unless `dayCount` and `startDate` are given. */
+export function outlookFor(
+  site: Site,
+  target: Species,
+  isPro: boolean,
+  dayCount?: number,
+  startDate?: LocalDate,
+): Outlook {
+  const scoring = (model: BiteModel) => ({
+    model,
+    timeline: scoreTimeline(site, model, dayCount, startDate),
+  });
   const model = modelAt(target, site.place);
   const own = model && scoring(model);
   if (own && isPro) return { own, windowed: { ...own, isGeneral: false } };

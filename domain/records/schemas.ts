@@ -44,6 +44,11 @@ const lureUse = z
   .object({ stockId, boxId: z.uuid().nullable(), name: name.nullable() })
   .refine(isNamed, 'A lure needs a name or a stock type');
 
+export const planDestination = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('region'), regionId: z.enum(REGION_IDS) }),
+  z.object({ kind: z.literal('spot'), spotId: z.uuid() }),
+]);
+
 export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordFields[Kind]> } = {
   spots: position.extend({
     name,
@@ -127,10 +132,7 @@ export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordFields[Kind
     ),
   plans: z
     .object({
-      destination: z.discriminatedUnion('kind', [
-        z.object({ kind: z.literal('region'), regionId: z.enum(REGION_IDS) }),
-        z.object({ kind: z.literal('spot'), spotId: z.uuid() }),
-      ]),
+      destination: planDestination,
       startDate: localDate,
       endDate: localDate,
       speciesIds: z
