@@ -7,6 +7,7 @@ import { commonPorts } from './commonPorts';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
 import { createApiTransport, watchConnectivity } from './network';
+import { PdfViewer } from './PdfViewer';
 import { photos } from './photos';
 import { secureStore } from './secureStore';
 import { shareFile } from './shareFile';
@@ -23,6 +24,7 @@ export const nativePorts: Ports = {
   haptics,
   // JSI would need manual linking on Android.
   openDatabase: (spec) => new SQLiteAdapter({ ...spec, jsi: false }),
+  PdfViewer,
   photos,
   secureStore,
   shareFile,

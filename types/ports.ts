@@ -8,6 +8,7 @@ import type { Billing } from './billing';
 import type { ExternalFile, FileStore, OutgoingFile, ShareReceiverProps } from './files';
 import type { Instant, Position } from './measures';
 import type { ApiTransport, WatchConnectivity } from './network';
+import type { PdfViewerProps } from './pdf';
 import type { Photos } from './photos';
 import type { TrackRecorder } from './trackRecorder';
 
@@ -55,6 +56,8 @@ export interface Ports {
   locator: Locator;
   newId(): string;
   openDatabase(spec: DatabaseSpec): DatabaseAdapter;
+  /** Shows a stored PDF without a network, filling its parent. */
+  PdfViewer: ComponentType<PdfViewerProps>;
   photos: Photos;
   /** Opens the system's file picker. Resolves to `null` if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<ExternalFile | null>;

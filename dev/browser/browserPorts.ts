@@ -5,6 +5,7 @@ import { ShareControls } from '../controls/ShareControls';
 import { sandboxBilling } from '../sandboxBilling';
 import { browserFileStore } from './browserFileStore';
 import { browserNetwork } from './browserNetwork';
+import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { browserPhotos } from './browserPhotos';
 import { browserSecureStore } from './browserSecureStore';
 import { browserTrackRecorder } from './browserTrackRecorder';
@@ -20,6 +21,7 @@ export const browserPorts: Ports = {
   files: browserFileStore,
   haptics: { play: async (feel) => console.info(`Haptics: ${feel}`) },
   openDatabase: openBrowserDatabase,
+  PdfViewer: BrowserPdfViewer,
   photos: browserPhotos,
   secureStore: browserSecureStore,
   shareFile: downloadFile,
