@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { parseCoordinates, writeCoordinates } from '@/domain/spots/parseCoordinates';
+import { resolveTideStation, type TideStationSelection } from '@/domain/spots/resolveTideStation';
 import { saveSpot } from '@/services/saveSpot';
-import type { Spot, TideStationChoice } from '@/types/records';
+import type { Position } from '@/types/measures';
+import type { Spot } from '@/types/records';
 import { WATER_KINDS } from '@/types/water';
 
 import { useAction } from './useAction';
@@ -30,7 +32,7 @@ export function useSpotForm({ saved, name = '', onSaved }: SpotFormOptions) {
   const schema = z.object({
     name: rules.name,
     water: z.enum(WATER_KINDS),
-    tideStation: z.custom<TideStationChoice>(),
+    tideStation: z.custom<TideStationSelection>(),
     place: z.string().transform((typed, context) => {
       if (saved && typed === savedPlace) return { lat: saved.lat, lon: saved.lon };
       const parsed = parseCoordinates(typed);
@@ -44,13 +46,17 @@ export function useSpotForm({ saved, name = '', onSaved }: SpotFormOptions) {
     defaultValues: {
       name: saved?.name ?? name,
       water: saved?.water ?? (mode === 'marine' ? 'coast' : 'lake'),
-      tideStation: saved?.tideStation ?? { use: 'nearest' },
+      tideStation: {
+        choice: saved?.tideStation ?? { use: 'nearest' },
+        chosenAt: saved ? { lat: saved.lat, lon: saved.lon } : null,
+      },
       place: savedPlace,
     },
   });
 
   const save = useAction(async (phone, { place, ...fields }: z.output<typeof schema>) => {
-    const id = await saveSpot(phone, { ...fields, ...place }, saved);
+    const tideStation = resolveTideStation(fields.tideStation, place);
+    const id = await saveSpot(phone, { ...fields, ...place, tideStation }, saved);
     if (!saved) chooseSpot({ id, water: fields.water });
     onSaved();
   });
@@ -58,3 +64,9 @@ export function useSpotForm({ saved, name = '', onSaved }: SpotFormOptions) {
 }
 
 export type SpotForm = ReturnType<typeof useSpotForm>['form'];
+
+/** The position in the form's coordinates field, or `null` while it is not valid. */
+export function useFormPosition({ control }: SpotForm): Position | null {
+  const parsed = parseCoordinates(useWatch({ control, name: 'place' }));
+  return 'position' in parsed ? parsed.position : null;
+}

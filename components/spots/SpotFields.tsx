@@ -1,24 +1,28 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PinPicker } from '@/components/map/PinPicker';
 import { ChipChoice } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import { writeCoordinates } from '@/domain/spots/parseCoordinates';
-import type { SpotForm } from '@/hooks/useSpotForm';
+import { useFormPosition, type SpotForm } from '@/hooks/useSpotForm';
 import type { Position } from '@/types/measures';
 import { WATER_KINDS } from '@/types/water';
 
 import { LocateButton } from './LocateButton';
 
-export function SpotFields({ form: { control, setValue } }: { form: SpotForm }) {
+export function SpotFields({ form }: { form: SpotForm }) {
+  const { control, setValue } = form;
   const { t } = useTranslation();
   const { field: water } = useController({ control, name: 'water' });
-  const place = (position: Position) =>
+  const pinPosition = useFormPosition(form);
+  const setPosition = (position: Position) =>
     setValue('place', writeCoordinates(position), { shouldDirty: true, shouldValidate: true });
   return (
     <>
-      <LocateButton onFound={place} />
+      <PinPicker position={pinPosition} onChange={setPosition} />
+      <LocateButton onFound={setPosition} />
       <FormField
         control={control}
         name="place"

@@ -1,0 +1,5 @@
+import { SpotEditor } from '@/components/spots/SpotEditor';
+
+export default function NewSpotRoute() {
+  return <SpotEditor />;
+}
