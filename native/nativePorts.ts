@@ -6,6 +6,7 @@ import type { Ports } from '@/types/ports';
 import { commonPorts } from './commonPorts';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
+import { NativeMapView } from './NativeMapView';
 import { createApiTransport, watchConnectivity } from './network';
 import { PdfViewer } from './PdfViewer';
 import { photos } from './photos';
@@ -22,6 +23,7 @@ export const nativePorts: Ports = {
   crashes: { record: (error) => console.error(error) },
   files: fileStore,
   haptics,
+  MapView: NativeMapView,
   // JSI would need manual linking on Android.
   openDatabase: (spec) => new SQLiteAdapter({ ...spec, jsi: false }),
   PdfViewer,

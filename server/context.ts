@@ -5,6 +5,7 @@ import type { Clock } from '@/types/ports';
 import type { Database } from './db/tables';
 import type { Log } from './log';
 import type { RateLimiter } from './rateLimiter';
+import type { TilePaths } from './tiles/tileSettings';
 import type { WeatherSource } from './weather/askWeatherServer';
 
 export interface Mailer {
@@ -31,6 +32,7 @@ export interface Context {
   secret: string;
   mediaDir: string;
   mediaQuotaBytes: number;
+  tilePaths: TilePaths;
   /** Without one, a forecast carries tide only. */
   weather?: WeatherSource;
   /** The addresses or ranges whose X-Forwarded-For is believed. */

@@ -18,9 +18,17 @@ import { sendError } from './http/sendError';
 import { mediaRoutes } from './media/mediaRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 import { tideRoutes } from './tide/tideRoutes';
+import { tileRoutes } from './tiles/tileRoutes';
 
 const OPEN_ROUTES = [healthRoutes, signInRoutes];
-const SIGNED_IN_ROUTES = [accountRoutes, syncRoutes, mediaRoutes, forecastRoutes, tideRoutes];
+const SIGNED_IN_ROUTES = [
+  accountRoutes,
+  syncRoutes,
+  mediaRoutes,
+  forecastRoutes,
+  tideRoutes,
+  tileRoutes,
+];
 
 /** The whole API, ready to listen. Closing it leaves the ports in `context` to their owner. */
 export async function createServer(context: Context): Promise<FastifyInstance> {

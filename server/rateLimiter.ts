@@ -16,6 +16,8 @@ export const RATES = {
   uploadsPerAccount: { uses: 600, windowMs: MINUTE_MS },
   weatherLookupsPerAccount: { uses: 1000, windowMs: HOUR_MS },
   exportsPerAccount: { uses: 20, windowMs: HOUR_MS },
+  tileAreasPerAccount: { uses: 300, windowMs: HOUR_MS },
+  tileBatchesPerAccount: { uses: 4000, windowMs: HOUR_MS },
 } as const;
 type Rate = keyof typeof RATES;
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { MB } from '@/domain/api/limits';
 
+import { readTilePaths, tileVariables } from './tiles/tileSettings';
 import type { WeatherSource } from './weather/askWeatherServer';
 
 export const DEFAULT_MEDIA_QUOTA_MB = 5000;
@@ -64,6 +65,7 @@ const variables = z.object({
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
     .default('info'),
   ...weatherVariables.shape,
+  ...tileVariables.shape,
 });
 
 type Environment = Record<string, string | undefined>;
@@ -106,6 +108,7 @@ export function readSettings(environment: Environment) {
     secret: values.SECRET,
     mediaDir: values.MEDIA_DIR,
     mediaQuotaBytes: values.MEDIA_QUOTA_MB * MB,
+    tilePaths: readTilePaths(values),
     trustedProxies: values.TRUST_PROXY,
     corsOrigins: values.CORS_ORIGINS,
     weather: readWeatherSource(environment),

@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import type { SecureStore } from './account';
 import type { Billing } from './billing';
 import type { ExternalFile, FileStore, OutgoingFile, ShareReceiverProps } from './files';
+import type { MapViewProps } from './map';
 import type { Instant, Position } from './measures';
 import type { ApiTransport, WatchConnectivity } from './network';
 import type { PdfViewerProps } from './pdf';
@@ -54,6 +55,7 @@ export interface Ports {
   files: FileStore;
   haptics: Haptics;
   locator: Locator;
+  MapView: ComponentType<MapViewProps>;
   newId(): string;
   openDatabase(spec: DatabaseSpec): DatabaseAdapter;
   /** Shows a stored PDF without a network, filling its parent. */

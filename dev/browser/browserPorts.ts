@@ -1,3 +1,5 @@
+import { lazy } from 'react';
+
 import { commonPorts } from '@/native/commonPorts';
 import type { Ports } from '@/types/ports';
 
@@ -20,6 +22,7 @@ export const browserPorts: Ports = {
   crashes: { record: (error) => console.error(error) },
   files: browserFileStore,
   haptics: { play: async (feel) => console.info(`Haptics: ${feel}`) },
+  MapView: lazy(() => import('./map/LeafletMapView')),
   openDatabase: openBrowserDatabase,
   PdfViewer: BrowserPdfViewer,
   photos: browserPhotos,

@@ -15,6 +15,7 @@ import { DEFAULT_MEDIA_QUOTA_MB } from '@/server/settings';
 import { TEST_LOGINS } from '../testLogins';
 import { developmentDatabase, scratchDatabase } from './databases';
 import { LOCAL_ORIGINS } from './localOrigins';
+import { SAMPLE_TILE_PATHS } from './sampleTilePaths';
 import { startMailbox } from './startMailbox';
 import { startWeatherServer } from './weather/startWeatherServer';
 
@@ -87,6 +88,7 @@ export async function startBackend(options: BackendOptions = {}) {
       mediaDir,
       mediaQuotaBytes: DEFAULT_MEDIA_QUOTA_MB * MB,
       weather: weatherServer.source,
+      tilePaths: SAMPLE_TILE_PATHS,
       trustedProxies: [],
       corsOrigins: LOCAL_ORIGINS,
       ...given,

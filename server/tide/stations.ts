@@ -2,6 +2,7 @@ import type { Station } from '@neaps/tide-database';
 import { distance } from 'geokdbush';
 
 import type { NearbyStation } from '@/domain/api/forecast';
+import { STATION_REACH_KM } from '@/domain/tide/stationReach';
 import type { Forecast, TideStation } from '@/types/forecast';
 import type { Position } from '@/types/measures';
 import type { SpotFields } from '@/types/records';
@@ -9,8 +10,6 @@ import { roundTo, sum } from '@/utils/maths';
 
 import { tideLibraries } from './tideLibraries';
 
-/** Any further, and the nearest station is too often on another sea. */
-const REACH_KM = 25;
 const PICKER = { maxDistance: 150, maxResults: 15 };
 /** Below this, wind and air pressure move the water more than the tide does. */
 const SMALLEST_RANGE_M = 0.3;
@@ -55,7 +54,7 @@ export async function stationForSpot({
   const station =
     choice.use === 'station'
       ? stationsById.get(choice.id)
-      : near({ lat, lon, maxDistance: REACH_KM, maxResults: 1, filter: isUsable })[0]?.[0];
+      : near({ lat, lon, maxDistance: STATION_REACH_KM, maxResults: 1, filter: isUsable })[0]?.[0];
   if (!station || !isUsable(station)) return 'no-station';
   // Testing the range before the search would hand a Baltic spot the North Sea's tide.
   return rangeMOf(station) < SMALLEST_RANGE_M ? 'too-small' : describe(station, { lat, lon });
