@@ -19,11 +19,12 @@ interface SpotFormOptions {
   saved?: Spot;
   /** What a new spot is called until the angler types over it. */
   name?: string;
-  onSaved: () => void;
+  /** Whether a new spot becomes the one that Home shows. Defaults to `true`. */
+  showOnHome?: boolean;
+  onSaved: (spotId: string) => void;
 }
 
-/** A new spot becomes the one that Home shows. */
-export function useSpotForm({ saved, name = '', onSaved }: SpotFormOptions) {
+export function useSpotForm({ saved, name = '', showOnHome = true, onSaved }: SpotFormOptions) {
   const { t } = useTranslation();
   const rules = useFieldRules();
   const mode = useSetting('mode');
@@ -57,8 +58,8 @@ export function useSpotForm({ saved, name = '', onSaved }: SpotFormOptions) {
   const save = useAction(async (phone, { place, ...fields }: z.output<typeof schema>) => {
     const tideStation = resolveTideStation(fields.tideStation, place);
     const id = await saveSpot(phone, { ...fields, ...place, tideStation }, saved);
-    if (!saved) chooseSpot({ id, water: fields.water });
-    onSaved();
+    if (!saved && showOnHome) chooseSpot({ id, water: fields.water });
+    onSaved(id);
   });
   return { form, submit: form.handleSubmit((values) => save.run(values)), isBusy: save.isBusy };
 }

@@ -3,21 +3,16 @@ import { listPendingIds } from '@/db/sync/pendingRecords';
 import { forecastReplySchema } from '@/domain/api/forecast';
 import { forecastBatchReplySchema } from '@/domain/api/forecastBatch';
 import { API_LIMITS } from '@/domain/api/limits';
+import { isRefreshDue } from '@/domain/weather/isStale';
 import type { Spot } from '@/types/records';
-import { HOUR_MS, MINUTE_MS } from '@/utils/time';
+import { MINUTE_MS } from '@/utils/time';
 
 import type { SignedInPhone } from './phone';
 import { syncRecords } from './sync/syncRecords';
 
-/** The server's own cache lifetime. An earlier request would return the same readings. */
-const REFRESH_AFTER_MS = HOUR_MS;
-
 async function selectOutdatedSpots({ db, clock }: SignedInPhone, spots: Spot[]): Promise<Spot[]> {
   const forecasts = await Promise.all(spots.map((spot) => readForecast(db, spot)));
-  return spots.filter((_, index) => {
-    const weather = forecasts[index]?.weather;
-    return !weather || clock.now() - weather.fetchedAt > REFRESH_AFTER_MS;
-  });
+  return spots.filter((_, index) => isRefreshDue(forecasts[index]?.weather, clock.now()));
 }
 
 /**
