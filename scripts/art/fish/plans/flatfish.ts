@@ -26,7 +26,7 @@ function filletShading(shade: number): Field {
   };
 }
 
-/** A flatfish lying eyed side up. Facing left, a right-eyed one has its belly edge at the top. */
+/** A flatfish lying eyed side up with its dorsal fin at the top, so a right-eyed one faces right. */
 export function flatfish(fish: Flatfish): Drawing {
   return () => {
     const art = [
@@ -34,6 +34,8 @@ export function flatfish(fish: Flatfish): Drawing {
       filled(disc(fish.upperEyeAt, fish.eye.radius * 1.5), INK, 0.2),
       drawEye({ ...fish.eye, at: fish.upperEyeAt }),
     ].join('');
-    return onPage(fish.eyedSide === 'left' ? art : `<g transform="scale(1 -1)">${art}</g>`);
+    return onPage(
+      fish.eyedSide === 'left' ? art : `<g transform="translate(1060 0) scale(-1 1)">${art}</g>`,
+    );
   };
 }
