@@ -11,17 +11,41 @@ interface Entry<Item> {
 }
 
 function buildIndex<Item>(items: readonly Item[], namesOf: (item: Item) => readonly string[]) {
-  const spellings = new SearchableMap<Entry<Item>[]>();
+  const spellingsByInitial: Record<string, SearchableMap<Entry<Item>[]>> = {};
   const entries = items.map((item) => {
     const names = namesOf(item).map(foldText);
     const joined = names.map((name) => name.replaceAll(' ', ''));
     const entry = { item, joined: `|${joined.join('|')}|`, words: ` ${names.join(' ')} ` };
     for (const spelling of new Set([...joined, ...entry.words.trim().split(' ')])) {
+      const spellings = (spellingsByInitial[spelling.charAt(0)] ??= new SearchableMap());
       spellings.fetch(spelling, () => []).push(entry);
     }
     return entry;
   });
-  return { entries, spellings };
+  return { entries, spellingsByInitial };
+}
+
+/**
+ * Returns the entries within one edit of `query`, nearest first. A query of five or more letters
+ * may be two edits from a spelling with the same initial; allowing two for all is too slow.
+ */
+function findFuzzyMatches<Item>(
+  spellingsByInitial: Record<string, SearchableMap<Entry<Item>[]>>,
+  query: string,
+): Entry<Item>[] {
+  return Object.entries(spellingsByInitial)
+    .flatMap(([initial, spellings]) => {
+      const maxEditCount = query.length > 4 && query.startsWith(initial) ? 2 : 1;
+      return [...spellings.fuzzyGet(query, maxEditCount)];
+    })
+    .flatMap(([spelling, [entries, editCount]]) =>
+      entries.map((entry) => {
+        const isWholeName = entry.joined.includes(`|${spelling}|`);
+        return { entry, cost: editCount + (isWholeName ? 0 : 0.5) };
+      }),
+    )
+    .sort((a, b) => a.cost - b.cost)
+    .map(({ entry }) => entry);
 }
 
 /**
@@ -52,14 +76,7 @@ export function nameSearch<Item>(
     const ranked = [...bestFirst.flatMap((test) => matches.filter(test)), ...matches];
 
     if (ranked.length === 0 && joined.length > 3) {
-      const near = [...index.spellings.fuzzyGet(joined, joined.length > 4 ? 2 : 1)].flatMap(
-        ([spelling, [entries, edits]]) =>
-          entries.map((entry) => ({
-            entry,
-            miss: edits + (entry.joined.includes(`|${spelling}|`) ? 0 : 0.5),
-          })),
-      );
-      ranked.push(...near.sort((a, b) => a.miss - b.miss).map(({ entry }) => entry));
+      ranked.push(...findFuzzyMatches(index.spellingsByInitial, joined));
     }
     return [...new Set(ranked)].map(({ item }) => item);
   };
