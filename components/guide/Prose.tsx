@@ -5,6 +5,7 @@ import { parseProse, type ProsePiece, type ProseUnit } from '@/domain/guide/pars
 import type { Quantity } from '@/domain/units/quantities';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
+import type { GuideRef } from '@/types/guideIds';
 import type { Prose as MarkedUpText } from '@/types/prose';
 
 import { openEntry } from './openEntry';
@@ -19,8 +20,13 @@ const QUANTITY_OF: Record<ProseUnit, Quantity> = {
   'km/h': 'speedKmh',
 };
 
+interface ProseProps extends TextProps {
+  children: MarkedUpText;
+  onOpenEntry?: (entry: GuideRef) => void;
+}
+
 /** Guide text, with its links tappable and its measures in the angler's units. */
-export function Prose({ children, ...text }: TextProps & { children: MarkedUpText }) {
+export function Prose({ children, onOpenEntry = openEntry, ...text }: ProseProps) {
   const format = useFormat();
   const styles = useStyles();
 
@@ -34,7 +40,7 @@ export function Prose({ children, ...text }: TextProps & { children: MarkedUpTex
       <NativeText
         key={index}
         role="link"
-        onPress={() => openEntry(piece.to)}
+        onPress={() => onOpenEntry(piece.to)}
         style={piece.to.kind === 'term' ? styles.term : styles.entry}
       >
         {piece.text}

@@ -35,7 +35,7 @@ interface RigScreenProps {
 export function RigScreen({ id, fishId, method }: RigScreenProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const setup = fishId && setupOnRig(FISH_GUIDES[fishId]?.setups ?? [], id, method);
+  const setup = fishId && setupOnRig(FISH_GUIDES[fishId].setups, id, method);
   const rig = setup ? sizeRig(RIGS[id], setup) : RIGS[id];
   const effort = t('rigs.effort', {
     difficulty: t(`rigs.difficulty.${rig.difficulty}`),

@@ -8,7 +8,8 @@ import type { Format } from '@/hooks/useFormat';
 import type { GuideRef, KnotId } from '@/types/guideIds';
 import type { HookPart, LinePart, RigOffering, RigPart } from '@/types/rig';
 
-import type { Callout } from './art/glyph';
+import type { CalloutSubject } from './art/glyph';
+import { formatBaitAmount, formatHook, formatLine } from './formatTackle';
 
 export interface LabelWords {
   title: string;
@@ -17,12 +18,8 @@ export interface LabelWords {
   link?: { to: GuideRef; name?: string };
 }
 
-const range = (ends: readonly (string | number)[]) => [...new Set(ends)].join('–');
-
-export function describeCallout(callout: Callout, t: TFunction, format: Format): LabelWords {
+export function describeCallout(callout: CalloutSubject, t: TFunction, format: Format): LabelWords {
   const sized = (name: string, size: string) => t('rigs.nameAndSize', { name, size });
-  const hookName = ({ hook }: HookPart) =>
-    t(`tackle.hook.${hook.type}`, { sizes: range(hook.sizes) });
 
   const knot = (id: KnotId): LabelWords => ({
     title: format.name(KNOTS[id]),
@@ -40,13 +37,9 @@ export function describeCallout(callout: Callout, t: TFunction, format: Format):
   function line({ role, line }: LinePart): LabelWords {
     if (line.material === 'fly') return { title: t(`tackle.flyLine.${line.density}`), notes: [] };
     const name = t(`rigs.role.${role}`);
-    const material = t(`tackle.material.${line.material}`);
-    const strength = format.measure('strengthKg', line.strengthKg);
-    const diameter = line.diameterMm && format.measure('lineMm', line.diameterMm);
-    const size = line.material === 'tapered' ? 'rigs.taperedSize' : 'rigs.lineSize';
     return {
       title: 'lengthCm' in line ? sized(name, format.measure('tackleCm', line.lengthCm)) : name,
-      notes: [diameter ? t(size, { material, diameter, strength }) : sized(material, strength)],
+      notes: [formatLine(line, t, format)],
     };
   }
 
@@ -55,10 +48,10 @@ export function describeCallout(callout: Callout, t: TFunction, format: Format):
     const headG = part.offering.kind === 'lure' && part.offering.jigHeadG;
     return headG
       ? tied(part, sized(t('rigs.jigHead'), format.measure('tackleG', headG)), [
-          hookName(part),
+          formatHook(part.hook, t),
           ...notes,
         ])
-      : tied(part, hookName(part), notes);
+      : tied(part, formatHook(part.hook, t), notes);
   }
 
   function amountOf(offering: RigOffering): string {
@@ -68,11 +61,7 @@ export function describeCallout(callout: Callout, t: TFunction, format: Format):
         ? sized(length, format.measure('tackleG', offering.weightG))
         : length;
     }
-    const { amount } = offering;
-    if ('pieces' in amount) return t('rigs.pieces', { number: range(amount.pieces) });
-    return 'lengthCm' in amount
-      ? format.measure('lengthCm', amount.lengthCm)
-      : format.measure('smallMm', amount.diameterMm);
+    return formatBaitAmount(offering, t, format);
   }
 
   const offered = ({ offering }: HookPart, ...notes: string[]): LabelWords => ({
@@ -82,7 +71,8 @@ export function describeCallout(callout: Callout, t: TFunction, format: Format):
   });
 
   if (callout.about === 'offering') return offered(callout.part);
-  if (callout.about === 'hooked-lure') return offered(callout.part, hookName(callout.part));
+  if (callout.about === 'hooked-lure')
+    return offered(callout.part, formatHook(callout.part.hook, t));
 
   const { part } = callout;
   if (part.kind === 'line') return line(part);

@@ -1,6 +1,7 @@
 import { SPECIES } from '@/data/species';
-import type { GuideIds, GuideKind, GuideRef } from '@/types/guideIds';
+import { GUIDE_IDS, type GuideIds, type GuideKind, type GuideRef } from '@/types/guideIds';
 import type { Names } from '@/types/language';
+import { keysOf } from '@/utils/keysOf';
 
 import { BAITS } from './baits';
 import { INSECTS } from './insects';
@@ -11,7 +12,7 @@ import { RETRIEVES } from './retrieves';
 import { RIGS } from './rigs';
 import { TERMS } from './terms';
 
-/** Every entry of the guide, by kind and id. */
+/** Every entry of the guide, by kind and id. The order of kinds breaks ties in search. */
 export const GUIDE_ENTRIES = {
   fish: SPECIES,
   lure: LURES,
@@ -26,6 +27,7 @@ export const GUIDE_ENTRIES = {
 
 /** The fields that all kinds of entry have in common. */
 export interface NamedEntry {
+  id: string;
   names: Names;
   aliases?: readonly string[];
   scientificNames?: readonly string[];
@@ -35,4 +37,10 @@ const NAMED_ENTRIES: { [Kind in GuideKind]: Record<GuideIds[Kind], NamedEntry> }
 
 export function getEntry<Kind extends GuideKind>({ kind, id }: GuideRef<Kind>): NamedEntry {
   return NAMED_ENTRIES[kind][id];
+}
+
+export const GUIDE_KINDS = keysOf(GUIDE_ENTRIES);
+
+export function listRefs<Kind extends GuideKind>(kind: Kind): GuideRef<Kind>[] {
+  return GUIDE_IDS[kind].map((id) => ({ kind, id }));
 }

@@ -40,3 +40,8 @@ export function parseProse(prose: Prose): ProsePiece[] {
   keepTextUpTo(prose.length);
   return pieces;
 }
+
+/** Replaces each link in `prose` with its text. Measures keep their markup. */
+export function stripLinks(prose: Prose): string {
+  return prose.replace(MARKUP, (markup, linkText?: string) => linkText ?? markup);
+}

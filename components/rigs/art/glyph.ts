@@ -14,9 +14,10 @@ export interface Glyph {
 }
 
 /** What one label names. A hook part has one for the hook or its knot, and one for the offering. */
-export type Callout = { anchor: Point } & (
-  { part: RigPart; about?: undefined } | { part: HookPart; about: 'offering' | 'hooked-lure' }
-);
+export type CalloutSubject =
+  { part: RigPart; about?: undefined } | { part: HookPart; about: 'offering' | 'hooked-lure' };
+
+export type Callout = CalloutSubject & { anchor: Point };
 
 export interface LabelledGlyph extends Omit<Glyph, 'anchor'> {
   callouts: readonly Callout[];

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { GAP, RADIUS } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+export interface PictureCardProps {
+  picture: ReactNode;
+  title: string;
+  detail?: string;
+  note?: string;
+  badge?: string;
+  onPress: () => unknown;
+}
+
+export function PictureCard({ picture, title, detail, note, badge, onPress }: PictureCardProps) {
+  const styles = useStyles();
+  return (
+    <Tappable onPress={onPress} style={styles.card}>
+      <View style={styles.paper}>{picture}</View>
+      <View style={styles.body}>
+        <Text variant="strong">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="small" tone="soft">
+            {detail}
+          </Text>
+        )}
+        {note !== undefined && (
+          <Text variant="small" style={styles.note}>
+            {note}
+          </Text>
+        )}
+      </View>
+      {badge !== undefined && (
+        <View style={styles.badge}>
+          <Text variant="captionStrong" tone="paper">
+            {badge}
+          </Text>
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.panel,
+  },
+  paper: { paddingHorizontal: 5, paddingTop: 19, paddingBottom: 7, backgroundColor: palette.paper },
+  body: { paddingHorizontal: GAP, paddingTop: 8, paddingBottom: GAP },
+  note: { marginTop: 4 },
+  badge: {
+    position: 'absolute',
+    top: 5,
+    right: 5,
+    maxWidth: '92%',
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 5,
+    backgroundColor: palette.ink,
+  },
+}));
