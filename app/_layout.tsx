@@ -23,7 +23,16 @@ export default function RootLayout() {
     <ThemeProvider value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {/* The key remounts every screen when the owner changes, which clears their state. */}
-      <Stack key={db.name} screenOptions={{ headerShown: false, animation }} />
+      <Stack key={db.name} screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="guide/term/[id]"
+          options={{
+            presentation: 'transparentModal',
+            animation: animation === 'none' ? 'none' : 'fade',
+          }}
+        />
+      </Stack>
       <BackgroundSync />
       <IncomingShares />
       <LogTasks />
