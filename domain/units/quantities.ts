@@ -57,6 +57,8 @@ const padded = (unit: Unit, decimals: number): Display => ({ unit, decimals, pad
 export const QUANTITIES = {
   /** Fish, lures and baits. */
   lengthCm: quantity('cm', [shown('cm', 1)], [shown('in', 1)]),
+  /** Typical lengths of a species, where a decimal would be false precision. */
+  roundedLengthCm: quantity('cm', [shown('cm', 0)], [shown('in', 0)]),
   /** Leaders and the parts of a rig. */
   tackleCm: quantity(
     'cm',
