@@ -10,6 +10,8 @@ import type { SignedInPhone } from '../phone';
 
 const PUSH_TIMEOUT_MS = 2 * MINUTE_MS;
 
+export type RecordSyncContext = Pick<SignedInPhone, 'api' | 'db'>;
+
 interface PushOutcome {
   record: OutgoingRecord;
   status: 'accepted' | 'superseded' | 'clock-ahead' | RecordRefusal;
@@ -49,7 +51,7 @@ async function pushChunk(api: ApiClient, records: OutgoingRecord[]): Promise<Pus
 }
 
 /** Pushes those of `records` that were not refused before, and stores each new refusal. */
-export async function pushRecords({ api, db }: SignedInPhone, records: OutgoingRecord[]) {
+export async function pushRecords({ api, db }: RecordSyncContext, records: OutgoingRecord[]) {
   const knownRefusals = await refusalsTable.readAll(db);
   const pushableRecords = records.filter(({ editId }) => !knownRefusals.has(editId));
   const pendingIds = new Set(records.map(({ id }) => id));

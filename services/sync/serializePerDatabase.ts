@@ -1,15 +1,13 @@
 import type { Db } from '@/db/openDb';
 
-import type { SignedInPhone } from '../phone';
-
-type SyncTask = (phone: SignedInPhone) => Promise<void>;
-
 /** Wraps `task` so that a call starts only after the previous call for the same database settled. */
-export function serializePerDatabase(task: SyncTask): SyncTask {
+export function serializePerDatabase<Context extends { db: Db }>(
+  task: (context: Context) => Promise<void>,
+): typeof task {
   const latestRuns = new WeakMap<Db, Promise<void>>();
-  return (phone) => {
-    const run = Promise.allSettled([latestRuns.get(phone.db)]).then(() => task(phone));
-    latestRuns.set(phone.db, run);
+  return (context) => {
+    const run = Promise.allSettled([latestRuns.get(context.db)]).then(() => task(context));
+    latestRuns.set(context.db, run);
     return run;
   };
 }

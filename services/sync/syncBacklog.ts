@@ -14,15 +14,15 @@ import { RECORD_KINDS } from '@/domain/sync/recordKinds';
 import type { Instant } from '@/types/measures';
 import type { RecordKind } from '@/types/records';
 
-export interface RefusedItem {
-  /** Whether the server refused the record itself or its file. */
-  subject: 'record' | 'file';
+type Refusal =
+  { subject: 'record'; reason: RecordRefusal } | { subject: 'file'; reason: UploadRefusal };
+
+export type RefusedItem = Refusal & {
   kind: RecordKind;
   recordId: string;
   updatedAt: Instant;
   isDeleted: boolean;
-  reason: RecordRefusal | UploadRefusal;
-}
+};
 
 export interface SyncBacklog {
   lastSyncAt: Instant | null;

@@ -4,8 +4,7 @@ import { synchronizePage, type SyncEndpoints } from '@/db/sync/synchronizePage';
 import { pullReplySchema } from '@/domain/api/sync';
 import { MINUTE_MS } from '@/utils/time';
 
-import type { SignedInPhone } from '../phone';
-import { pushRecords } from './pushRecords';
+import { pushRecords, type RecordSyncContext } from './pushRecords';
 import { serializePerDatabase } from './serializePerDatabase';
 
 const PULL_TIMEOUT_MS = MINUTE_MS;
@@ -14,7 +13,7 @@ const PULL_TIMEOUT_MS = MINUTE_MS;
 const BULK_PUSH_THRESHOLD = 1000;
 
 async function synchronizeAllPages(
-  { api, db }: SignedInPhone,
+  { api, db }: RecordSyncContext,
   push?: SyncEndpoints['pushRecords'],
 ) {
   const pullPage = (since: number) =>
@@ -28,31 +27,31 @@ async function synchronizeAllPages(
   while (hasMore) ({ hasMore } = await synchronizePage(db, { pullPage, pushRecords: push }));
 }
 
-async function pullAndPush(phone: SignedInPhone): Promise<void> {
+async function pullAndPush(context: RecordSyncContext): Promise<void> {
   let needsAnotherPull = false;
-  await synchronizeAllPages(phone, async (records) => {
-    const { pendingIds, hasSupersededRecord } = await pushRecords(phone, records);
+  await synchronizeAllPages(context, async (records) => {
+    const { pendingIds, hasSupersededRecord } = await pushRecords(context, records);
     needsAnotherPull = hasSupersededRecord;
     return pendingIds;
   });
-  if (needsAnotherPull) await synchronizeAllPages(phone);
+  if (needsAnotherPull) await synchronizeAllPages(context);
 }
 
 /** The second pull returns the pushed records, and applying them clears their pending flags. */
-async function pullAndPushInBulk(phone: SignedInPhone): Promise<void> {
-  await synchronizeAllPages(phone);
-  await pushRecords(phone, await listPushableRecords(phone.db));
-  await synchronizeAllPages(phone);
+async function pullAndPushInBulk(context: RecordSyncContext): Promise<void> {
+  await synchronizeAllPages(context);
+  await pushRecords(context, await listPushableRecords(context.db));
+  await synchronizeAllPages(context);
 }
 
 /**
  * Pulls every page, then pushes every pending record. Rejects with `ApiRequestError` if the server
  * is unavailable, and the next call resumes from the last applied page.
  */
-export const syncRecords = serializePerDatabase(async (phone) => {
-  const pushableCount = await countPushableRecords(phone.db);
-  if (pushableCount === 0) await synchronizeAllPages(phone);
-  else if (pushableCount < BULK_PUSH_THRESHOLD) await pullAndPush(phone);
-  else await pullAndPushInBulk(phone);
-  await syncStateTable.write(phone.db, 'lastSyncAt', phone.clock.now());
+export const syncRecords = serializePerDatabase(async (context: RecordSyncContext) => {
+  const pushableCount = await countPushableRecords(context.db);
+  if (pushableCount === 0) await synchronizeAllPages(context);
+  else if (pushableCount < BULK_PUSH_THRESHOLD) await pullAndPush(context);
+  else await pullAndPushInBulk(context);
+  await syncStateTable.write(context.db, 'lastSyncAt', context.db.clock.now());
 });
