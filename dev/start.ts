@@ -54,8 +54,9 @@ async function main(args: string[]): Promise<void> {
     shell: process.platform === 'win32',
     env: {
       ...process.env,
-      EXPO_PUBLIC_API_URL: backend?.apiUrl,
-      EXPO_PUBLIC_MAILBOX_URL: backend?.mailboxUrl,
+      // An empty address makes a build without accounts.
+      EXPO_PUBLIC_API_URL: backend?.apiUrl ?? '',
+      EXPO_PUBLIC_MAILBOX_URL: backend?.mailboxUrl ?? '',
     },
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => app.kill(signal));

@@ -1,9 +1,18 @@
-// The account use cases that also read or write the settings store.
+// The account use cases that need the owner manager or the settings store.
 import type { CodeAnswer } from '@/domain/api/account';
 import type { Channel } from '@/domain/api/addresses';
-import { createSession, requestSignInCode } from '@/services/account/accountRequests';
+import {
+  createSession,
+  deleteAccount,
+  fetchAccountExport,
+  fetchChannels,
+  requestDeletionCode,
+  requestSignInCode,
+} from '@/services/account/accountRequests';
 import { createApiClient, type ApiClient } from '@/services/api/apiClient';
+import { ApiRequestError } from '@/services/api/ApiRequestError';
 import type { Phone } from '@/services/phone';
+import { readSyncBacklog } from '@/services/sync/syncBacklog';
 import { settingsStore } from '@/store/settingsStore';
 
 import { getOwnerManager } from './useOwnerData';
@@ -16,6 +25,15 @@ export interface Recipient {
 function createAnonymousClient({ apiTransport }: Phone): ApiClient {
   if (!apiTransport) throw new Error('apiTransport is null: EXPO_PUBLIC_API_URL was not set');
   return createApiClient(apiTransport);
+}
+
+function requireApi({ api }: Phone): ApiClient {
+  if (!api) throw new ApiRequestError('signed-out');
+  return api;
+}
+
+export async function listSignInChannels(phone: Phone): Promise<Channel[]> {
+  return (await fetchChannels(createAnonymousClient(phone))).channels;
 }
 
 export function sendSignInCode(phone: Phone, recipient: Recipient) {
@@ -33,4 +51,30 @@ export async function signInWithCode(
   const session = await createSession(createAnonymousClient(phone), body);
   settingsStore.setState(session.account.settings);
   await getOwnerManager(phone).signIn(session, { adoptGuestData });
+}
+
+/** Erases the account's copy on this phone, unless it holds unsynced changes that are to be kept. */
+export async function signOut(phone: Phone, { keepUnsynced }: { keepUnsynced: boolean }) {
+  const { unsyncedCount } = await readSyncBacklog(phone.db);
+  await getOwnerManager(phone).signOut({ keepData: keepUnsynced && unsyncedCount > 0 });
+}
+
+export function sendDeletionCode(phone: Phone) {
+  return requestDeletionCode(requireApi(phone));
+}
+
+export function deleteAccountOnServer(phone: Phone, answer: CodeAnswer) {
+  return deleteAccount(requireApi(phone), answer);
+}
+
+export async function shareAccountExport(phone: Phone): Promise<void> {
+  const chunks = [await fetchAccountExport(requireApi(phone))];
+  await phone.shareFile({ name: 'evenrise-account.json', mimeType: 'application/json', chunks });
+}
+
+/** Keeps `isPro`, which belongs to the store account, and the language, to keep the app readable. */
+export async function wipeDevice(phone: Phone): Promise<void> {
+  await getOwnerManager(phone).wipeDevice();
+  const { isPro, language } = settingsStore.getState();
+  settingsStore.setState({ ...settingsStore.getInitialState(), isPro, language });
 }

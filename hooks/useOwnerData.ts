@@ -9,6 +9,7 @@ import {
 } from '@/services/account/ownerManager';
 import type { Phone } from '@/services/phone';
 import { accountRepository, accountStore } from '@/store/accountStore';
+import { settingsStore } from '@/store/settingsStore';
 import type { Ports } from '@/types/ports';
 
 import { createQueryClient, invalidateOnWrites } from './createQueryClient';
@@ -35,6 +36,13 @@ export async function loadPhone(ports: Ports): Promise<Phone> {
   return getOwnerManager(ports).getPhone();
 }
 
+/** Resets the parts of the stores that refer to an owner's records. */
+function clearOwnerState(): void {
+  const { spotIds, waterObservations } = settingsStore.getInitialState();
+  settingsStore.setState({ spotIds, waterObservations });
+  showToast(null);
+}
+
 /** The current owner's `Phone`, and a query cache that is cleared whenever the owner changes. */
 export function useOwnerData(ports: Ports) {
   const phone = useSyncExternalStore(accountStore.subscribe, getOwnerManager(ports).getPhone);
@@ -48,7 +56,7 @@ export function useOwnerData(ports: Ports) {
       accountStore.subscribe((state, previous) => {
         if (getCurrentDatabaseName(state) === getCurrentDatabaseName(previous)) return;
         queryClient.clear();
-        showToast(null);
+        clearOwnerState();
       }),
     [queryClient],
   );
