@@ -28,6 +28,13 @@ export const CREDITS = [
     licence: 'CC0 1.0',
     url: 'https://github.com/photostructure/tz-lookup',
   },
+  { id: 'baseMap', name: 'Natural Earth', licence: null, url: 'https://www.naturalearthdata.com/' },
+  {
+    id: 'seaDepth',
+    name: 'NOAA ETOPO5',
+    licence: null,
+    url: 'https://www.ncei.noaa.gov/products/etopo-global-relief-model',
+  },
   { id: 'typeface', name: 'Inter', licence: 'SIL OFL 1.1', url: 'https://github.com/rsms/inter' },
   {
     id: 'icons',

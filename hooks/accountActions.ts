@@ -11,6 +11,7 @@ import {
 } from '@/services/account/accountRequests';
 import { createApiClient, type ApiClient } from '@/services/api/apiClient';
 import { ApiRequestError } from '@/services/api/ApiRequestError';
+import { stopDrift } from '@/services/log/drift';
 import type { Phone } from '@/services/phone';
 import { readSyncBacklog } from '@/services/sync/syncBacklog';
 import { settingsStore } from '@/store/settingsStore';
@@ -55,6 +56,8 @@ export async function signInWithCode(
 
 /** Erases the account's copy on this phone, unless it holds unsynced changes that are to be kept. */
 export async function signOut(phone: Phone, { keepUnsynced }: { keepUnsynced: boolean }) {
+  // A running drift track is not in the database yet.
+  await stopDrift(phone);
   const { unsyncedCount } = await readSyncBacklog(phone.db);
   await getOwnerManager(phone).signOut({ keepData: keepUnsynced && unsyncedCount > 0 });
 }

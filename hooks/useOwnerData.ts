@@ -9,6 +9,7 @@ import {
 } from '@/services/account/ownerManager';
 import type { Phone } from '@/services/phone';
 import { accountRepository, accountStore } from '@/store/accountStore';
+import { catchFormStore } from '@/store/catchFormStore';
 import { settingsStore } from '@/store/settingsStore';
 import type { Ports } from '@/types/ports';
 
@@ -40,6 +41,7 @@ export async function loadPhone(ports: Ports): Promise<Phone> {
 function clearOwnerState(): void {
   const { spotIds, waterObservations } = settingsStore.getInitialState();
   settingsStore.setState({ spotIds, waterObservations });
+  catchFormStore.setState(catchFormStore.getInitialState());
   showToast(null);
 }
 
