@@ -1,6 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AccountPanel } from '@/components/account/AccountPanel';
 import { AppearancePanel } from '@/components/settings/AppearancePanel';
+import { Panel } from '@/components/ui/Panel';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 
 export default function SettingsRoute() {
@@ -8,6 +12,15 @@ export default function SettingsRoute() {
   return (
     <Screen title={t('profile.settings')}>
       <AppearancePanel />
+      <AccountPanel />
+      <Panel>
+        <Row
+          icon="information-outline"
+          title={t('account.about.title')}
+          detail={t('account.about.detail')}
+          onPress={() => router.push('/about')}
+        />
+      </Panel>
     </Screen>
   );
 }

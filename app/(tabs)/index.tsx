@@ -55,6 +55,7 @@ export default function HomeRoute() {
         <>
           <NoSpot />
           <MainActions />
+          <SignInOffer />
         </>
       ) : (
         <Loading />
