@@ -9,8 +9,8 @@ import type { Instant } from '@/types/measures';
 import type { Catch, CatchFields, Trip } from '@/types/records';
 import { CUP_TIERS, type CupTier } from '@/types/species';
 
-import type { Phone } from '../phone';
 import { captureConditions } from './captureConditions';
+import type { LogContext } from './logContext';
 import { getIdleDeadline } from './sessions';
 
 const CATCH_DEFAULTS = {
@@ -75,7 +75,7 @@ export async function findTripForCatch(
 
 /** Saves a catch with its trip and conditions. Saving again with the same `id` adds no duplicate. */
 export async function logCatch(
-  { db, newId }: Phone,
+  { db, newId }: LogContext,
   input: CatchInput,
   id = newId(),
 ): Promise<SavedCatch> {
@@ -91,7 +91,11 @@ export async function logCatch(
 }
 
 /** Writes only the fields in `edit`. The trip follows a new time, and conditions a new time or place. */
-export async function editCatch({ db }: Phone, saved: Catch, edit: CatchEdit): Promise<SavedCatch> {
+export async function editCatch(
+  { db }: LogContext,
+  saved: Catch,
+  edit: CatchEdit,
+): Promise<SavedCatch> {
   const edited = { ...saved, ...edit };
   const derivedFields: Partial<CatchFields> = {};
   if ('caughtAt' in edit) {
@@ -108,7 +112,7 @@ export async function editCatch({ db }: Phone, saved: Catch, edit: CatchEdit): P
 }
 
 /** Logs one more fish now, with the species, method and place of `previous` but not its size or photo. */
-export function repeatCatch(phone: Phone, previous: Catch): Promise<SavedCatch> {
+export function repeatCatch(phone: LogContext, previous: Catch): Promise<SavedCatch> {
   const { speciesId, speciesName, lure, depthM, retrieve, fate } = previous;
   const { tripId, spotId, position, timeZone } = previous;
   return logCatch(phone, {
@@ -126,11 +130,11 @@ export function repeatCatch(phone: Phone, previous: Catch): Promise<SavedCatch> 
   });
 }
 
-export function deleteCatch({ db }: Phone, id: string): Promise<void> {
+export function deleteCatch({ db }: LogContext, id: string): Promise<void> {
   return writeRecords(db, [{ kind: 'catches', id, remove: true }]);
 }
 
-export function restoreCatch({ db }: Phone, deleted: Catch): Promise<void> {
+export function restoreCatch({ db }: LogContext, deleted: Catch): Promise<void> {
   return writeRecords(db, [{ kind: 'catches', id: deleted.id, put: deleted }]);
 }
 

@@ -15,8 +15,8 @@ import type { Instant } from '@/types/measures';
 import type { Spot, Trip, TripFields } from '@/types/records';
 import { localDateOf } from '@/utils/localTime';
 
-import type { Phone } from '../phone';
 import { captureConditions } from './captureConditions';
+import type { LogContext } from './logContext';
 
 /** When the angler last confirmed that a session was still running, by trip id. */
 const confirmations = shelf<Instant>('session_confirmations');
@@ -46,7 +46,7 @@ async function predictScore(db: Db, spot: Spot, speciesId: FishId, at: Instant) 
 }
 
 async function createSession(
-  { db, clock, newId }: Phone,
+  { db, clock, newId }: LogContext,
   options: SessionOptions,
 ): Promise<StartedSession> {
   const activeTrip = await findActiveTrip(db);
@@ -74,7 +74,7 @@ async function createSession(
 }
 
 /** Starts a session now, unless one is running. Concurrent calls share one result. */
-export function startSession(phone: Phone, options: SessionOptions): Promise<StartedSession> {
+export function startSession(phone: LogContext, options: SessionOptions): Promise<StartedSession> {
   const pendingStart =
     pendingStarts.get(phone.db) ??
     createSession(phone, options).finally(() => pendingStarts.delete(phone.db));
@@ -94,7 +94,7 @@ export async function prepareCatchAssignments(
 
 /** Ends `trip` at `fields.end`, which defaults to now. */
 export async function endSession(
-  { db, clock }: Phone,
+  { db, clock }: LogContext,
   trip: Pick<Trip, 'id' | 'start'>,
   fields: Partial<Pick<TripFields, 'end' | 'luresFished' | 'notes'>> = {},
 ): Promise<void> {
@@ -117,7 +117,7 @@ export async function getIdleDeadline(db: Db, trip: Trip): Promise<Instant> {
 }
 
 /** Restarts the idle timeout, and assigns the catches logged while the session counted as forgotten. */
-export async function confirmSession({ db, clock }: Phone, trip: Trip): Promise<void> {
+export async function confirmSession({ db, clock }: LogContext, trip: Trip): Promise<void> {
   await writeRecords(db, await prepareCatchAssignments(db, trip.id, trip));
   await confirmations.write(db, trip.id, clock.now());
 }

@@ -6,8 +6,8 @@ import { createSpotPlace } from '@/domain/log/catchPlace';
 import type { Trip, TripFields } from '@/types/records';
 import { HOUR_MS } from '@/utils/time';
 
-import type { Phone } from '../phone';
 import { captureConditions } from './captureConditions';
+import type { LogContext } from './logContext';
 import { prepareCatchAssignments } from './sessions';
 
 /** A prediction still describes a trip whose start is corrected by this much. */
@@ -16,7 +16,7 @@ const MAX_START_CORRECTION_MS = HOUR_MS;
 export type TripInput = Omit<TripFields, 'conditions' | 'predictedScore' | 'driftTrack'>;
 
 /** Adds a past or planned trip, and returns its id. It has no predicted score, since none was shown. */
-export async function addTrip({ db, newId }: Phone, input: TripInput): Promise<string> {
+export async function addTrip({ db, newId }: LogContext, input: TripInput): Promise<string> {
   const id = newId();
   const isPlanned = input.state === 'planned';
   const conditions = isPlanned ? null : await captureConditions(db, input, input.start);
@@ -55,7 +55,7 @@ function isPredictionValid(saved: Trip, edited: Trip): boolean {
 
 /** Writes only the fields in `edit`. Conditions follow a new start or spot. */
 export async function editTrip(
-  { db }: Phone,
+  { db }: LogContext,
   saved: Trip,
   edit: Partial<TripInput>,
 ): Promise<void> {
@@ -76,7 +76,7 @@ export async function editTrip(
 }
 
 /** Deletes a trip and keeps its catches. Returns the changes that undo this. */
-export async function deleteTrip({ db }: Phone, tripId: string): Promise<Change[]> {
+export async function deleteTrip({ db }: LogContext, tripId: string): Promise<Change[]> {
   const trip = await findRecord(db, 'trips', tripId);
   if (!trip) return [];
   const catches = await listTripCatches(db, [tripId]);
