@@ -80,7 +80,7 @@ const COMPOSITE_INDEXES: Record<string, string[]> = {
     'spot_id, local_date, caught_at',
     'species_id, local_date, caught_at',
     'species_id, length_cm desc, caught_at',
-    'fish_count, deleted_at, local_date',
+    'fish_count, deleted_at, local_date, _status',
     'needs_weather, local_date, caught_at',
   ],
 };

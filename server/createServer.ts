@@ -16,6 +16,7 @@ import { describeApi } from './http/describeApi';
 import { RequestLog } from './http/RequestLog';
 import { sendError } from './http/sendError';
 import { mediaRoutes } from './media/mediaRoutes';
+import { pastWeatherRoutes } from './pastWeather/pastWeatherRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 import { tideRoutes } from './tide/tideRoutes';
 import { tileRoutes } from './tiles/tileRoutes';
@@ -26,6 +27,7 @@ const SIGNED_IN_ROUTES = [
   syncRoutes,
   mediaRoutes,
   forecastRoutes,
+  pastWeatherRoutes,
   tideRoutes,
   tileRoutes,
 ];

@@ -15,6 +15,7 @@ export const RATES = {
   pushesPerAccount: { uses: 1200, windowMs: MINUTE_MS },
   uploadsPerAccount: { uses: 600, windowMs: MINUTE_MS },
   weatherLookupsPerAccount: { uses: 1000, windowMs: HOUR_MS },
+  pastWeatherPerAccount: { uses: 60, windowMs: MINUTE_MS },
   exportsPerAccount: { uses: 20, windowMs: HOUR_MS },
   tileAreasPerAccount: { uses: 300, windowMs: HOUR_MS },
   tileBatchesPerAccount: { uses: 4000, windowMs: HOUR_MS },

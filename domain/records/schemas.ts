@@ -20,6 +20,12 @@ const notes = z.string().max(LIMITS.notesChars);
 const timeZone = z.string().refine(isTimeZone, 'Unknown time zone');
 export const position = z.object({ lat: within([-90, 90]), lon: within([-180, 180]) });
 
+export const tideStationChoice = z.discriminatedUnion('use', [
+  z.object({ use: z.literal('nearest') }),
+  z.object({ use: z.literal('none') }),
+  z.object({ use: z.literal('station'), id: z.string().min(1).max(200) }),
+]);
+
 const conditions = z.object({
   airTempC: reading,
   waterTempC: reading,
@@ -54,11 +60,7 @@ export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordFields[Kind
     name,
     water: z.enum(WATER_KINDS),
     timeZone,
-    tideStation: z.discriminatedUnion('use', [
-      z.object({ use: z.literal('nearest') }),
-      z.object({ use: z.literal('none') }),
-      z.object({ use: z.literal('station'), id: z.string().min(1).max(200) }),
-    ]),
+    tideStation: tideStationChoice,
     measuredWater: z.object({ tempC: within(LIMITS.waterTempC), at: instant }).nullable(),
     createdAt: instant,
   }),

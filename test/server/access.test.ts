@@ -38,6 +38,7 @@ beforeAll(async () => {
     },
     'GET /media/{key}': { path: `/media/${key}`, status: 404 },
     'PUT /media/{key}': { path: `/media/${key}`, body: aPdf(), status: 200 },
+    'POST /past-weather': { body: { ...aSpot(), date: '2026-05-16' }, status: 200 },
     'POST /tide-stations/near': { body: { lat: 0, lon: 0 }, status: 200 },
     'POST /tiles/area': { body: { west: 0, south: 0, east: 1, north: 1 }, status: 200 },
     'POST /tiles/batch': { body: { tileSet: 'base', tiles: [{ z: 9, x: 0, y: 0 }] }, status: 404 },
