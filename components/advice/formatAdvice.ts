@@ -29,10 +29,11 @@ export function formatBaitAmount({ amount }: BaitOffering, t: TFunction, format:
   return t('advice.pieces', { pieces: [...new Set(amount.pieces)].join('–') });
 }
 
-/** The pace is omitted for a retrieve that has only one. */
+/** The pace is omitted if it is `steady`, or the only pace of the retrieve. */
 function formatRetrieve({ id, pace }: LureAdvice['retrieve'], t: TFunction, format: Format) {
   const [slowestPace, fastestPace] = RETRIEVES[id].paces;
-  return dotted(format.name(RETRIEVES[id]), slowestPace !== fastestPace && t(`lures.pace.${pace}`));
+  const isPaceShown = pace !== 'steady' && slowestPace !== fastestPace;
+  return dotted(format.name(RETRIEVES[id]), isPaceShown && t(`lures.pace.${pace}`));
 }
 
 /** Formats each part of `advice` as a short phrase. A part that does not apply is `null`. */

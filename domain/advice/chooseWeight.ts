@@ -67,14 +67,14 @@ export function getTargetWeightG(depthM: Span, context: AdviceContext): number {
   );
 }
 
-/** Returns the lowest weight that reaches the top of the depth range. */
+/** Returns the lowest weight that reaches the top of the depth range, disregarding wind. */
 export function getMinWeightG(
   { part }: WeightedPart,
   [topM]: Span,
   context: AdviceContext,
 ): number {
   return (
-    getTargetWeightG([topM, topM], context) *
+    getTargetWeightG([topM, topM], { ...context, wind: null }) *
     MIN_WEIGHT_FRACTION[context.water] *
     (part === 'sinker' ? MIN_SINKER_FACTOR : 1)
   );

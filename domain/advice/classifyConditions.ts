@@ -80,3 +80,10 @@ export function isVisibilityLow({ light, clarity }: AdviceContext): boolean {
 export function isChaseLikely(context: AdviceContext): boolean {
   return context.temperature === 'warm' && !isVisibilityLow(context);
 }
+
+export function isSurfaceFeedingLikely(context: AdviceContext): boolean {
+  const { light, temperature } = context;
+  return (
+    light === 'twilight' && (temperature === 'warm' || temperature === 'hot') && !isWindy(context)
+  );
+}

@@ -51,6 +51,12 @@ function isSetupCompatible(setup: Setup, offering: LureOffering, lure: Lure): bo
   return weightG >= rod.loadG[0] && weightG <= rod.loadG[1];
 }
 
+function isLureForWater(lure: Lure, setup: Setup | null, water: WaterKind): boolean {
+  // A setup for both lake and coast is for brackish bays, where lake lures work.
+  const isBrackish = water === 'coast' && setup !== null && setup.waters.includes('lake');
+  return lure.waters.includes(water) || (isBrackish && lure.waters.includes('lake'));
+}
+
 function getRequiredEquipment({ rod, method, from }: Setup, water: WaterKind): Equipment | null {
   if ('flyWeight' in rod) return 'fly-rod';
   // An angler on the open sea already has a boat.
@@ -67,12 +73,14 @@ export function listCandidates(
   const hasBasicSetup = localSetups.some(
     (setup) => setup.from !== 'ice' && getRequiredEquipment(setup, water) === null,
   );
+  // Fly or trolling tackle is not extra where the guide's starting setup uses it.
+  const [firstSetup] = guide.setups;
+  const isSpecialistStart = firstSetup.method === 'trolling' || 'flyWeight' in firstSetup.rod;
+  const standardEquipment = isSpecialistStart ? getRequiredEquipment(firstSetup, water) : null;
 
   function getExtraEquipment(setup: Setup): Equipment | null {
-    // Fly or trolling tackle is not extra where the guide's starting setup uses it.
-    const isSpecialistStart =
-      setup === guide.setups[0] && (setup.method === 'trolling' || 'flyWeight' in setup.rod);
-    return hasBasicSetup && !isSpecialistStart ? getRequiredEquipment(setup, water) : null;
+    const equipment = getRequiredEquipment(setup, water);
+    return hasBasicSetup && equipment !== standardEquipment ? equipment : null;
   }
 
   const setupCandidates = localSetups.flatMap((setup, setupIndex) => {
@@ -81,7 +89,8 @@ export function listCandidates(
     return setup.offerings.map((offering, index): Candidate => ({
       offering,
       setup,
-      matchesWater: true,
+      matchesWater:
+        offering.kind === 'bait' || isLureForWater(catalog.lures[offering.id], setup, water),
       extraEquipment: getExtraEquipment(setup),
       baseScore: -setupPenalty - OFFERING_INDEX_PENALTY * index,
     }));
@@ -94,13 +103,11 @@ export function listCandidates(
   const otherCandidates = otherLures.map((offering, index): Candidate => {
     const lure = catalog.lures[offering.id];
     const setup = localSetups.find((local) => isSetupCompatible(local, offering, lure)) ?? null;
-    // A setup for both lake and coast is for brackish bays, where lake lures work.
-    const isBrackish = water === 'coast' && setup !== null && setup.waters.includes('lake');
     const lureEquipment = lure.family === 'fly' ? 'fly-rod' : null;
     return {
       offering,
       setup,
-      matchesWater: lure.waters.includes(water) || (isBrackish && lure.waters.includes('lake')),
+      matchesWater: isLureForWater(lure, setup, water),
       extraEquipment: setup ? getExtraEquipment(setup) : lureEquipment,
       baseScore: -OTHER_LURE_PENALTY - OTHER_LURE_INDEX_PENALTY * index,
     };

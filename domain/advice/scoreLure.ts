@@ -8,7 +8,12 @@ import type { Clarity } from '@/types/water';
 import { adjustScoreIf, scoreDepthCoverage, scoreEquipment, type Adjustment } from './adjustments';
 import { isRetrievePossible } from './chooseRetrieve';
 import { getMinWeightG, getTargetWeightG, type WeightedPart } from './chooseWeight';
-import { isChaseLikely, isWindy, type AdviceContext } from './classifyConditions';
+import {
+  isChaseLikely,
+  isSurfaceFeedingLikely,
+  isWindy,
+  type AdviceContext,
+} from './classifyConditions';
 import type { Candidate } from './listCandidates';
 
 /** A candidate with the weight and retrieve that it would be fished with. */
@@ -68,12 +73,9 @@ export function findLureExclusion(
   return null;
 }
 
-function scoreLocation(
-  rigged: RiggedLure,
-  { depthM, structure }: FishLocation,
-  context: AdviceContext,
-): Adjustment[] {
+function scoreDepth(rigged: RiggedLure, depthM: Span, context: AdviceContext): Adjustment[] {
   const { lure, weightedPart } = rigged;
+  if (isSurfaceLure(lure) && isSurfaceFeedingLikely(context)) return [];
   // A fish in cold water does not rise, so the lure must reach its depth.
   const riseM =
     context.temperature === 'cold'
@@ -83,12 +85,27 @@ function scoreLocation(
     weightedPart !== null &&
     depthM[0] >= MIN_UNDERWEIGHT_DEPTH_M &&
     weightedPart.rangeG[1] < UNDERWEIGHT_FRACTION * getTargetWeightG(depthM, context);
-  const isInCover = COVER.includes(structure) && !isForIce(rigged) && !isSurfaceLure(lure);
   return [
     scoreDepthCoverage(getWorkingDepthM(rigged)[1] + riseM, depthM),
     ...adjustScoreIf(isUnderweight, 'underweight', -1),
-    ...adjustScoreIf(isInCover && lure.snagRisk === 'low', 'snagResistant', 1.75),
-    ...adjustScoreIf(isInCover && lure.snagRisk === 'high', 'snagProne', -1.5),
+  ];
+}
+
+/** A surface lure passes over sunken cover, but only the hollow frog passes through lily pads. */
+function getSnagRisk(lure: Lure, structure: Structure): Lure['snagRisk'] | null {
+  if (!isSurfaceLure(lure)) return lure.snagRisk;
+  if (structure !== 'lily-pads') return null;
+  return lure.id === 'hollow-frog' ? 'low' : 'high';
+}
+
+function scoreStructure(rigged: RiggedLure, structure: Structure): Adjustment[] {
+  if (isForIce(rigged)) return [];
+  const snagRisk = getSnagRisk(rigged.lure, structure);
+  const isInCover = COVER.includes(structure);
+  const isNearCover = isInCover || structure === 'weed-edge';
+  return [
+    ...adjustScoreIf(isInCover && snagRisk === 'low', 'snagResistant', 1.75),
+    ...adjustScoreIf(isNearCover && snagRisk === 'high', 'snagProne', -1.5),
   ];
 }
 
@@ -105,14 +122,12 @@ function scoreTemperature(lure: Lure, context: AdviceContext): Adjustment[] {
 }
 
 function scoreVisibility(lure: Lure, context: AdviceContext): Adjustment[] {
-  const { clarity, light, wind, temperature } = context;
+  const { clarity, light, wind } = context;
   const isLoud = lure.presence === 'loud';
   const isQuiet = lure.presence === 'quiet';
   const isNight = light === 'night';
   const isCalm = wind === 'calm';
   const isClearByDay = clarity === 'clear' && !isNight;
-  const isSurfaceFeedingLikely =
-    light === 'twilight' && temperature !== null && temperature !== 'cold' && !isWindy(context);
   return [
     ...adjustScoreIf(isLoud && clarity === 'murky', 'vibrationInMurk', 2.5),
     ...adjustScoreIf(isLoud && clarity === 'stained', 'vibrationInMurk', 1),
@@ -122,7 +137,7 @@ function scoreVisibility(lure: Lure, context: AdviceContext): Adjustment[] {
     ...adjustScoreIf(isQuiet && isClearByDay, 'subtleInClear', 1.5),
     ...adjustScoreIf(isLoud && isClearByDay, 'tooLoud', isCalm ? -2 : -1),
     ...adjustScoreIf(
-      isSurfaceLure(lure) && isSurfaceFeedingLikely,
+      isSurfaceLure(lure) && isSurfaceFeedingLikely(context),
       'surfaceAtTwilight',
       isCalm ? 4 : 2.5,
     ),
@@ -152,7 +167,8 @@ export function scoreLure(
     ...scoreEquipment(rigged, location, context),
     ...adjustScoreIf(retrieveNeedsBoat && extraEquipment === null, 'needsBoat', -3),
     ...adjustScoreIf(setup?.rig === 'pirk-and-dropper' && weightedPart === null, 'dropperOnly', -2),
-    ...scoreLocation(rigged, location, context),
+    ...scoreDepth(rigged, location.depthM, context),
+    ...scoreStructure(rigged, location.structure),
     ...scoreTemperature(lure, context),
     ...(location.depthM[0] < MAX_DAYLIGHT_DEPTH_M ? scoreVisibility(lure, context) : []),
     ...scoreWind(rigged, context),

@@ -333,7 +333,7 @@ export const SEA_LURES = {
     },
     aliases: ['Bass plug', 'Shallow diver'],
     family: 'sea',
-    waters: ['coast'],
+    waters: ['river', 'coast'],
     seasons: ['spring', 'summer', 'autumn'],
     depthM: [0.2, 2],
     depthSetBy: 'shape',

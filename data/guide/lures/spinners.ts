@@ -157,7 +157,7 @@ export const SPINNERS = {
     },
     aliases: ['Safety-pin spinner'],
     family: 'spinner',
-    waters: ['lake', 'river'],
+    waters: ['lake', 'river', 'coast'],
     seasons: ['spring', 'summer', 'autumn'],
     depthM: [0.5, 4],
     depthSetBy: 'weight',
