@@ -3,7 +3,7 @@ import type { LureId } from './guideIds';
 // prettier-ignore
 export type KeyQuestionId =
   | 'material' | 'metalShape' | 'plate' | 'spins' | 'lump' | 'nose' | 'body' | 'softShape' | 'tail'
-  | 'blade' | 'fly' | 'longFly';
+  | 'blade' | 'fly' | 'flyShape' | 'dressing';
 
 // prettier-ignore
 export type KeyAnswerId =
@@ -13,7 +13,8 @@ export type KeyAnswerId =
   | 'eyeOnBack' | 'bead' | 'shortLip' | 'longLip' | 'splasher' | 'noLip' | 'slim' | 'fat'
   | 'hinged' | 'bulky' | 'softTail' | 'fish' | 'worm' | 'legs' | 'tentacles' | 'paddle'
   | 'pointed' | 'curly' | 'blunt' | 'bentTube' | 'noBlade' | 'bladeOnNose' | 'bushy' | 'sparse'
-  | 'long' | 'eyes' | 'shaggy' | 'hairWing';
+  | 'long' | 'eyes' | 'shaggy' | 'hairWing' | 'beadHead' | 'curvedHook' | 'straightHook'
+  | 'feathers' | 'fishSkin';
 
 export interface KeyQuestion {
   asks: KeyQuestionId;

@@ -11,24 +11,24 @@ import type { LureId } from '@/types/guideIds';
 interface LureCardProps {
   pictureId: LureId;
   title: string;
-  detail?: string;
+  details?: string[];
   note?: string;
   badge?: string;
   onPress: () => unknown;
 }
 
-export function LureCard({ pictureId, title, detail, note, badge, onPress }: LureCardProps) {
+export function LureCard({ pictureId, title, details = [], note, badge, onPress }: LureCardProps) {
   const styles = useStyles();
   return (
     <Tappable onPress={onPress} style={styles.card}>
       <Plate picture={PICTURES[pictureId]} style={styles.plate} />
       <View style={styles.body}>
         <Text variant="strong">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="small" tone="soft">
+        {details.map((detail) => (
+          <Text key={detail} variant="small" tone="soft">
             {detail}
           </Text>
-        )}
+        ))}
         {note !== undefined && (
           <Text variant="small" style={styles.note}>
             {note}

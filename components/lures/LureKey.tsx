@@ -1,31 +1,37 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LURE_KEY } from '@/data/guide/lureKey';
+import { resolveKeyAnswers } from '@/domain/lures/resolveKeyAnswers';
 import type { KeyAnswer } from '@/types/lureKey';
 
 import { CardGrid } from './CardGrid';
 import { LureCard } from './LureCard';
 import { LureMatch } from './LureMatch';
 
-/** The identification key: a decision tree of picture questions whose leaves list lures. */
-export function LureKey() {
+function getKeyHref(answers: readonly KeyAnswer[]) {
+  const params = { answers: answers.map(({ id }) => id).join(',') };
+  return { pathname: '/guide/lure-key', params } as const;
+}
+
+/** One step of the identification key. Each step is a screen, so system Back undoes one answer. */
+export function LureKey({ answerIds }: { answerIds: readonly string[] }) {
   const { t } = useTranslation();
-  const [answers, setAnswers] = useState<readonly KeyAnswer[]>([]);
+  const answers = resolveKeyAnswers(LURE_KEY, answerIds);
   const step = answers.at(-1)?.next ?? LURE_KEY;
-  const truncateAnswers = (count: number) => setAnswers(answers.slice(0, count));
+
+  function returnToQuestion(questionIndex: number) {
+    // A step that was opened from a link has no earlier steps in the stack.
+    if (router.canDismiss()) router.dismiss(answers.length - questionIndex);
+    else router.replace(getKeyHref(answers.slice(0, questionIndex)));
+  }
 
   return (
-    // Changing `key` remounts the screen, which resets its scroll position.
-    <Screen
-      key={answers.length}
-      title={t('lures.key.title')}
-      onBack={answers.length > 0 ? () => truncateAnswers(answers.length - 1) : goBack}
-    >
+    <Screen title={t('lures.key.title')}>
       {answers.length > 0 && (
         <ChipRow>
           {answers.map(({ id }, index) => (
@@ -34,7 +40,7 @@ export function LureKey() {
               kind="toggle"
               chosen
               label={t(`lures.key.answers.${id}`)}
-              onPress={() => truncateAnswers(index)}
+              onPress={() => returnToQuestion(index)}
             />
           ))}
         </ChipRow>
@@ -53,7 +59,7 @@ export function LureKey() {
                 key={answer.id}
                 pictureId={answer.picture}
                 title={t(`lures.key.answers.${answer.id}`)}
-                onPress={() => setAnswers([...answers, answer])}
+                onPress={() => router.push(getKeyHref([...answers, answer]))}
               />
             ))}
           </CardGrid>
@@ -70,7 +76,7 @@ export function LureKey() {
           <Button
             variant="outlined"
             label={t('lures.key.again')}
-            onPress={() => truncateAnswers(0)}
+            onPress={() => returnToQuestion(0)}
           />
         </>
       )}

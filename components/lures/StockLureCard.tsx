@@ -12,7 +12,7 @@ import { LureCard } from './LureCard';
 
 interface StockLureCardProps {
   lure: Lure;
-  /** Adds today's reason. Unless the lure is excluded, today's size replaces its depth and pace. */
+  /** Adds today's reason and, unless the lure is excluded, its size, weight and colour. */
   advice?: LureAdvice;
   badge?: string;
 }
@@ -26,7 +26,11 @@ export function StockLureCard({ lure, advice, badge }: StockLureCardProps) {
     <LureCard
       pictureId={lure.id}
       title={format.name(lure)}
-      detail={advised ? dotted(advised.size, advised.weight, advised.colour) : depthAndPace}
+      details={
+        advised
+          ? [depthAndPace, dotted(advised.size, advised.weight, advised.colour)]
+          : [depthAndPace]
+      }
       note={advice && t(`advice.offering.${advice.reason}`)}
       badge={badge}
       onPress={() => openEntry({ kind: 'lure', id: lure.id })}

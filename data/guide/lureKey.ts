@@ -1,11 +1,11 @@
 import type { LureId } from '@/types/guideIds';
 import type { KeyAnswer, KeyAnswerId, KeyQuestion, KeyQuestionId } from '@/types/lureKey';
 
-function ends(id: KeyAnswerId, ...lures: [LureId, ...LureId[]]): KeyAnswer {
+function createLeaf(id: KeyAnswerId, ...lures: [LureId, ...LureId[]]): KeyAnswer {
   return { id, picture: lures[0], next: { lures } };
 }
 
-function leads(
+function createBranch(
   id: KeyAnswerId,
   asks: KeyQuestionId,
   answers: [KeyAnswer, ...KeyAnswer[]],
@@ -20,84 +20,86 @@ function leads(
 export const LURE_KEY: KeyQuestion = {
   asks: 'material',
   answers: [
-    leads('metal', 'metalShape', [
-      leads('plate', 'plate', [
-        ends('broadPlate', 'casting-spoon', 'trout-spoon'),
-        ends('narrowPlate', 'slender-spoon', 'trolling-spoon', 'coastal-spoon', 'ice-spoon'),
-        ends('guardedHook', 'weedless-spoon'),
-        ends('trailingHook', 'flatfish-spoon', 'ice-flasher'),
+    createBranch('metal', 'metalShape', [
+      createBranch('plate', 'plate', [
+        createLeaf('broadPlate', 'casting-spoon', 'trout-spoon'),
+        createLeaf('narrowPlate', 'slender-spoon', 'trolling-spoon', 'coastal-spoon', 'ice-spoon'),
+        createLeaf('guardedHook', 'weedless-spoon'),
+        createLeaf('trailingHook', 'flatfish-spoon', 'ice-flasher'),
       ]),
-      leads('spins', 'spins', [
-        ends(
+      createBranch('spins', 'spins', [
+        createLeaf(
           'straightWire',
           'inline-spinner',
           'weight-forward-spinner',
           'bucktail-spinner',
           'sleeved-spinner',
         ),
-        ends('bentWire', 'spinnerbait', 'buzzbait'),
-        ends('bladeOnBody', 'tail-spinner', 'underspin'),
-        ends('finnedBody', 'devon-minnow'),
+        createLeaf('bentWire', 'spinnerbait', 'buzzbait'),
+        createLeaf('bladeOnBody', 'tail-spinner', 'underspin'),
+        createLeaf('finnedBody', 'devon-minnow'),
       ]),
-      leads('lump', 'lump', [
-        ends('largeBar', 'pirk', 'slow-jig', 'casting-jig'),
-        ends('smallBar', 'jigging-spoon', 'casting-jig', 'coastal-spoon', 'ice-spoon'),
-        ends('eyeOnBack', 'blade-bait', 'balance-jig', 'tail-spinner'),
-        ends('bead', 'mormyshka'),
-      ]),
-    ]),
-    leads('hard', 'nose', [
-      leads('shortLip', 'body', [
-        ends('slim', 'floating-minnow', 'suspending-minnow', 'sinking-minnow', 'sea-minnow'),
-        ends('fat', 'squarebill-crankbait', 'micro-crankbait'),
-        ends('hinged', 'jointed-minnow', 'hard-swimbait'),
-      ]),
-      ends('longLip', 'deep-crankbait', 'deep-diving-minnow'),
-      ends('splasher', 'popper', 'prop-bait', 'surface-crawler', 'devon-minnow'),
-      leads('noLip', 'body', [
-        ends('bulky', 'glide-bait', 'pull-bait'),
-        ends('slim', 'walking-bait', 'coastal-wobbler'),
-        ends('eyeOnBack', 'lipless-crankbait', 'balance-jig'),
-        ends('hinged', 'hard-swimbait'),
-        ends('softTail', 'tail-bait'),
+      createBranch('lump', 'lump', [
+        createLeaf('largeBar', 'pirk', 'slow-jig', 'casting-jig'),
+        createLeaf('smallBar', 'jigging-spoon', 'casting-jig', 'coastal-spoon', 'ice-spoon'),
+        createLeaf('eyeOnBack', 'blade-bait', 'balance-jig', 'tail-spinner'),
+        createLeaf('bead', 'mormyshka'),
       ]),
     ]),
-    leads('soft', 'softShape', [
-      leads('fish', 'tail', [
-        ends('paddle', 'paddle-tail-shad', 'soft-swimbait', 'soft-sand-eel', 'giant-shad'),
-        ends('pointed', 'pin-tail', 'soft-jerkbait'),
-        ends('curly', 'curly-tail-grub', 'tail-bait'),
+    createBranch('hard', 'nose', [
+      createBranch('shortLip', 'body', [
+        createLeaf('slim', 'floating-minnow', 'suspending-minnow', 'sinking-minnow', 'sea-minnow'),
+        createLeaf('fat', 'squarebill-crankbait', 'micro-crankbait'),
+        createLeaf('hinged', 'jointed-minnow', 'hard-swimbait'),
       ]),
-      leads('worm', 'tail', [
-        ends('curly', 'ribbon-worm', 'curly-tail-grub'),
-        ends('blunt', 'stick-worm', 'finesse-stick', 'soft-larva'),
-        ends('bentTube', 'rubber-eel'),
-      ]),
-      ends('legs', 'soft-craw', 'hollow-frog'),
-      ends('tentacles', 'soft-tube', 'octopus-skirt'),
-    ]),
-    leads('dressed', 'blade', [
-      ends('noBlade', 'bucktail-jig', 'skirted-jig', 'marabou-jig'),
-      ends('bentWire', 'spinnerbait', 'buzzbait'),
-      ends('straightWire', 'bucktail-spinner', 'inline-spinner'),
-      ends('bladeOnNose', 'bladed-jig', 'underspin'),
-    ]),
-    leads('fly', 'fly', [
-      ends('bushy', 'parachute-dun', 'deer-hair-sedge', 'foam-beetle'),
-      ends(
-        'sparse',
-        'pheasant-tail-nymph',
-        'gold-head-nymph',
-        'caddis-grub',
-        'buzzer',
-        'soft-hackle-spider',
-      ),
-      leads('long', 'longFly', [
-        ends('eyes', 'baitfish-streamer', 'pike-streamer'),
-        ends('shaggy', 'woolly-bugger', 'shrimp-fly'),
-        ends('hairWing', 'hairwing-salmon-fly', 'tube-fly'),
+      createLeaf('longLip', 'deep-crankbait', 'deep-diving-minnow'),
+      createLeaf('splasher', 'popper', 'prop-bait', 'surface-crawler', 'devon-minnow'),
+      createBranch('noLip', 'body', [
+        createLeaf('bulky', 'glide-bait', 'pull-bait'),
+        createLeaf('slim', 'walking-bait', 'coastal-wobbler'),
+        createLeaf('eyeOnBack', 'lipless-crankbait', 'balance-jig'),
+        createLeaf('hinged', 'hard-swimbait'),
+        createLeaf('softTail', 'tail-bait'),
       ]),
     ]),
-    ends('string', 'mackerel-feathers', 'sabiki', 'rubber-eel', 'octopus-skirt'),
+    createBranch('soft', 'softShape', [
+      createBranch('fish', 'tail', [
+        createLeaf('paddle', 'paddle-tail-shad', 'soft-swimbait', 'soft-sand-eel', 'giant-shad'),
+        createLeaf('pointed', 'pin-tail', 'soft-jerkbait'),
+        createLeaf('curly', 'curly-tail-grub', 'tail-bait'),
+      ]),
+      createBranch('worm', 'tail', [
+        createLeaf('curly', 'ribbon-worm', 'curly-tail-grub'),
+        createLeaf('blunt', 'stick-worm', 'finesse-stick', 'soft-larva'),
+        createLeaf('bentTube', 'rubber-eel'),
+      ]),
+      createLeaf('legs', 'soft-craw', 'hollow-frog'),
+      createLeaf('tentacles', 'soft-tube', 'octopus-skirt'),
+    ]),
+    createBranch('dressed', 'blade', [
+      createLeaf('noBlade', 'bucktail-jig', 'skirted-jig', 'marabou-jig'),
+      createLeaf('bentWire', 'spinnerbait', 'buzzbait'),
+      createLeaf('straightWire', 'bucktail-spinner', 'inline-spinner'),
+      createLeaf('bladeOnNose', 'bladed-jig', 'underspin'),
+    ]),
+    createBranch('fly', 'fly', [
+      createLeaf('bushy', 'parachute-dun', 'deer-hair-sedge', 'foam-beetle'),
+      createBranch('sparse', 'flyShape', [
+        createLeaf('straightHook', 'pheasant-tail-nymph', 'soft-hackle-spider'),
+        createLeaf('beadHead', 'gold-head-nymph', 'woolly-bugger'),
+        createLeaf('curvedHook', 'caddis-grub', 'buzzer'),
+      ]),
+      createBranch('long', 'flyShape', [
+        createLeaf('eyes', 'baitfish-streamer', 'pike-streamer'),
+        createLeaf('shaggy', 'woolly-bugger', 'shrimp-fly'),
+        createLeaf('hairWing', 'hairwing-salmon-fly', 'tube-fly'),
+      ]),
+    ]),
+    createBranch('string', 'dressing', [
+      createLeaf('feathers', 'mackerel-feathers'),
+      createLeaf('fishSkin', 'sabiki'),
+      createLeaf('bentTube', 'rubber-eel'),
+      createLeaf('tentacles', 'octopus-skirt'),
+    ]),
   ],
 };
