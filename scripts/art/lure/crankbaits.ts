@@ -1,19 +1,19 @@
 import { INK } from '../ink/drawing';
 import { bead, POLISHED } from './parts/engraving';
 import { eye, fin, gills } from './parts/face';
-import { hung, treble } from './parts/hooks';
+import { drawHangingHook, treble } from './parts/hooks';
 import { lip } from './parts/lip';
 import { dots, gloss, ribs, scales, spots, spray } from './parts/markings';
 import { BLACK, BLUE, ORANGE, RED, SILVER, WHITE, YELLOW } from './parts/palette';
-import { moulding, plug } from './parts/plug';
+import { moulding, drawPlug } from './parts/plug';
 import { faded, plate } from './parts/svg';
 import { eyelet } from './parts/wire';
 
-export function squarebillCrankbait() {
+export function drawSquarebillCrankbait() {
   return plate(
     lip([42, 52], 136, 118, 104, 'square'),
-    hung([0, 8], 190, '', 20),
-    plug({
+    drawHangingHook([0, 8], 190, '', 20),
+    drawPlug({
       outline:
         'M0 10C0 -60 90 -130 220 -130C360 -130 480 -50 560 -14C578 -4 576 22 558 28C460 66 350 116 220 114C100 112 0 76 0 10Z',
       finish: {
@@ -29,11 +29,11 @@ export function squarebillCrankbait() {
   );
 }
 
-export function deepCrankbait() {
+export function drawDeepCrankbait() {
   return plate(
     lip([24, 30], 164, 290, 124),
-    hung([-92, 62], -125, '', 19),
-    plug({
+    drawHangingHook([-92, 62], -125, '', 19),
+    drawPlug({
       outline:
         'M0 14C0 -56 80 -124 190 -124C320 -124 420 -40 500 8C516 20 510 42 492 44C400 60 310 98 190 96C90 94 0 70 0 14Z',
       finish: {
@@ -48,11 +48,11 @@ export function deepCrankbait() {
   );
 }
 
-export function microCrankbait() {
+export function drawMicroCrankbait() {
   return plate(
     lip([48, 74], 134, 135, 100),
     eyelet([-16, 10], 24),
-    plug({
+    drawPlug({
       outline:
         'M0 8C0 -76 80 -132 180 -132C290 -132 380 -70 420 -20C432 -4 432 18 418 32C360 90 280 124 180 124C80 124 0 84 0 8Z',
       finish: {
@@ -78,12 +78,12 @@ export function microCrankbait() {
   );
 }
 
-export function liplessCrankbait() {
+export function drawLiplessCrankbait() {
   const rattles = () => faded(0.5, ...[250, 288, 326].map((x) => bead([x, 58], 16, '#8795A3')));
   return plate(
-    hung([214, -112], -112, '', 20),
+    drawHangingHook([214, -112], -112, '', 20),
     fin('M300 -100L372 -152', 'M500 -46L524 -70', '#8FB6D6', 0.1),
-    plug({
+    drawPlug({
       outline:
         'M0 22C20 -16 130 -84 210 -112C250 -124 300 -116 350 -100L650 -6C666 0 666 20 650 26C520 66 380 108 250 108C140 108 20 66 0 22Z',
       finish: {

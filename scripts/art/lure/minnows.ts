@@ -6,15 +6,15 @@ import { treble } from './parts/hooks';
 import { lip } from './parts/lip';
 import { bars, dots, gloss, scales, spaced, spots, spray, stripe } from './parts/markings';
 import { BLACK, ORANGE, PINK, RED, STEEL, WHITE, type Wash } from './parts/palette';
-import { moulding, plug } from './parts/plug';
+import { moulding, drawPlug } from './parts/plug';
 import { faded, placed, plate } from './parts/svg';
 import { eyelet, wire } from './parts/wire';
 
-export function floatingMinnow() {
+export function drawFloatingMinnow() {
   return plate(
     lip([78, 40], 128, 88, 46),
     eyelet([-8, 4]),
-    plug({
+    drawPlug({
       outline:
         'M0 0C4 -28 90 -52 230 -54C420 -56 620 -32 770 -13C782 -10 782 9 770 12C620 32 420 58 230 56C100 54 4 30 0 0Z',
       finish: {
@@ -29,13 +29,13 @@ export function floatingMinnow() {
   );
 }
 
-export function suspendingMinnow() {
+export function drawSuspendingMinnow() {
   const castingWeights = () =>
     faded(0.55, ...[330, 364, 398].map((x) => bead([x, 30], 15, '#8795A3')));
   return plate(
     lip([56, 28], 146, 92, 42),
     eyelet([-8, 6]),
-    plug({
+    drawPlug({
       outline:
         'M0 6C30 -22 120 -58 250 -62C420 -66 620 -30 790 -8C800 -6 800 12 790 14C640 34 460 60 280 58C150 56 30 36 0 6Z',
       finish: {
@@ -50,12 +50,12 @@ export function suspendingMinnow() {
   );
 }
 
-export function sinkingMinnow() {
+export function drawSinkingMinnow() {
   const parrMarks = spaced([0.36, 0.88], 7).map((along): Point => [along, 0.5]);
   return plate(
     lip([62, 46], 132, 84, 52),
     eyelet([-10, 12], 16),
-    plug({
+    drawPlug({
       outline:
         'M0 12C24 -34 130 -92 270 -94C420 -96 580 -44 700 -16C714 -12 714 14 700 18C560 50 420 84 260 82C130 80 20 50 0 12Z',
       finish: {
@@ -71,11 +71,11 @@ export function sinkingMinnow() {
   );
 }
 
-export function deepDivingMinnow() {
+export function drawDeepDivingMinnow() {
   return plate(
-    lip([26, 22], 163, 200, 74),
+    lip([26, 24], 167, 200, 74),
     placed([-56, 44], -17, wire('M0 0V-10'), eyelet([0, -22])),
-    plug({
+    drawPlug({
       outline:
         'M0 16C10 -20 100 -66 230 -70C380 -74 520 -24 630 20C642 26 636 42 624 40C500 28 380 42 240 44C120 46 10 48 0 16Z',
       finish: {
@@ -90,7 +90,7 @@ export function deepDivingMinnow() {
   );
 }
 
-export function jointedMinnow() {
+export function drawJointedMinnow() {
   const wash: Wash = ['#D9532A', ORANGE, '#F1CB62', '#F8E7A8', WHITE];
   const hook = treble(150);
   return plate(
@@ -101,7 +101,7 @@ export function jointedMinnow() {
       [462, 0],
       -11,
       eyelet([4, 0]),
-      plug({
+      drawPlug({
         outline:
           'M14 0C16 -24 26 -46 44 -48C130 -44 220 -28 300 -14C312 -10 312 10 300 14C220 28 130 44 44 48C26 46 16 24 14 0Z',
         finish: { wash, detail: [scales([0.08, 0.95]), gloss()] },
@@ -109,7 +109,7 @@ export function jointedMinnow() {
         hook,
       }),
     ),
-    plug({
+    drawPlug({
       outline:
         'M0 0C4 -32 100 -60 240 -62C310 -62 370 -58 412 -53C428 -48 436 -22 438 0C436 22 428 48 412 53C370 60 310 64 240 64C100 62 4 34 0 0Z',
       finish: { wash, detail: moulding(0.33) },
@@ -121,10 +121,10 @@ export function jointedMinnow() {
   );
 }
 
-export function coastalWobbler() {
+export function drawCoastalWobbler() {
   return plate(
     eyelet([-8, 0]),
-    plug({
+    drawPlug({
       outline:
         'M0 0C20 -20 140 -34 300 -44C460 -54 620 -56 760 -14C774 -8 774 8 760 14C660 50 520 52 380 42C200 30 20 22 0 0Z',
       finish: {
@@ -140,12 +140,12 @@ export function coastalWobbler() {
   );
 }
 
-export function seaMinnow() {
+export function drawSeaMinnow() {
   const sardineSpots = spaced([0.27, 0.66], 7).map((along): Point => [along, 0.38]);
   return plate(
     lip([34, 22], 116, 46, 30),
     eyelet([-8, -6], 11),
-    plug({
+    drawPlug({
       outline:
         'M0 -6C20 -28 130 -44 300 -46C500 -48 700 -34 850 -14C862 -11 862 9 850 12C700 32 500 46 300 44C160 43 70 36 28 26C14 20 4 8 0 -6Z',
       finish: {

@@ -1,6 +1,8 @@
+import { drawHair } from './parts/bunches';
+import { drawDubbing } from './parts/dubbing';
 import { bead, engraved, SOFT, type Finish } from './parts/engraving';
-import { dubbing, hackle, hair, whipping } from './parts/fibres';
-import { flyHook, ribbing, turnedEye } from './parts/flyTying';
+import { drawHackle } from './parts/feathers';
+import { drawFlyHook, drawRibbing, drawTurnedEye, drawWhipping } from './parts/flyTying';
 import { bentHook } from './parts/hooks';
 import { gloss, ribs, stripe } from './parts/markings';
 import {
@@ -22,11 +24,11 @@ const HARE: Wash = ['#7A6040', '#BFA070', '#E0CBA0'];
 const GRUB_HOOK =
   'M0 40C90 -70 260 -120 410 -80C570 -36 630 130 540 220C490 268 420 270 370 258L270 232';
 
-export function pheasantTailNymph() {
+export function drawPheasantTailNymph() {
   const abdomen = tube('M200 0H520', [38, 33, 24, 14]);
   return plate(
-    flyHook(610, 210, { gauge: 11 }),
-    hair(
+    drawFlyHook(610, 210, { gauge: 11 }),
+    drawHair(
       {
         upper: 'M500 -8Q640 -24 800 -76',
         lower: 'M500 2Q650 6 810 10',
@@ -36,14 +38,14 @@ export function pheasantTailNymph() {
       },
       11,
     ),
-    dubbing(abdomen, PHEASANT, 9),
-    ribbing(abdomen, [0.2, 0.88], 6, COPPER_WIRE, 6),
-    dubbing(tube('M44 0H240', [40, 58, 44]), ['#1F5A48', '#3F8A5E', '#8A7A34'], 15),
+    drawDubbing(abdomen, PHEASANT, 9),
+    drawRibbing(abdomen, [0.2, 0.88], 6, COPPER_WIRE, 6),
+    drawDubbing(tube('M44 0H240', [40, 58, 44]), ['#1F5A48', '#3F8A5E', '#8A7A34'], 15),
     engraved(tube('M44 -18C90 -68 190 -72 246 -28', [9, 19, 19, 9]), {
       wash: PHEASANT,
       detail: [gloss()],
     }),
-    hackle({
+    drawHackle({
       root: 'M52 8H66',
       degrees: [24, 66],
       length: [200, 190],
@@ -52,28 +54,28 @@ export function pheasantTailNymph() {
       curl: -10,
       thickness: 10,
     }),
-    whipping('M0 0H62', [13, 26], '#7A4524'),
+    drawWhipping('M0 0H62', [13, 26], '#7A4524'),
   );
 }
 
-export function goldHeadNymph() {
+export function drawGoldHeadNymph() {
   const abdomen = tube('M220 0H520', [46, 40, 30, 18]);
   return plate(
-    flyHook(610, 215, { gauge: 11 }),
-    hair({
+    drawFlyHook(610, 215, { gauge: 11 }),
+    drawHair({
       upper: 'M490 -12Q600 -30 730 -70',
       lower: 'M490 6Q620 16 740 20',
       wash: HARE,
       count: 36,
     }),
-    dubbing(abdomen, HARE, 26),
-    ribbing(abdomen, [0.22, 0.86], 5, BRASS, 8),
-    dubbing(tube('M96 0H270', [52, 64, 50]), ['#4E3C28', '#8F7248', '#C9AE7E'], 52),
+    drawDubbing(abdomen, HARE, 26),
+    drawRibbing(abdomen, [0.22, 0.86], 5, BRASS, 8),
+    drawDubbing(tube('M96 0H270', [52, 64, 50]), ['#4E3C28', '#8F7248', '#C9AE7E'], 52),
     bead([58, 0], 60, '#E9BC45'),
   );
 }
 
-export function caddisGrub() {
+export function drawCaddisGrub() {
   const spine = 'M130 -50C220 -98 320 -104 410 -80C500 -54 566 20 574 110';
   const body = tube(spine, [48, 58, 56, 46, 26]);
   const shellback = tube(
@@ -82,11 +84,11 @@ export function caddisGrub() {
   );
   return plate(
     bentHook(GRUB_HOOK, { gauge: 12, metal: BRONZE }),
-    turnedEye([0, 40], -52, { gauge: 11 }),
-    dubbing(body, ['#6FA03E', '#A9CF5E', '#DCE9A0'], 17),
+    drawTurnedEye([0, 40], -52, { gauge: 11 }),
+    drawDubbing(body, ['#6FA03E', '#A9CF5E', '#DCE9A0'], 17),
     engraved(shellback, { wash: ['#5B6230', '#8F9A4A'], tone: SOFT, detail: [gloss()] }),
-    ribbing(body, [0.16, 0.88], 8, COPPER_WIRE, 4),
-    hackle({
+    drawRibbing(body, [0.16, 0.88], 8, COPPER_WIRE, 4),
+    drawHackle({
       root: 'M100 0L160 -24',
       degrees: [50, 104],
       length: [150, 160],
@@ -96,12 +98,16 @@ export function caddisGrub() {
       barred: true,
       thickness: 9,
     }),
-    dubbing(tube('M60 -10Q110 -50 180 -70', [44, 56, 52]), ['#3A2E24', '#6E5638', '#8F7248'], 32),
+    drawDubbing(
+      tube('M60 -10Q110 -50 180 -70', [44, 56, 52]),
+      ['#3A2E24', '#6E5638', '#8F7248'],
+      32,
+    ),
     bead([42, 0], 47, '#6A7482'),
   );
 }
 
-export function buzzer() {
+export function drawBuzzer() {
   const black: Finish = { wash: ['#39404F', '#697181', BLACK], tone: SOFT };
   const abdomen = tube(
     'M150 -62C230 -98 320 -104 410 -80C510 -52 580 40 576 130',
@@ -109,8 +115,8 @@ export function buzzer() {
   );
   return plate(
     bentHook(GRUB_HOOK, { gauge: 11 }),
-    turnedEye([0, 40], -52, { metal: BLACK_NICKEL }),
-    hair(
+    drawTurnedEye([0, 40], -52, { metal: BLACK_NICKEL }),
+    drawHair(
       {
         upper: 'M40 -4Q0 -40 -66 -60',
         lower: 'M54 -16Q36 -70 4 -126',
@@ -122,17 +128,18 @@ export function buzzer() {
       7,
     ),
     engraved(abdomen, { ...black, detail: [gloss()] }),
-    ribbing(abdomen, [0.12, 0.92], 10, STEEL),
+    drawRibbing(abdomen, [0.12, 0.92], 10, STEEL),
     engraved(tube('M4 36C50 -16 110 -52 190 -76', [16, 36, 44, 30]), {
       ...black,
-      detail: [stripe(ORANGE, [0.16, 0.9], 0.58, 0.42), gloss()],
+      paint: [stripe(ORANGE, [0.16, 0.9], 0.55, 0.42)],
+      detail: [gloss()],
     }),
   );
 }
 
-export function softHackleSpider() {
-  const partridge = (degrees: Range, curl: number) =>
-    hackle({
+export function drawSoftHackleSpider() {
+  const drawPartridgeHackle = (degrees: Range, curl: number) =>
+    drawHackle({
       root: 'M56 0H84',
       degrees,
       length: [310, 290],
@@ -144,16 +151,16 @@ export function softHackleSpider() {
     });
   const silk = tube('M70 0H400', [22, 22, 18, 12]);
   return plate(
-    flyHook(560, 210),
+    drawFlyHook(560, 210),
     engraved(silk, {
       wash: ['#D9632A', '#FBA850', ORANGE],
       tone: SOFT,
       detail: [ribs([0.04, 0.96], 36, 4, 0.8), gloss()],
     }),
-    ribbing(silk, [0.34, 0.9], 5, BRASS, 3),
-    dubbing(tube('M66 0H146', [28, 32, 24]), HARE, 18),
-    partridge([-84, -22], 26),
-    partridge([24, 86], -26),
-    whipping('M0 0H70', [13, 23], '#D9632A'),
+    drawRibbing(silk, [0.34, 0.9], 5, BRASS, 3),
+    drawDubbing(tube('M66 0H146', [28, 32, 24]), HARE, 18),
+    drawPartridgeHackle([-84, -22], 26),
+    drawPartridgeHackle([24, 86], -26),
+    drawWhipping('M0 0H70', [13, 23], '#D9632A'),
   );
 }

@@ -1,11 +1,12 @@
+import { stroked } from '../fish/engine/burin';
 import { INK } from '../ink/drawing';
 import { polyline, shares } from '../ink/geometry';
-import { blade, hole, onClevis, ringed, stamped } from './parts/blades';
+import { drawHole, attachSplitRings, drawStampedMetal } from './parts/blades';
+import { drawTinsel } from './parts/bunches';
 import { bead, engraved, POLISHED, SOFT, type Tone } from './parts/engraving';
 import { eye, gills } from './parts/face';
-import { flash, whipping } from './parts/fibres';
-import { hung, jigHook, singleHook, treble } from './parts/hooks';
-import { threaded } from './parts/jigHeads';
+import { drawWhipping } from './parts/flyTying';
+import { drawHangingHook, drawJigHook, singleHook, drawThreadedBody, treble } from './parts/hooks';
 import {
   band,
   bars,
@@ -30,33 +31,33 @@ import {
   WHITE,
   YELLOW,
 } from './parts/palette';
-import { plug } from './parts/plug';
+import { drawPlug } from './parts/plug';
 import { tube } from './parts/surface';
-import { dashed, placed, plate, stroke } from './parts/svg';
+import { dashed, placed, plate, upsideDown } from './parts/svg';
 import { eyelet, knot, nylon, swivel, wire } from './parts/wire';
 
 /** A single hook spliced to a short cord, which runs right from a ring at the origin. */
-function assistHook(gape: number): string {
-  const cord = 'M0 0H150';
+function drawAssistHook(): string {
+  const cord = 'M18 0H170';
   return [
-    placed([110, 0], 0, jigHook(170, gape, { gauge: 9, metal: STEEL })),
+    drawTinsel({ upper: 'M190 -4L360 -20', lower: 'M190 4L360 20', wash: ['#9CD7E0'], count: 6 }),
+    placed([140, 0], 0, drawJigHook(180, 88, { gauge: 9, metal: STEEL })),
     wire(cord, 8, [RED, '#F48A6C']),
     dashed(cord, 8, INK, [1, 6]),
-    flash({ upper: 'M170 -4L330 -26', lower: 'M170 4L330 26', wash: ['#9CD7E0'], count: 6 }),
-    whipping('M120 0H186', [11, 12], RED),
+    drawWhipping('M140 0H206', [11, 12], RED),
   ].join('');
 }
 
-export function pirk() {
-  const faces: Tone = (along, across) =>
+export function drawPirk() {
+  const getFacetTone: Tone = (along, across) =>
     across < 0.52
       ? 0.04 + 0.3 * Math.sin(along * 9 + across * 3) ** 8
       : 0.62 - 0.4 * Math.sin(along * 7 - across * 2) ** 2;
-  const bar = stamped(
+  const bar = drawStampedMetal(
     'M0 0C0 -14 14 -22 36 -28C240 -84 460 -112 620 -76L730 6C750 24 736 52 712 52L590 62C420 22 240 8 36 24C14 24 0 16 0 0Z',
     {
       wash: SILVER,
-      tone: faces,
+      tone: getFacetTone,
       detail: [(surface) => groove(polyline(shares(40).map((along) => surface.at(along, 0.52))))],
     },
   );
@@ -65,7 +66,7 @@ export function pirk() {
     tone: SOFT,
   });
   return plate(
-    ringed(
+    attachSplitRings(
       bar,
       25,
       { hole: [24, -2], degrees: 176, holds: swivel(84) },
@@ -74,10 +75,10 @@ export function pirk() {
   );
 }
 
-export function slowJig() {
+export function drawSlowJig() {
   const glowBars = spaced([0.3, 0.82], 5).map((along) => band('#F1F7D8', [along, along + 0.05]));
-  const leaf = stamped(
-    'M0 0C0 -24 150 -96 400 -104C620 -110 860 -40 880 0C860 36 660 96 440 96C200 96 0 26 0 0Z',
+  const leaf = drawStampedMetal(
+    'M0 0C0 -24 240 -112 500 -116C680 -116 880 -40 880 0C880 30 640 92 400 92C200 92 0 26 0 0Z',
     {
       wash: ['#D9457A', PINK, '#FBD5DE', '#F1CB62', ORANGE],
       paint: glowBars,
@@ -85,18 +86,20 @@ export function slowJig() {
     },
     12,
   );
-  const assists = placed([4, 0], -128, assistHook(-92)) + placed([4, 0], 142, assistHook(92));
+  const assist = placed([-32, 0], -27, drawAssistHook());
   return plate(
-    ringed(leaf, 23, { hole: [24, 0], degrees: 180, holds: assists + eyelet([4, 0], 20) }),
-    hole([850, 0]),
+    assist,
+    placed([0, 0], 2, upsideDown(assist)),
+    attachSplitRings(leaf, 23, { hole: [24, 0], degrees: 180, holds: eyelet([4, 0], 20) }),
+    drawHole([850, 0]),
     eye([124, -8], 22, '#E4EBEE'),
   );
 }
 
-export function castingJig() {
+export function drawCastingJig() {
   return plate(
-    hung([0, 0], 180, '', 21),
-    plug({
+    drawHangingHook([0, 0], 180, '', 21),
+    drawPlug({
       outline:
         'M0 0C14 -26 120 -50 260 -56L440 -62C540 -54 640 -30 690 -12C700 -8 700 8 690 12C620 44 520 74 430 78C280 70 20 40 0 0Z',
       finish: {
@@ -117,8 +120,8 @@ export function castingJig() {
   );
 }
 
-export function coastalSpoon() {
-  const spoon = stamped(
+export function drawCoastalSpoon() {
+  const spoon = drawStampedMetal(
     'M0 14C0 -8 80 -22 200 -38C340 -58 480 -62 600 -48C670 -40 720 -46 760 -44C790 -40 790 -6 764 4C680 40 560 54 440 48C300 40 160 30 40 36C14 36 0 30 0 14Z',
     {
       wash: COPPER,
@@ -128,7 +131,7 @@ export function coastalSpoon() {
     9,
   );
   return plate(
-    ringed(
+    attachSplitRings(
       spoon,
       23,
       { hole: [24, 14], degrees: 180 },
@@ -138,34 +141,60 @@ export function coastalSpoon() {
   );
 }
 
-export function flatfishSpoon() {
-  const worm = tube(
-    'M668 0H800C880 0 890 70 930 100C960 124 1000 110 1030 140',
-    [15, 18, 17, 14, 10, 4],
+export function drawFlatfishSpoon() {
+  const spoon = drawStampedMetal(
+    'M0 0C0 -40 110 -92 220 -92C300 -92 350 -50 350 0C350 50 300 92 220 92C110 92 0 40 0 0Z',
+    {
+      wash: PEARL,
+      detail: [
+        dots(
+          ORANGE,
+          [
+            [0.3, 0.44],
+            [0.48, 0.7],
+            [0.53, 0.27],
+            [0.7, 0.52],
+          ],
+          17,
+        ),
+      ],
+    },
+    12,
   );
-  const bristles = spaced([0.04, 0.96], 44).map((along) =>
+  const worm = tube(
+    'M30 0H150C220 0 240 -50 280 -60C310 -66 330 -50 350 -70',
+    [14, 17, 16, 13, 9, 4],
+  );
+  const bristles = spaced([0.04, 0.96], 40).map((along) =>
     polyline([worm.at(along, -0.3), worm.at(along, 1.3)]),
   );
+  const snood = [
+    nylon('M0 0H300'),
+    knot('M8 0H26'),
+    ...spaced([96, 246], 6).map((x, index) => bead([x, 0], 15, index % 2 ? RED : YELLOW)),
+    knot('M270 0H286'),
+    placed(
+      [302, 0],
+      0,
+      drawThreadedBody(
+        singleHook(230, 84, { gauge: 6 }),
+        stroked(bristles.join(''), 2.4, '#7A3524'),
+        engraved(worm, {
+          wash: ['#7F5A34', '#CC6B48', '#EBA070'],
+          tone: SOFT,
+          detail: [ribs([0.04, 0.96], 40, 3, 0.9)],
+          edgeWidth: 2.2,
+        }),
+      ),
+    ),
+  ];
   return plate(
-    nylon('M70 0H630'),
-    placed([-10, 0], 0, swivel(76)),
-    knot('M84 0H106'),
-    ...spaced([204, 580], 12).map((x, index) => bead([x, 0], 17, index % 4 < 2 ? RED : YELLOW)),
-    knot('M604 0H622'),
-    threaded(
-      placed([636, 0], 0, singleHook(250, 92, { gauge: 6 })),
-      stroke(bristles.join(''), 2.4, '#7A3524'),
-      engraved(worm, {
-        wash: ['#7F5A34', '#CC6B48', '#EBA070'],
-        tone: SOFT,
-        detail: [ribs([0.04, 0.96], 44, 3, 0.9)],
-        edgeWidth: 2.2,
-      }),
+    attachSplitRings(
+      spoon,
+      20,
+      { hole: [22, 0], degrees: 180, holds: swivel(66) },
+      { hole: [330, 0], degrees: 0 },
     ),
-    onClevis(
-      [164, 0],
-      -36,
-      blade('french', 370, { wash: PEARL, paint: [dots(RED, [[0.62, 0.45]], 30)] }),
-    ),
+    placed([372, 4], 16, ...snood),
   );
 }

@@ -1,5 +1,7 @@
+import { drawTinsel } from './parts/bunches';
 import { bead, engraved, FLAT } from './parts/engraving';
-import { feather, flash, whipping } from './parts/fibres';
+import { drawFeather } from './parts/feathers';
+import { drawWhipping } from './parts/flyTying';
 import { singleHook } from './parts/hooks';
 import { gloss, spaced } from './parts/markings';
 import { BRASS, LEAD, ORANGE, RED, SILVER, STEEL, WHITE, YELLOW } from './parts/palette';
@@ -8,7 +10,7 @@ import { placed, plate, upsideDown } from './parts/svg';
 import { eyelet, knot, nylon, swivel } from './parts/wire';
 
 /** A trace with a swivel at the rod end, a sinker at the other and a lure on each dropper. */
-function stringOfLures(lures: string[], dropperLength: number): string {
+function drawLureString(lures: string[], dropperLength: number): string {
   const sinker = sideView(
     'M900 0C920 -10 970 -36 1004 -34C1044 -30 1044 30 1004 34C970 36 920 10 900 0Z',
   );
@@ -31,29 +33,29 @@ function stringOfLures(lures: string[], dropperLength: number): string {
   ].join('');
 }
 
-export function mackerelFeathers() {
-  const feathered = (colour: string) =>
+export function drawMackerelFeathers() {
+  const drawFeatheredHook = (colour: string) =>
     [
       singleHook(170, 68, { gauge: 6, metal: STEEL }),
-      feather('M30 0Q150 -24 280 -34', [4, 20, 22, 5], colour),
-      feather('M30 0Q160 -2 300 6', [4, 20, 24, 5], colour),
-      flash({ upper: 'M30 0L280 -30', lower: 'M30 0L280 24', wash: SILVER, count: 3 }),
-      whipping('M12 0H60', [9, 12], RED),
+      drawFeather('M30 0Q150 -24 280 -34', [4, 20, 22, 5], colour),
+      drawFeather('M30 0Q160 -2 300 6', [4, 20, 24, 5], colour),
+      drawTinsel({ upper: 'M30 0L280 -30', lower: 'M30 0L280 24', wash: SILVER, count: 3 }),
+      drawWhipping('M12 0H60', [9, 12], RED),
     ].join('');
-  return plate(stringOfLures([WHITE, ORANGE, '#7FB4E0', YELLOW].map(feathered), 92));
+  return plate(drawLureString([WHITE, ORANGE, '#7FB4E0', YELLOW].map(drawFeatheredHook), 92));
 }
 
-export function sabiki() {
+export function drawSabiki() {
   const wing = sideView('M30 0C70 -22 130 -44 176 -40L160 -14L178 8C130 20 70 12 30 0Z');
   const fishSkin = [
     singleHook(112, 50, { gauge: 4.5, metal: BRASS }),
     engraved(wing, { wash: ['#F5C4D4', WHITE, '#BFE5DF'], tone: FLAT, edgeWidth: 1.8 }),
-    flash({ upper: 'M30 0L190 -26', lower: 'M30 0L190 4', wash: ['#9CD7E0'], count: 2 }),
-    whipping('M16 0H46', [7, 8], RED),
+    drawTinsel({ upper: 'M30 0L190 -26', lower: 'M30 0L190 4', wash: ['#9CD7E0'], count: 2 }),
+    drawWhipping('M16 0H46', [7, 8], RED),
     bead([0, 0], 15, '#A6E06A'),
   ].join('');
   return plate(
-    stringOfLures(
+    drawLureString(
       Array.from({ length: 6 }, () => fishSkin),
       104,
     ),

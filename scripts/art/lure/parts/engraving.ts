@@ -1,11 +1,13 @@
 import { clamp } from '@/utils/maths';
 
+import { clipped, filled, stroked } from '../../fish/engine/burin';
+import { colourAlong } from '../../fish/engine/colour';
+import { travel, valueAlong } from '../../fish/engine/trace';
 import { INK } from '../../ink/drawing';
 import { shares, type Point } from '../../ink/geometry';
-import { ramp, towards } from './curve';
-import { colourAt, WHITE, type Wash } from './palette';
+import { WHITE, type Wash } from './palette';
 import { ball, crowded, patch, ribbon, type Surface } from './surface';
-import { clipped, ellipse, fill, stroke } from './svg';
+import { ellipse } from './svg';
 
 /** The share of the paper that ink covers at a place on a surface. */
 export type Tone = (along: number, across: number) => number;
@@ -27,27 +29,29 @@ const LINE_PITCH = 5.6;
 
 /** A tone that changes only from back to belly. */
 export function graded(...tones: number[]): Tone {
-  const tone = ramp(tones);
-  return (_, across) => tone(across);
+  return (_, across) => valueAlong(tones, across);
 }
 
-export const ROUNDED = graded(0.62, 0.36, 0.16, 0.09, 0.09, 0.1, 0.12, 0.17, 0.27, 0.4);
-export const SOFT = graded(0.4, 0.2, 0.07, 0.07, 0.11, 0.16, 0.24, 0.36);
+const ROUNDED = graded(0.62, 0.4, 0.22, 0.12, 0.09, 0.08, 0.08, 0.11, 0.19, 0.34);
+export const SOFT = graded(0.4, 0.14, 0.03, 0.06, 0.12, 0.21, 0.36, 0.3);
 export const FLAT = graded(0.2, 0.1, 0.08, 0.12, 0.22);
 
-const reflection = ramp([0.5, 0.2, 0.03, 0, 0.03, 0.1, 0.3, 0.74, 0.42, 0.1, 0.14, 0.5]);
+const REFLECTION = [0.5, 0.2, 0.03, 0, 0.03, 0.1, 0.3, 0.74, 0.42, 0.1, 0.14, 0.5];
 
 /** Bright metal mirrors a dark horizon, which wanders with the curve of the blade. */
 export const POLISHED: Tone = (along, across) =>
-  reflection(across + 0.13 * Math.sin(along * 6.4 + 0.2) * Math.sin(across * Math.PI)) +
+  valueAlong(REFLECTION, across + 0.13 * Math.sin(along * 6.4 + 0.2) * Math.sin(across * Math.PI)) +
   0.3 * (2 * along - 1) ** 8;
 
 function washed(surface: Surface, wash: Wash): string {
   const count = wash.length === 1 ? 1 : Math.ceil(surface.width / 4);
   const bands = shares(count).map((across) =>
-    fill(patch(surface, [0, 1], [across - 1 / count, across + 1 / count]), colourAt(wash, across)),
+    filled(
+      patch(surface, [0, 1], [across - 1 / count, across + 1 / count]),
+      colourAlong(wash, across),
+    ),
   );
-  return fill(surface.outline, colourAt(wash, 0.5)) + bands.join('');
+  return filled(surface.outline, colourAlong(wash, 0.5)) + bands.join('');
 }
 
 function lengthwiseLines({ at, length, width }: Surface, tone: Tone): string {
@@ -78,23 +82,30 @@ function crossHatching({ at, length, width }: Surface, tone: Tone): string {
 
 export function engraved(surface: Surface, finish: Finish): string {
   const { wash, tone = ROUNDED, paint = [], detail = [], edgeWidth = 3 } = finish;
-  const inside = clipped(
-    surface.outline,
+  const layers = [
     washed(surface, wash),
     ...paint.map((marking) => marking(surface)),
-    fill(lengthwiseLines(surface, tone), INK),
-    fill(crossHatching(surface, tone), INK),
+    filled(lengthwiseLines(surface, tone), INK),
+    filled(crossHatching(surface, tone), INK),
     ...detail.map((marking) => marking(surface)),
-  );
-  return inside + stroke(surface.outline, edgeWidth);
+  ];
+  return clipped(surface.outline, layers.join('')) + stroked(surface.outline, edgeWidth);
 }
 
 export function bead(centre: Point, radius: number, colour: string): string {
-  const glint = ellipse(towards(centre, -125, radius * 0.48), radius * 0.17);
+  const glint = ellipse(travel(centre, -125, radius * 0.48), radius * 0.17);
   const finish: Finish = {
     wash: [WHITE, colour, colour, colour],
     tone: graded(0, 0, 0.05, 0.16, 0.38, 0.26),
     edgeWidth: clamp(radius / 7, 1.6, 3),
   };
-  return engraved(ball(centre, radius), finish) + fill(glint, WHITE);
+  return engraved(ball(centre, radius), finish) + filled(glint, WHITE);
+}
+
+/** Draws `pieces` with one outline around their union. */
+export function drawSeamlessBody(...pieces: [Surface, Finish][]): string {
+  return [
+    ...pieces.map(([surface]) => stroked(surface.outline, 5.4)),
+    ...pieces.map(([surface, finish]) => engraved(surface, { ...finish, edgeWidth: 0 })),
+  ].join('');
 }

@@ -1,22 +1,23 @@
+import { filled, outlined, stroked } from '../../fish/engine/burin';
+import { travel } from '../../fish/engine/trace';
 import { INK } from '../../ink/drawing';
 import { polyline, shares, spline, type Point } from '../../ink/geometry';
-import { towards } from './curve';
 import type { Marking } from './engraving';
 import { girth, groove } from './markings';
 import { RED, WHITE, YELLOW } from './palette';
 import { sheet } from './surface';
-import { ellipse, fill, outlined, placed, stroke } from './svg';
+import { blurred, ellipse, placed } from './svg';
 
 export function eye(centre: Point, radius: number, iris = YELLOW): string {
   const rays = shares(26).map((turn) =>
-    polyline([0.5, 0.8].map((reach) => towards(centre, turn * 360, radius * reach))),
+    polyline([0.5, 0.8].map((reach) => travel(centre, turn * 360, radius * reach))),
   );
   return [
     outlined(ellipse(centre, radius + 3.5), WHITE, 1.2),
-    outlined(ellipse(centre, radius), iris),
-    stroke(rays.join(''), 0.7, INK, 0.55),
-    fill(ellipse(towards(centre, 180, radius * 0.06), radius * 0.55), INK),
-    fill(ellipse(towards(centre, -125, radius * 0.38), radius * 0.19), WHITE),
+    outlined(ellipse(centre, radius), iris, 2.4),
+    stroked(rays.join(''), 0.7, INK, 0.55),
+    filled(ellipse(travel(centre, 180, radius * 0.06), radius * 0.55), INK),
+    filled(ellipse(travel(centre, -125, radius * 0.38), radius * 0.19), WHITE),
   ].join('');
 }
 
@@ -31,7 +32,11 @@ export function gills(along: number): Marking {
     ]);
     const cover = girth(surface, along, bow, [0.16, 0.98]);
     return [
-      placed([5, 0], 0, stroke(cover, 5, RED, 0.55)),
+      placed(
+        [6, 0],
+        0,
+        blurred(2.5, stroked(girth(surface, along * 1.04, bow * 0.75, [0.34, 0.94]), 7, RED, 0.8)),
+      ),
       groove(cover + mouth),
       groove(girth(surface, along * 0.76, bow * 0.7, [0.34, 0.96]), 1.5),
     ].join('');
@@ -56,8 +61,8 @@ export function fin(firstRay: string, lastRay: string, colour: string, fork = -0
       .map((across) => polyline(ray(across, reach)))
       .join('');
   return [
-    outlined(`${polyline([...ray(0), ...rim, ...ray(1).reverse()])}Z`, colour),
-    stroke(rays(count, 1), 1.4),
-    stroke(rays(count * 2, 0.6), 0.7),
+    outlined(`${polyline([...ray(0), ...rim, ...ray(1).reverse()])}Z`, colour, 2.4),
+    stroked(rays(count, 1), 1.4),
+    stroked(rays(count * 2, 0.6), 0.7),
   ].join('');
 }

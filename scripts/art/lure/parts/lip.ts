@@ -1,5 +1,5 @@
 import type { Point } from '../../ink/geometry';
-import { stamped } from './blades';
+import { drawStampedMetal } from './blades';
 import { FLAT } from './engraving';
 import { groove } from './markings';
 import type { Wash } from './palette';
@@ -23,5 +23,5 @@ export function lip(
   const outline = `M-30 ${-half * 0.45}${tip}L-30 ${half * 0.45}Z`;
   const rib = () => groove(`M-20 0H${length * 0.5}`, 1.4);
   const finish = { wash: CLEAR_PLASTIC, tone: FLAT, detail: [rib], edgeWidth: 2.4 };
-  return placed(root, degrees, upsideDown(stamped(outline, finish)));
+  return placed(root, degrees, upsideDown(drawStampedMetal(outline, finish)));
 }

@@ -1,13 +1,14 @@
 import { clamp, lerp } from '@/utils/maths';
 import { seededRandom } from '@/utils/seededRandom';
 
+import { filled, stroked } from '../../fish/engine/burin';
+import { distance } from '../../fish/engine/trace';
 import { INK } from '../../ink/drawing';
 import { polyline, shares, type Point } from '../../ink/geometry';
-import { distance } from './curve';
 import type { Marking } from './engraving';
 import { WHITE, type Wash } from './palette';
 import { patch, ribbon, type Range, type Surface } from './surface';
-import { blurred, ellipse, fill, placed, stroke } from './svg';
+import { blurred, ellipse, placed } from './svg';
 
 /** `count` values evenly spaced over a range, both ends included. */
 export function spaced(range: Range, count: number): number[] {
@@ -39,46 +40,46 @@ export function girth(
 
 /** A moulded groove: an ink line with a lit edge. */
 export function groove(path: string, width = 2.4): string {
-  return placed([width, width / 3], 0, stroke(path, width, WHITE, 0.6)) + stroke(path, width);
+  return placed([width, width / 3], 0, stroked(path, width, WHITE, 0.6)) + stroked(path, width);
 }
 
 export function stripe(colour: string, along: Range, across: number, width: number): Marking {
-  return (surface) => fill(lens(surface, along, across, width), colour);
+  return (surface) => filled(lens(surface, along, across, width), colour);
 }
 
 /** Airbrushed paint. A range may pass 0 or 1 to stay solid up to the edge. */
 export function spray(colour: string, along: Range, across: Range, softness = 9): Marking {
-  return (surface) => blurred(softness, fill(patch(surface, along, across), colour));
+  return (surface) => blurred(softness, filled(patch(surface, along, across), colour), 2.5);
 }
 
 export function band(colour: string, along: Range): Marking {
-  return (surface) => fill(patch(surface, along, [-0.1, 1.1]), colour);
+  return (surface) => filled(patch(surface, along, [-0.1, 1.1]), colour);
 }
 
 export function gloss(along: Range = [0.14, 0.78], across = 0.22): Marking {
   return (surface) =>
-    blurred(4, fill(lens(surface, along, across, 0.11), WHITE, 0.4)) +
-    fill(lens(surface, along, across, clamp(5 / surface.width, 0, 0.1)), WHITE, 0.9);
+    blurred(4, filled(lens(surface, along, across, 0.11), WHITE, 0.4)) +
+    filled(lens(surface, along, across, clamp(5 / surface.width, 0, 0.1)), WHITE, 0.9);
 }
 
 /** Perch bars: they hang from the back and taper to a point. */
 export function bars(colour: string, along: Range, count: number, reach = 0.68): Marking {
-  const halfWidth = (along[1] - along[0]) / count / 3.2;
+  const halfWidth = (along[1] - along[0]) / count / 3.8;
   return ({ at }) => {
     const shapes = spaced(along, count).map((station, index) =>
       ribbon(shares(18), (share, hand) => {
-        const waver = 0.3 * Math.sin(share * 8 + index * 2 + hand) + share * 0.8;
-        const offset = halfWidth * (hand * (1 - share ** 2) + waver * (1 - share ** 4 / 2));
+        const waver = 0.06 * Math.sin(share * 9 + index * 2) + Math.sin(share * 1.8) * 0.6;
+        const offset = halfWidth * (hand * (1 - share ** 2.4) + waver);
         return at(station + offset, share * reach * (index % 2 ? 0.86 : 1));
       }),
     );
-    return blurred(1.4, fill(shapes.join(''), colour, 0.9));
+    return blurred(0.9, filled(shapes.join(''), colour, 0.9));
   };
 }
 
 export function dots(colour: string, places: Point[], radiusX: number, radiusY = radiusX): Marking {
   return ({ at }) =>
-    fill(places.map((place) => ellipse(at(...place), radiusX, radiusY)).join(''), colour);
+    filled(places.map((place) => ellipse(at(...place), radiusX, radiusY)).join(''), colour);
 }
 
 /** Trout spots, scattered without touching. */
@@ -91,7 +92,7 @@ export function spots(colour: string, along: Range, across: Range, radius: numbe
       if (centres.every((other) => distance(centre, other) > radius * 5)) centres.push(centre);
     }
     const shapes = centres.map((centre) => ellipse(centre, radius * lerp(0.65, 1.2, random())));
-    return fill(shapes.join(''), colour);
+    return filled(shapes.join(''), colour);
   };
 }
 
@@ -100,8 +101,8 @@ export function flake(...colours: Wash): Marking {
   return ({ at, length, width }) => {
     const random = seededRandom(length);
     const fleck = (colour: string) => {
-      const size = lerp(2, 5, random());
-      const square = fill(`M0 0h${size}v${size}H0Z`, colour);
+      const size = lerp(1.6, 4.2, random());
+      const square = filled(`M0 0h${size}v${size}H0Z`, colour);
       return placed(at(random(), random()), random() * 90, square);
     };
     const count = Math.ceil((length * width) / 330 / colours.length);
@@ -134,7 +135,7 @@ export function scales(along: Range, size = 15): Marking {
     size,
     ([x, y], half) => `M${x} ${y - half}q${size * 0.95} ${half} 0 ${2 * half}`,
   );
-  return (surface) => stroke(arcs(surface), 0.9, INK, 0.6);
+  return (surface) => stroked(arcs(surface), 0.9, INK, 0.6);
 }
 
 export function hammered(along: Range, size = 28): Marking {
@@ -142,7 +143,7 @@ export function hammered(along: Range, size = 28): Marking {
     const run = size * 0.86;
     const crescent = (depth: number) =>
       `M${x - run / 2} ${y}c0 ${depth} ${run} ${depth} ${run} 0q${-run / 2} ${depth * 0.7} ${-run} 0`;
-    return fill(crescent(-half * 1.05), INK, 0.7) + fill(crescent(half * 1.05), WHITE, 0.9);
+    return filled(crescent(-half * 1.05), INK, 0.7) + filled(crescent(half * 1.05), WHITE, 0.9);
   });
 }
 

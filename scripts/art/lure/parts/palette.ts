@@ -1,17 +1,5 @@
-import { clamp, lerp } from '@/utils/maths';
-
 /** Colours evenly spaced from the back to the belly. */
 export type Wash = readonly [string, ...string[]];
-
-export function colourAt(wash: Wash, share: number): string {
-  const position = clamp(share) * (wash.length - 1);
-  const channel = (index: number, offset: number) =>
-    parseInt((wash[index] ?? wash[0]).slice(offset, offset + 2), 16);
-  const mixed = [1, 3, 5].map((offset) =>
-    lerp(channel(Math.floor(position), offset), channel(Math.ceil(position), offset), position % 1),
-  );
-  return `rgb(${mixed.map(Math.round).join(',')})`;
-}
 
 export const WHITE = '#FFFDF6';
 export const BLACK = '#2A3140';
@@ -22,6 +10,7 @@ export const CHARTREUSE = '#CFDF45';
 export const GREEN = '#4E9A4E';
 export const BLUE = '#3F7FBF';
 export const PINK = '#EE7FA2';
+export const SOLDER = '#B9C3CA';
 
 export const SILVER: Wash = ['#A9BCCB', WHITE, '#E4EBEE', '#A3B5C3', '#E9EEEE', '#B4C3CD'];
 export const GOLD: Wash = ['#CF9F35', '#FCEFB4', '#EFCB62', '#C9962E', '#F0D277', '#CC9C38'];

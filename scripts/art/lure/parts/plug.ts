@@ -1,6 +1,6 @@
 import { engraved, type Finish, type Marking } from './engraving';
 import { gills } from './face';
-import { hung } from './hooks';
+import { drawHangingHook, drawBellyHook } from './hooks';
 import { gloss, scales } from './markings';
 import { sideView } from './surface';
 
@@ -15,7 +15,7 @@ interface Plug {
 }
 
 /** A hard body with its hooks on split rings. */
-export function plug({
+export function drawPlug({
   outline,
   finish,
   bellyHooks,
@@ -25,8 +25,8 @@ export function plug({
 }: Plug): string {
   const body = sideView(outline);
   return [
-    ...bellyHooks.map((along) => hung(body.at(along, 1), 58, hook, ringRadius)),
-    tailHook === null ? '' : hung(body.at(1, 0.5), 6, tailHook, ringRadius),
+    ...bellyHooks.map((along) => drawBellyHook(body.at(along, 1), hook, ringRadius)),
+    tailHook === null ? '' : drawHangingHook(body.at(1, 0.5), 6, tailHook, ringRadius),
     engraved(body, finish),
   ].join('');
 }

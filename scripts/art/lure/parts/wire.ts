@@ -1,19 +1,21 @@
+import { clipped, stroked } from '../../fish/engine/burin';
+import { travel } from '../../fish/engine/trace';
 import { INK } from '../../ink/drawing';
-import { between, polyline, shares, type Point } from '../../ink/geometry';
-import { beside, curve, distance, towards } from './curve';
+import { polyline, shares, type Point } from '../../ink/geometry';
+import { beside, curve } from './curve';
 import { engraved, POLISHED } from './engraving';
 import { ribs } from './markings';
 import { SILVER, STEEL, type Metal } from './palette';
 import { tube } from './surface';
-import { clipped, ellipse, placed, stroke } from './svg';
+import { ellipse, placed } from './svg';
 
 export function wire(path: string, gauge = 4.5, [shade, light]: Metal = STEEL): string {
-  const shine = placed([-gauge * 0.1, -gauge * 0.18], 0, stroke(path, gauge * 0.42, light));
-  return stroke(path, gauge + 3.6) + stroke(path, gauge, shade) + shine;
+  const shine = placed([-gauge * 0.1, -gauge * 0.18], 0, stroked(path, gauge * 0.42, light));
+  return stroked(path, gauge + 3.2) + stroked(path, gauge, shade) + shine;
 }
 
 export function eyelet(centre: Point, radius = 13, metal = STEEL): string {
-  return wire(ellipse(centre, radius), 2 + radius * 0.2, metal);
+  return wire(ellipse(centre, radius), 1.4 + radius * 0.22, metal);
 }
 
 /** Close turns of wire or thread round a spine. */
@@ -27,16 +29,16 @@ export function coil(path: string, radius: number, gauge = 4, metal = STEEL): st
     .join('');
 }
 
-/** Draws `linked` so that the ring passes over it at the top and under it at the bottom. */
 export function splitRing(centre: Point, radius: number, ...linked: string[]): string {
-  const [x, y] = centre;
-  const reach = radius + 12;
-  const crossover = polyline([towards(centre, -105, radius + 3), towards(centre, -75, radius - 3)]);
-  const ring =
-    wire(ellipse(centre, radius), 3.5 + radius * 0.15) +
-    stroke(ellipse(centre, radius) + crossover, 1.3);
-  const upperHalf = `M${x - reach} ${y}v${-reach}h${2 * reach}v${reach}Z`;
-  return ring + linked.join('') + clipped(upperHalf, ring);
+  const crossover = polyline([travel(centre, -105, radius + 3), travel(centre, -75, radius - 3)]);
+  const turns = ellipse(centre, radius);
+  const ring = wire(turns, 1.6 + radius * 0.2) + stroked(turns + crossover, radius / 22);
+  return drawInterlockedRing(centre, ring, linked.join(''));
+}
+
+/** Draws `linked` so that a ring passes over it at the top and under it at the bottom. */
+function drawInterlockedRing([x, y]: Point, ring: string, linked: string): string {
+  return ring + linked + clipped(`M${x - 80} ${y}v-80h160v80Z`, ring);
 }
 
 /** A barrel swivel that runs right from the centre of its first eye to that of its second. */
@@ -55,19 +57,19 @@ export function swivel(length: number): string {
   ].join('');
 }
 
-/** A spinner's straight wire, with a loop twisted shut at the front and a plain one behind. */
-export function shaft(front: Point, back: Point): string {
-  const at = (units: number) => between(front, back, units / distance(front, back));
+/** A spinner's straight wire: a loop twisted shut at the origin, and a hook in the loop behind. */
+export function drawShaft(length: number, ...hook: string[]): string {
+  const back: Point = [length, 0];
   return [
-    wire(polyline([at(18), at(distance(front, back) - 16)])),
-    eyelet(front, 18),
-    coil(polyline([at(25), at(52)]), 6),
-    eyelet(back, 16),
+    wire(`M18 0H${length - 16}`),
+    eyelet([0, 0], 18),
+    coil('M25 0H52', 6),
+    drawInterlockedRing(back, eyelet(back, 16), placed([length + 20, 0], 0, ...hook)),
   ].join('');
 }
 
 export function nylon(path: string): string {
-  return stroke(path, 4.4, INK) + stroke(path, 1.6, '#CFE2E6');
+  return stroked(path, 4.4, INK) + stroked(path, 1.6, '#CFE2E6');
 }
 
 export function knot(path: string): string {
