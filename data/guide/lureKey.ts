@@ -73,7 +73,7 @@ export const LURE_KEY: KeyQuestion = {
         createLeaf('blunt', 'stick-worm', 'finesse-stick', 'soft-larva'),
         createLeaf('bentTube', 'rubber-eel'),
       ]),
-      createLeaf('legs', 'soft-craw', 'hollow-frog'),
+      createLeaf('legs', 'soft-craw', 'hollow-frog', 'soft-larva'),
       createLeaf('tentacles', 'soft-tube', 'octopus-skirt'),
     ]),
     createBranch('dressed', 'blade', [
@@ -86,7 +86,7 @@ export const LURE_KEY: KeyQuestion = {
       createLeaf('bushy', 'parachute-dun', 'deer-hair-sedge', 'foam-beetle'),
       createBranch('sparse', 'flyShape', [
         createLeaf('straightHook', 'pheasant-tail-nymph', 'soft-hackle-spider'),
-        createLeaf('beadHead', 'gold-head-nymph', 'woolly-bugger'),
+        createLeaf('beadHead', 'gold-head-nymph', 'caddis-grub', 'woolly-bugger'),
         createLeaf('curvedHook', 'caddis-grub', 'buzzer'),
       ]),
       createBranch('long', 'flyShape', [
