@@ -84,7 +84,7 @@ export function drawFeather(
   );
   return [
     filled(vane.outline, colour),
-    clipped(vane.outline, ...paint.map((marking) => marking(vane))),
+    clipped(vane.outline, paint.map((marking) => marking(vane)).join('')),
     stroked(barbs.join(''), 0.7, INK, 0.7),
     stroked(vane.outline, 1.3),
     stroked(quill, 1.8),
