@@ -46,7 +46,7 @@ export interface RetrieveLeg {
 
 /** The path of a lure, seen from the side. */
 export interface RetrieveDiagram {
-  from: 'bank' | 'boat';
+  from: 'bank' | 'boat' | 'ice';
   rodTip: DiagramPoint;
   /** The direction of the current or, if `from` is `boat`, of the boat. */
   direction?: 'left' | 'right';

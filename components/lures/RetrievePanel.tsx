@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { openEntry } from '@/components/guide/openEntry';
 import { RetrieveDiagram } from '@/components/retrieves/RetrieveDiagram';
 import { RetrieveSteps } from '@/components/retrieves/RetrieveSteps';
-import { Panel } from '@/components/ui/Panel';
+import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Picker } from '@/components/ui/Picker';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { RETRIEVES } from '@/data/guide/retrieves';
 import { useFormat } from '@/hooks/useFormat';
 import type { RetrieveId } from '@/types/guideIds';
@@ -42,8 +43,15 @@ export function RetrievePanel({ lure, advisedId }: RetrievePanelProps) {
       label={t('lures.entry.how')}
       action={options.length > 1 ? picker : formatRetrieveName(id)}
     >
-      <RetrieveDiagram key={id} id={id} family={lure.family} />
+      <RetrieveDiagram key={id} id={id} lure={lure} />
       <RetrieveSteps isCompact id={id} />
+      {lure.depthM[1] === 0 && RETRIEVES[id].zone !== 'surface' && (
+        <PanelBody>
+          <Text variant="small" tone="soft">
+            {t('lures.entry.staysOnTop')}
+          </Text>
+        </PanelBody>
+      )}
       <Row
         title={t('lures.entry.aboutRetrieve')}
         onPress={() => openEntry({ kind: 'retrieve', id })}

@@ -12,6 +12,7 @@ const FONT_SIZE_PX = 12;
 const BED_PATH = `M0 ${bedY(0)} L${WIDTH} ${bedY(WIDTH)} V${HEIGHT} H0 Z`;
 const BANK_PATH = `M0 ${SURFACE_Y - 5} H10 Q18 ${SURFACE_Y - 4} 19 ${SURFACE_Y + 14} Q22 ${bedY(0)} 62 ${bedY(62) + 1} H0 Z`;
 const HULL_PATH = 'M-96 -12 H-22 L-24 7 H-76 Q-90 3 -96 -12 Z';
+const ICE_PATH = `M${-WIDTH} -10 H-9 V4 H${-WIDTH} Z M9 -10 H${WIDTH} V4 H9 Z`;
 const WEED_PATH = 'M-10 0 q-6 -12 -1 -24 M-3 0 q5 -16 -1 -34 M4 0 q-4 -16 3 -31 M11 0 q6 -10 2 -20';
 const ARROW_PATHS = { left: 'M34 0 H0 M6 -4 L0 0 L6 4', right: 'M0 0 H34 M28 -4 L34 0 L28 4' };
 const DOTTED_STROKE = {
@@ -49,7 +50,7 @@ function SceneryLayer({ diagram: { from, rodTip, weedX } }: { diagram: RetrieveD
         <Path d={BANK_PATH} fill={palette.hairline} />
       ) : (
         <Path
-          d={HULL_PATH}
+          d={from === 'boat' ? HULL_PATH : ICE_PATH}
           transform={`translate(${tipX} ${SURFACE_Y})`}
           fill={palette.hairline}
           stroke={palette.soft}

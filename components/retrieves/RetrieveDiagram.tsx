@@ -12,7 +12,7 @@ import {
 } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { FRAME, RETRIEVE_DIAGRAMS } from '@/data/guide/retrieveDiagrams';
+import { FRAME, getRetrieveDiagram } from '@/data/guide/retrieveDiagrams';
 import { RETRIEVES } from '@/data/guide/retrieves';
 import { traceRetrieve } from '@/domain/lures/traceRetrieve';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,7 +20,7 @@ import { useGuideText } from '@/hooks/useGuideText';
 import { useReducedMotion } from '@/hooks/useTheme';
 import { useWidth } from '@/hooks/useWidth';
 import type { RetrieveId } from '@/types/guideIds';
-import type { LureFamily } from '@/types/lure';
+import type { Lure } from '@/types/lure';
 
 import { ActiveStepRing } from './ActiveStepRing';
 import { AnimatedLure } from './AnimatedLure';
@@ -47,7 +47,7 @@ function usePlayback(durationSeconds: number, isPlaying: boolean) {
 }
 
 /** The lure's path from the side, with numbered steps. It is static under reduced motion. */
-export function RetrieveDiagram({ id, family }: { id: RetrieveId; family: LureFamily }) {
+export function RetrieveDiagram({ id, lure }: { id: RetrieveId; lure: Lure }) {
   const { t } = useTranslation();
   const name = useFormat().name(RETRIEVES[id]);
   const stepTitles = useGuideText('retrieve')[id].steps.map(({ title }) => title);
@@ -55,7 +55,7 @@ export function RetrieveDiagram({ id, family }: { id: RetrieveId; family: LureFa
   const isMotionAllowed = !useReducedMotion();
   const [isPaused, setPaused] = useState(false);
   const isPlaying = useIsFocused() && isMotionAllowed && !isPaused;
-  const diagram = RETRIEVE_DIAGRAMS[id];
+  const diagram = useMemo(() => getRetrieveDiagram(id, lure), [id, lure]);
   const trace = useMemo(() => traceRetrieve(diagram), [diagram]);
   const elapsedSeconds = usePlayback(trace.seconds.at(-1) ?? 0, isPlaying);
   const scale = width / FRAME.width;
@@ -74,7 +74,7 @@ export function RetrieveDiagram({ id, family }: { id: RetrieveId; family: LureFa
           <>
             <RetrieveBackground diagram={diagram} trace={trace} scale={scale} />
             {isPlaying && <ActiveStepRing marks={diagram.marks} {...playback} />}
-            <AnimatedLure rodTip={diagram.rodTip} family={family} {...playback} />
+            <AnimatedLure rodTip={diagram.rodTip} family={lure.family} {...playback} />
           </>
         )}
       </View>

@@ -23,7 +23,7 @@ export function RetrieveEntry({ retrieve: { id, typicalLure } }: { retrieve: Ret
     <>
       <Prose>{text.summary}</Prose>
       <Panel label={t('lures.retrieve.path')}>
-        <RetrieveDiagram id={id} family={LURES[typicalLure].family} />
+        <RetrieveDiagram id={id} lure={LURES[typicalLure]} />
         <RetrieveSteps id={id} />
       </Panel>
       <ProsePanel label={t('lures.retrieve.when')}>{text.when}</ProsePanel>

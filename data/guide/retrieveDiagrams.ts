@@ -1,4 +1,5 @@
 import type { RetrieveId } from '@/types/guideIds';
+import type { Lure } from '@/types/lure';
 import type { DiagramPoint, RetrieveDiagram, RetrieveLeg } from '@/types/retrieve';
 
 export const FRAME = { width: 320, height: 168, surfaceY: 40 };
@@ -144,13 +145,11 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
     legs: [
       move(1, 1.6, [196, 136]),
       pause(1, 0.5),
-      move(2, 0.55, [204, 88], [206, 116]),
-      move(3, 1.1, [214, 134], [232, 104]),
+      move(2, 0.55, [216, 88], [208, 116]),
+      move(3, 1.1, [228, 134], [242, 104]),
       pause(3, 0.7),
-      move(2, 0.55, [204, 88], [206, 116]),
-      move(3, 1.1, [214, 134], [232, 104]),
     ],
-    marks: marks([178, 66], [220, 74], [242, 112]),
+    marks: marks([178, 66], [222, 72], [252, 104]),
   },
   'walk-the-dog': {
     ...BANK,
@@ -158,7 +157,7 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
     legs: [
       pause(1, 1.2),
       ...[1, 2, 3, 4, 5, 6, 7, 8, 9].map((tap) =>
-        move(tap < 3 ? 2 : 3, 0.45, [290 - tap * 24, TOP + (tap % 2 ? 5 : -5)]),
+        move(tap < 3 ? 2 : 3, 0.45, [290 - tap * 24, TOP + (tap % 2 ? 4 : 0)]),
       ),
     ],
     marks: marks([290, 18], [254, 62], [170, 62]),
@@ -228,3 +227,37 @@ export const RETRIEVE_DIAGRAMS: Record<RetrieveId, RetrieveDiagram> = {
     marks: marks([306, 66], [224, 58], [198, 104]),
   },
 };
+
+const ICE_DIAGRAMS: Partial<Record<RetrieveId, RetrieveDiagram>> = {
+  'vertical-jig': { ...RETRIEVE_DIAGRAMS['vertical-jig'], from: 'ice' },
+  'shake-in-place': {
+    from: 'ice',
+    rodTip: [180, 12],
+    start: [180, TOP],
+    legs: [move(1, 1.6, [180, 120]), ...shake(180, 120), pause(3, 1.8)],
+    marks: marks([198, 70], [208, 116], [142, 120]),
+  },
+};
+
+function clampToSurface([x, y]: DiagramPoint, maxDepth = 0): DiagramPoint {
+  return [x, Math.min(y, TOP + maxDepth)];
+}
+
+const SURFACE_MARK_DEPTH = 24;
+
+/** Returns the diagram of `id` for `lure`: through ice for an ice lure, on top for a surface lure. */
+export function getRetrieveDiagram(id: RetrieveId, lure: Lure): RetrieveDiagram {
+  const diagram = RETRIEVE_DIAGRAMS[id];
+  if (lure.family === 'ice') return ICE_DIAGRAMS[id] ?? diagram;
+  if (lure.depthM[1] > 0) return diagram;
+  return {
+    ...diagram,
+    start: clampToSurface(diagram.start),
+    legs: diagram.legs.map(({ to, via, ...leg }) => ({
+      ...leg,
+      to: to && clampToSurface(to),
+      via: via && clampToSurface(via),
+    })),
+    marks: diagram.marks.map((mark) => clampToSurface(mark, SURFACE_MARK_DEPTH)),
+  };
+}

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { FISH_GUIDES } from '@/data/guide/fish';
 import { LURE_KEY } from '@/data/guide/lureKey';
-import { STOCK_LIST } from '@/data/guide/lures';
-import { bedY, FRAME, RETRIEVE_DIAGRAMS } from '@/data/guide/retrieveDiagrams';
+import { LURES, STOCK_LIST } from '@/data/guide/lures';
+import { bedY, FRAME, getRetrieveDiagram, RETRIEVE_DIAGRAMS } from '@/data/guide/retrieveDiagrams';
 import { ANY_LURE, filterLures } from '@/domain/lures/filterLures';
 import { listSpeciesOfferings } from '@/domain/lures/lureOfferings';
 import { distinctLures, readTypedLure } from '@/domain/lures/lureUse';
@@ -89,6 +89,22 @@ describe.each(RETRIEVE_IDS)('diagram of %s', (id) => {
       .filter(({ x, y }) => x < 0 || x > FRAME.width || y < 0 || y > bedY(x));
 
     expect(outsidePoints).toEqual([]);
+  });
+});
+
+describe('getRetrieveDiagram', () => {
+  it('keeps a dry fly on the surface', () => {
+    const { ys } = traceRetrieve(getRetrieveDiagram('dead-drift', LURES['parachute-dun']));
+
+    expect(Math.max(...ys)).toBeCloseTo(FRAME.surfaceY);
+  });
+
+  it('draws every retrieve of an ice lure through the ice', () => {
+    const origins = STOCK_LIST.filter(({ family }) => family === 'ice').flatMap((lure) =>
+      lure.retrieves.map((id) => getRetrieveDiagram(id, lure).from),
+    );
+
+    expect(new Set(origins)).toEqual(new Set(['ice']));
   });
 });
 
