@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatHookSizes } from '@/components/lures/formatLureSize';
+import { formatBaitAmount } from '@/components/rigs/formatTackle';
 import { BAITS } from '@/data/guide/baits';
 import { LURES } from '@/data/guide/lures';
 import { LURE_COLOURS } from '@/data/guide/lures/colours';
@@ -8,7 +9,6 @@ import { RETRIEVES } from '@/data/guide/retrieves';
 import { RIGS } from '@/data/guide/rigs';
 import type { Format } from '@/hooks/useFormat';
 import type { FishLocation, LureAdvice, OfferingAdvice } from '@/types/advice';
-import type { BaitOffering } from '@/types/tackle';
 import { dotted } from '@/utils/dotted';
 
 export function formatLocation(
@@ -21,12 +21,6 @@ export function formatLocation(
 
 export function formatReasons({ reasons }: OfferingAdvice, t: TFunction): string {
   return reasons.map((reason) => t(`advice.offering.${reason}`)).join(' ');
-}
-
-export function formatBaitAmount({ amount }: BaitOffering, t: TFunction, format: Format): string {
-  if ('lengthCm' in amount) return format.measure('tackleCm', amount.lengthCm);
-  if ('diameterMm' in amount) return format.measure('smallMm', amount.diameterMm);
-  return t('advice.pieces', { pieces: [...new Set(amount.pieces)].join('–') });
 }
 
 /** The pace is omitted if it is `steady`, or the only pace of the retrieve. */
@@ -46,7 +40,7 @@ export function formatOffering(advice: OfferingAdvice, t: TFunction, format: For
   if (advice.kind === 'bait') {
     const size = formatBaitAmount(advice.offering, t, format);
     return {
-      title: t('advice.nameWithSize', { name: format.name(BAITS[advice.offering.id]), size }),
+      title: dotted(format.name(BAITS[advice.offering.id]), size),
       size,
       presentation: advice.setup && format.name(RIGS[advice.setup.rig]),
       weight,

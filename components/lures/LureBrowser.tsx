@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -55,8 +55,8 @@ function RetrieveLinks() {
   );
 }
 
-/** The Guide's Lures segment: a full-screen list with its own gutter. `header` scrolls with it. */
-export function LureBrowser({ header }: { header?: ReactNode }) {
+/** The Guide's Lures segment: a full-screen list with its own gutter. */
+export function LureBrowser() {
   const { t } = useTranslation();
   const columnCount = useColumnCount();
   const [filter, setFilter] = useState<BrowserFilter>({ ...ANY_LURE, isRanked: true });
@@ -126,7 +126,6 @@ export function LureBrowser({ header }: { header?: ReactNode }) {
       getItemType={(item) => item.type}
       ListHeaderComponent={
         <View style={styles.section}>
-          {header}
           <Panel>
             <Row
               icon="help-circle-outline"
