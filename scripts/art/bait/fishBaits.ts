@@ -1,9 +1,10 @@
+import { clipped, filled } from '../fish/engine/burin';
 import { engraveBonyFish } from '../fish/plans/bonyFish';
 import { bead } from '../lure/parts/engraving';
 import { bars, gloss } from '../lure/parts/markings';
 import { treble } from '../lure/parts/hooks';
 import { BRONZE } from '../lure/parts/palette';
-import { clipped, ellipse, fill, placed, plate, squashed } from '../lure/parts/svg';
+import { ellipse, placed, plate, squashed } from '../lure/parts/svg';
 import { coil, wire } from '../lure/parts/wire';
 import { drawShape } from '../prey/anatomy';
 import { MINNOW, SMELT } from '../prey/freshwaterFish';
@@ -53,7 +54,7 @@ export function drawMackerelStrip(): string {
         gloss([0.1, 0.8], 0.66),
       ),
     ),
-    fill(ellipse([298, 72], 12, 9), '#14222E'),
+    filled(ellipse([298, 72], 12, 9), '#14222E'),
     clipped('M150 -30H330V72H150Z', hook),
   );
 }

@@ -1,12 +1,14 @@
 import { seededRandom } from '@/utils/seededRandom';
 
+import { outlined, stroked } from '../fish/engine/burin';
+import { travel } from '../fish/engine/trace';
 import { shares, spline, type Point } from '../ink/geometry';
-import { curve, towards } from '../lure/parts/curve';
+import { curve } from '../lure/parts/curve';
 import { engraved, graded } from '../lure/parts/engraving';
 import { band, dots, gloss, ribs } from '../lure/parts/markings';
 import { SILVER, YELLOW, type Wash } from '../lure/parts/palette';
 import { ball, sideView } from '../lure/parts/surface';
-import { ellipse, outlined, placed, plate, squashed, stroke } from '../lure/parts/svg';
+import { ellipse, placed, plate, squashed } from '../lure/parts/svg';
 import { wire } from '../lure/parts/wire';
 import { createSpeckles, drawShape, drawTube } from '../prey/anatomy';
 import { drawHairRig, drawTiedHook } from './tackle';
@@ -17,7 +19,7 @@ function roughenOutline(outline: string, amplitude: number): string {
   const random = seededRandom(amplitude);
   const points = shares(Math.round(edge.length / 18))
     .slice(1)
-    .map((position) => towards(edge.at(position), random() * 360, random() * amplitude));
+    .map((position) => travel(edge.at(position), random() * 360, random() * amplitude));
   return spline(points, { closed: true });
 }
 
@@ -55,7 +57,7 @@ export function drawBread(): string {
         11,
       ),
     ),
-    stroke('M50 -6Q110 -8 160 -40M50 6Q110 10 160 44M70 0H170', 1.5),
+    stroked('M50 -6Q110 -8 160 -40M50 6Q110 10 160 44M70 0H170', 1.5),
     placed([716, 26], 8, drawShape(slice, crustWash)),
     placed([696, 34], 8, drawShape(slice, crustWash), squashed(0.91, 0.92, drawCrumb(slice))),
   );
@@ -88,7 +90,7 @@ export function drawPellets(): string {
     drawShape(ellipse([0, -110], 84, 32), ['#B08850', '#96703E'], createSpeckles('#54361E', 50, 3));
   return plate(
     drawHairRig(380),
-    placed([456, 0], 0, pellet, outlined('M-88 -22Q0 18 88 -22V8Q0 48 -88 8Z', '#F1DFA8')),
+    placed([456, 0], 0, pellet, outlined('M-88 -22Q0 18 88 -22V8Q0 48 -88 8Z', '#F1DFA8', 2.4)),
     placed([720, 130], 68, squashed(0.62, 0.62, pellet)),
     placed([760, -50], -36, squashed(0.5, 0.5, pellet)),
   );
@@ -103,7 +105,7 @@ export function drawLuncheonMeat(): string {
       '#4A74B4',
       '#2C4C84',
     ]),
-    outlined(ellipse([0, 58], 66, 34), '#E9A090'),
+    outlined(ellipse([0, 58], 66, 34), '#E9A090', 2.4),
     drawShape(ellipse([0, -60], 140, 44), ['#EDB0A0', '#E29484'], fat),
     wire(ellipse([0, -60], 140, 44), 7),
   ];

@@ -1,7 +1,8 @@
+import { outlined } from '../fish/engine/burin';
 import { gloss, groove, ribs, stripe } from '../lure/parts/markings';
 import { singleHook } from '../lure/parts/hooks';
 import type { Wash } from '../lure/parts/palette';
-import { ellipse, outlined, placed, plate, squashed } from '../lure/parts/svg';
+import { ellipse, placed, plate, squashed } from '../lure/parts/svg';
 import { createSpeckles, drawSegments, drawShape, drawTube } from '../prey/anatomy';
 import { CRAB_WASH, drawClaw, drawCrabShell, drawTailFan } from '../prey/crustaceans';
 import { drawMusselShell, drawSquidBody } from '../prey/molluscs';
@@ -14,7 +15,7 @@ export function drawPeelerCrab(): string {
     drawTiedHook(440, 220, 13),
     ...[150, 215, 280, 345].map(
       (x) =>
-        outlined(ellipse([x, 92], 24, 28), '#F6E2C4') +
+        outlined(ellipse([x, 92], 24, 28), '#F6E2C4', 2.4) +
         outlined(ellipse([x, 102], 11, 9), '#D9803C', 1.4),
     ),
     drawShape(

@@ -1,8 +1,8 @@
+import { stroked } from '../fish/engine/burin';
 import { polyline, shares } from '../ink/geometry';
 import { beside, curve } from '../lure/parts/curve';
 import { singleHook } from '../lure/parts/hooks';
 import { WHITE, type Metal } from '../lure/parts/palette';
-import { stroke } from '../lure/parts/svg';
 import { coil, knot, nylon, wire } from '../lure/parts/wire';
 
 const BRAID: Metal = ['#6A6A3C', '#B4B078'];
@@ -29,5 +29,5 @@ export function drawElastic(path: string, radius: number, turnCount: number): st
       beside(spine, position, index % 2 ? radius : -radius),
     ),
   );
-  return stroke(turns, 4.6) + stroke(turns, 2.4, WHITE);
+  return stroked(turns, 4.6) + stroked(turns, 2.4, WHITE);
 }

@@ -1,7 +1,8 @@
+import { stroked } from '../fish/engine/burin';
 import { beside, curve, heading } from '../lure/parts/curve';
 import { band, dots, gloss, ribs, spaced, spray } from '../lure/parts/markings';
 import type { Wash } from '../lure/parts/palette';
-import { placed, plate, stroke } from '../lure/parts/svg';
+import { placed, plate } from '../lure/parts/svg';
 import { drawLimb, drawSegments, drawTube } from '../prey/anatomy';
 import { drawRagwormBody } from '../prey/ragworm';
 import { drawTiedHook } from './tackle';
@@ -92,8 +93,8 @@ export function drawLugworm(): string {
       placed(
         beside(spine, position, (angleDeg === 0 ? 1 : -1) * (24 + position * 22)),
         heading(spine, position) + angleDeg,
-        stroke(tuft, 5.5),
-        stroke(tuft, 3, '#D9483A'),
+        stroked(tuft, 5.5),
+        stroked(tuft, 3, '#D9483A'),
       ),
     ),
   );

@@ -1,7 +1,8 @@
+import { filled } from '../fish/engine/burin';
 import { bead, type Marking } from '../lure/parts/engraving';
 import { dots, gloss, spray, stripe } from '../lure/parts/markings';
 import { BLACK, type Wash } from '../lure/parts/palette';
-import { faded, fill, placed, plate } from '../lure/parts/svg';
+import { faded, placed, plate } from '../lure/parts/svg';
 import {
   createSpeckles,
   drawBristles,
@@ -87,7 +88,7 @@ export const CINNAMON_SEDGE: Sedge = {
   wingMarkings: [
     spray('#8A5226', [0.78, 1], [-0.1, 1.1], 12),
     stripe('#F1DCA8', [0.35, 0.62], 0.5, 0.16),
-    () => fill('M836 -66C770 -60 756 0 806 26C790 -6 800 -44 836 -66Z', '#FAF0D2'),
+    () => filled('M836 -66C770 -60 756 0 806 26C790 -6 800 -44 836 -66Z', '#FAF0D2'),
   ],
   bodyWash: ['#6A6A34', '#A3A458'],
   legColour: '#D2A460',

@@ -1,10 +1,10 @@
 import { seededRandom } from '@/utils/seededRandom';
 
+import { clipped, filled, stroked } from '../fish/engine/burin';
 import { INK } from '../ink/drawing';
 import { between, polyline, shares, type Point } from '../ink/geometry';
 import type { Marking } from '../lure/parts/engraving';
 import { sideView } from '../lure/parts/surface';
-import { clipped, fill, stroke } from '../lure/parts/svg';
 
 interface Wing {
   /** A closed path with the wing root at its left end. */
@@ -49,11 +49,11 @@ export function drawWing({
       const position = 0.2 + (0.78 * (crossIndex + random())) / crossVeinCount;
       return polyline([getVeinPoint(veinIndex - 1, position), getVeinPoint(veinIndex, position)]);
     });
-    return stroke(longVein, 1.4, INK, 0.85) + stroke(crossVeins.join(''), 1, INK, 0.7);
+    return stroked(longVein, 1.4, INK, 0.85) + stroked(crossVeins.join(''), 1, INK, 0.7);
   });
   return (
-    fill(outline, colour, opacity) +
-    clipped(outline, ...markings.map((marking) => marking(surface)), ...veins) +
-    stroke(outline, 2.2)
+    filled(outline, colour, opacity) +
+    clipped(outline, [...markings.map((marking) => marking(surface)), ...veins].join('')) +
+    stroked(outline, 2.2)
   );
 }

@@ -1,13 +1,15 @@
 import { seededRandom } from '@/utils/seededRandom';
 
+import { clipped, filled, outlined, stroked } from '../fish/engine/burin';
+import { distance, travel, valueAlong } from '../fish/engine/trace';
 import { INK } from '../ink/drawing';
 import { between, polyline, shares, type Point } from '../ink/geometry';
-import { beside, curve, distance, heading, ramp, towards } from '../lure/parts/curve';
+import { beside, curve, heading } from '../lure/parts/curve';
 import { engraved, SOFT, type Marking } from '../lure/parts/engraving';
 import { ribs } from '../lure/parts/markings';
 import type { Wash } from '../lure/parts/palette';
 import { sideView, tube } from '../lure/parts/surface';
-import { clipped, dashed, ellipse, fill, outlined, stroke, upsideDown } from '../lure/parts/svg';
+import { dashed, ellipse, upsideDown } from '../lure/parts/svg';
 
 const MIN_ENGRAVED_RADIUS = 9;
 const SAMPLES_PER_SEGMENT = 4;
@@ -30,9 +32,9 @@ export function drawSegments(
   wash: Wash,
   ...detail: Marking[]
 ): string {
-  const getRadius = ramp(radii);
   const scallopedRadii = shares(segmentCount * SAMPLES_PER_SEGMENT).map(
-    (position, index) => getRadius(position) * (index % SAMPLES_PER_SEGMENT === 0 ? 0.94 : 1),
+    (position, index) =>
+      valueAlong(radii, position) * (index % SAMPLES_PER_SEGMENT === 0 ? 0.94 : 1),
   );
   const grooves = ribs([1 / segmentCount, 1 - 1 / segmentCount], segmentCount - 1, 5, 1.7);
   return drawTube(path, scallopedRadii, wash, ...detail, grooves);
@@ -44,11 +46,10 @@ export function drawLimb(joints: string, radii: number[], colour: string): strin
     const [x = 0, y = 0] = pair.split(',').map(Number);
     return [x, y];
   });
-  const getRadius = ramp(radii);
   const segments = points.slice(1).map((end, index, ends) => {
     const start = points[index] ?? end;
-    const startRadius = getRadius(index / ends.length);
-    const endRadius = getRadius((index + 1) / ends.length);
+    const startRadius = valueAlong(radii, index / ends.length);
+    const endRadius = valueAlong(radii, (index + 1) / ends.length);
     const overlap = (0.7 * startRadius) / distance(start, end);
     const path = polyline([between(start, end, -overlap), between(start, end, 1 + overlap)]);
     const profile = [startRadius * 0.85, (startRadius + endRadius) * 0.56, endRadius * 0.9];
@@ -73,10 +74,10 @@ export function drawBristles(path: string, count: number, length: number, angleD
   const bristles = shares(count - 1).flatMap((position) =>
     [-1, 1].map((side) => {
       const root = beside(spine, position, side);
-      return polyline([root, towards(root, heading(spine, position) + side * angleDeg, length)]);
+      return polyline([root, travel(root, heading(spine, position) + side * angleDeg, length)]);
     }),
   );
-  return stroke(bristles.join(''), 1.1);
+  return stroked(bristles.join(''), 1.1);
 }
 
 /** Draws `layers` and their reflection in the x axis, for dorsal views. */
@@ -90,6 +91,6 @@ export function createSpeckles(colour: string, count: number, maxRadius: number)
     const speckles = shares(count - 1).map(() =>
       ellipse(at(random(), random()), maxRadius * (0.4 + 0.6 * random())),
     );
-    return fill(speckles.join(''), colour, 0.75);
+    return filled(speckles.join(''), colour, 0.75);
   };
 }

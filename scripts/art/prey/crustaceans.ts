@@ -1,10 +1,11 @@
+import { outlined, stroked } from '../fish/engine/burin';
 import type { Point } from '../ink/geometry';
 import { beside, curve, heading } from '../lure/parts/curve';
 import { bead, engraved, graded } from '../lure/parts/engraving';
 import { dots, gloss, groove, ribs, spaced, spray } from '../lure/parts/markings';
 import { BLACK, ORANGE, type Wash } from '../lure/parts/palette';
 import { sideView } from '../lure/parts/surface';
-import { ellipse, faded, outlined, placed, plate, squashed, stroke } from '../lure/parts/svg';
+import { ellipse, faded, placed, plate, squashed } from '../lure/parts/svg';
 import {
   createSpeckles,
   drawBristles,
@@ -164,7 +165,7 @@ export function drawWaterFlea(): string {
       'M-64 -150l-42 -52',
       'M-64 -150l6 -62',
       'M-62 -100l40 -50',
-    ].map((seta) => stroke(seta, 1.8) + drawBristles(seta, 9, 9)),
+    ].map((seta) => stroked(seta, 1.8) + drawBristles(seta, 9, 9)),
     drawLimb('-58,-46 -108,-70 -150,-96', [8, 4], limbColour),
     drawLimb('-58,-46 -62,-100 -64,-150', [8, 4], limbColour),
     drawLimb('30,20 -58,-46', [15, 11], limbColour),

@@ -1,6 +1,7 @@
+import { filled, outlined, stroked } from '../fish/engine/burin';
 import { gloss, spots } from '../lure/parts/markings';
 import { BLACK, WHITE, type Wash } from '../lure/parts/palette';
-import { ellipse, fill, outlined, placed, plate, stroke } from '../lure/parts/svg';
+import { ellipse, placed, plate } from '../lure/parts/svg';
 import { drawLimb, drawMirrored, drawShape, drawTube } from './anatomy';
 
 const WASH: Wash = ['#55702F', '#93AC4E', '#86A044', '#566C30'];
@@ -38,14 +39,14 @@ export function drawFrog(): string {
       spots(SPOT_COLOUR, [0.32, 0.92], [0.08, 0.92], 11),
       gloss(),
     ),
-    stroke('M84 0H540', 5, '#D6E08A', 0.85),
+    stroked('M84 0H540', 5, '#D6E08A', 0.85),
     drawMirrored(
       drawTube('M190 56C290 76 400 76 500 34', [3, 6, 6, 3], ['#C9B468']),
-      outlined(ellipse([152, 60], 29, 25), '#D9B44A'),
-      fill(ellipse([151, 67], 17, 10), BLACK),
+      outlined(ellipse([152, 60], 29, 25), '#D9B44A', 2.4),
+      filled(ellipse([151, 67], 17, 10), BLACK),
       outlined('M121 56Q150 14 183 56Q152 46 121 56Z', SKIN_COLOUR, 2),
-      fill(ellipse([144, 64], 3.5), WHITE),
-      fill(ellipse([86, 17], 4, 3), BLACK),
+      filled(ellipse([144, 64], 3.5), WHITE),
+      filled(ellipse([86, 17], 4, 3), BLACK),
     ),
   );
 }

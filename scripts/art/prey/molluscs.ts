@@ -1,8 +1,9 @@
+import { clipped, outlined, stroked } from '../fish/engine/burin';
 import { spline } from '../ink/geometry';
 import { bead } from '../lure/parts/engraving';
 import { gloss, ribs, spaced, spray } from '../lure/parts/markings';
 import { BLACK, WHITE, type Wash } from '../lure/parts/palette';
-import { clipped, ellipse, outlined, placed, plate, squashed, stroke } from '../lure/parts/svg';
+import { ellipse, placed, plate, squashed } from '../lure/parts/svg';
 import { createSpeckles, drawMirrored, drawShape, drawTube } from './anatomy';
 
 export function drawPondSnail(): string {
@@ -53,8 +54,8 @@ export function drawMusselShell(): string {
     squashed(
       scale,
       scale,
-      stroke(outline, 2 / scale),
-      placed([4 / scale, 0], 0, stroke(outline, 1.4 / scale, '#B4C4DC', 0.6)),
+      stroked(outline, 2 / scale),
+      placed([4 / scale, 0], 0, stroked(outline, 1.4 / scale, '#B4C4DC', 0.6)),
     ),
   );
   return (
@@ -63,7 +64,7 @@ export function drawMusselShell(): string {
       ['#232C48', '#586C9C', '#36446E', '#222A44'],
       spray('#A98A5C', [0, 0.2], [-0.2, 1.2], 26),
       gloss([0.25, 0.85], 0.3),
-    ) + clipped(outline, ...growthLines)
+    ) + clipped(outline, growthLines.join(''))
   );
 }
 
@@ -71,7 +72,7 @@ export function drawBlueMussel(): string {
   const threads = spaced([-110, 110], 11).map((offset, index) => {
     const end = [260 + offset, 168 + (index % 3) * 14] as const;
     return (
-      stroke(spline([[260, 50], [256 + offset * 0.3, 116], end]), 2.6, '#7A5C2C') +
+      stroked(spline([[260, 50], [256 + offset * 0.3, 116], end]), 2.6, '#7A5C2C') +
       outlined(ellipse(end, 8, 4), '#C9AC6C', 1.2)
     );
   });

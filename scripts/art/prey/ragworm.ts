@@ -1,8 +1,10 @@
-import { curve, heading, ramp } from '../lure/parts/curve';
+import { outlined, stroked } from '../fish/engine/burin';
+import { valueAlong } from '../fish/engine/trace';
+import { curve, heading } from '../lure/parts/curve';
 import { bead } from '../lure/parts/engraving';
 import { spaced, stripe } from '../lure/parts/markings';
 import { BLACK } from '../lure/parts/palette';
-import { outlined, placed, squashed, stroke } from '../lure/parts/svg';
+import { placed, squashed } from '../lure/parts/svg';
 import { drawFilament, drawMirrored, drawSegments } from './anatomy';
 
 const RADII = [25, 30, 29, 25, 18, 6];
@@ -11,17 +13,16 @@ const SEGMENT_LENGTH = 17;
 /** Draws a ragworm along `path`, head first. */
 export function drawRagwormBody(path: string): string {
   const spine = curve(path);
-  const getRadius = ramp(RADII);
   const segmentCount = Math.round(spine.length / SEGMENT_LENGTH);
   const paddles = drawMirrored(
-    stroke('M3 44l1 14M3 44l7 12M3 44l-4 13', 1),
+    stroked('M3 44l1 14M3 44l7 12M3 44l-4 13', 1),
     outlined('M-6 20Q-8 42 3 48Q10 38 7 20Z', '#E29A58', 1.5),
   );
   const parapodia = spaced([0.035, 0.99], segmentCount).map((position) =>
     placed(
       spine.at(position),
       heading(spine, position),
-      squashed(1, getRadius(position) / 29, paddles),
+      squashed(1, valueAlong(RADII, position) / 29, paddles),
     ),
   );
   const drawAtHead = (...layers: string[]) =>
