@@ -13,3 +13,10 @@ export function listDates(startDate: LocalDate, endDate: LocalDate): LocalDate[]
   const length = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length }, (_, index) => addDays(startDate, index));
 }
+
+/** Returns the whole weeks that contain `dates`. `firstWeekday` is 0 for Sunday. */
+export function listWeeks(dates: readonly LocalDate[], firstWeekday: number): LocalDate[][] {
+  const getWeekStart = (date: LocalDate) =>
+    addDays(date, -((new Date(date).getUTCDay() - firstWeekday + 7) % 7));
+  return [...new Set(dates.map(getWeekStart))].map((start) => listDates(start, addDays(start, 6)));
+}

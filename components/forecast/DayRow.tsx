@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Hatch } from '@/components/charts/Hatch';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -9,39 +10,43 @@ import type { Caution } from '@/domain/bite/cautions';
 import type { Site } from '@/domain/bite/site';
 import type { BiteDay } from '@/domain/bite/timeline';
 import type { Spell } from '@/domain/bite/windows';
+import { getDayWeather } from '@/domain/planning/dayGroups';
 import { useFormat } from '@/hooks/useFormat';
-import { dotted } from '@/utils/dotted';
+import type { SeasonalMeans } from '@/types/forecast';
 
 import { BandMark } from './BandMark';
+import { formatDayWeather } from './formatDayWeather';
 import { ScorePlot } from './ScorePlot';
 
 interface DayRowProps {
   site: Site;
   day: BiteDay;
+  seasonalMeans?: SeasonalMeans;
   windows: readonly Spell[];
   cautions: readonly Caution[];
   isBest: boolean;
   onPress: () => void;
 }
 
-export function DayRow({ site, day, windows, cautions, isBest, onPress }: DayRowProps) {
+export function DayRow({
+  site,
+  day,
+  seasonalMeans,
+  windows,
+  cautions,
+  isBest,
+  onPress,
+}: DayRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { highC = null, lowC = null, meanWindMs = null, rainMm = null } = day.weather ?? {};
-  const weather = dotted(
-    highC !== null &&
-      lowC !== null &&
-      `${format.parts('tempC', highC).figure}° / ${format.parts('tempC', lowC).figure}°`,
-    meanWindMs !== null && t('forecast.dayWind', { speed: format.measure('windMs', meanWindMs) }),
-    rainMm !== null &&
-      (rainMm < 0.2
-        ? t('forecast.dry')
-        : t('forecast.dayRain', { amount: format.measure('smallMm', rainMm) })),
-    day.basis === 'seasonal' && site.hourly.airTempC.length > 0 && t('forecast.stamp.seasonal'),
-  );
+  const weather = getDayWeather(day, seasonalMeans);
+  // With no weather data at all, the forecast stamp says so once for all days.
+  const isMarkedSeasonal =
+    day.basis === 'seasonal' && (site.hourly.airTempC.length > 0 || weather !== null);
 
   return (
     <Tappable onPress={onPress} style={styles.row}>
+      {isMarkedSeasonal && <Hatch />}
       <View style={styles.top}>
         <View style={styles.day}>
           <Text variant="strong">{format.day(day.date, site.today, 'weekdayLong')}</Text>
@@ -60,6 +65,7 @@ export function DayRow({ site, day, windows, cautions, isBest, onPress }: DayRow
           <Tag key={start} label={format.timeSpan(start, end, site.place.timeZone)} />
         ))}
         {windows.length === 0 && <Tag tone="soft" label={t('forecast.noWindowThatDay')} />}
+        {isMarkedSeasonal && <Tag tone="soft" label={t('forecast.group.seasonal')} />}
         {isBest && <Tag icon="star" label={t('forecast.bestDay')} />}
         {cautions.map(({ code }) => (
           <Tag
@@ -70,9 +76,9 @@ export function DayRow({ site, day, windows, cautions, isBest, onPress }: DayRow
           />
         ))}
       </View>
-      {weather !== '' && (
+      {weather && (
         <Text variant="small" tone="soft">
-          {weather}
+          {formatDayWeather(t, format, weather)}
         </Text>
       )}
     </Tappable>

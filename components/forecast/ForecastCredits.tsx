@@ -9,7 +9,8 @@ import type { Forecast } from '@/types/forecast';
 /** The credits that the weather and tide data's licences ask for, wherever they are shown. */
 export function ForecastCredits({ forecast }: { forecast: Forecast | null }) {
   const { t } = useTranslation();
-  const { weather, tide } = forecast ?? {};
+  const weather = forecast?.weather ?? forecast?.seasonal;
+  const tide = forecast?.tide;
   const url = weather?.credit.url;
   if (!weather && !tide) return null;
   return (

@@ -7,16 +7,23 @@ import { dotted } from '@/utils/dotted';
 import { localDateOf } from '@/utils/localTime';
 
 /** What the scores rest on, and how old it is. */
-export function ForecastStamp({ known: { forecast, spot, site, isStale } }: { known: SpotSite }) {
+export function ForecastStamp({
+  known: { forecast, site, isStale },
+}: {
+  known: Omit<SpotSite, 'spot'>;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
 
-  function stamp() {
+  function formatStamp() {
     if (!forecast?.weather)
       return t(site.tide ? 'forecast.stamp.tideOnly' : 'forecast.stamp.seasonal');
     const { fetchedAt, sample } = forecast.weather;
-    const day = localDateOf(fetchedAt, spot.timeZone);
-    const when = { time: format.time(fetchedAt, spot.timeZone), date: format.date(day, 'short') };
+    const day = localDateOf(fetchedAt, site.place.timeZone);
+    const when = {
+      time: format.time(fetchedAt, site.place.timeZone),
+      date: format.date(day, 'short'),
+    };
     return dotted(
       t(day === site.today ? 'forecast.stamp.updated' : 'forecast.stamp.updatedOn', when),
       isStale && t('forecast.stamp.stale'),
@@ -25,7 +32,7 @@ export function ForecastStamp({ known: { forecast, spot, site, isStale } }: { kn
   }
   return (
     <Text variant="small" tone={isStale ? 'fair' : 'soft'}>
-      {stamp()}
+      {formatStamp()}
     </Text>
   );
 }

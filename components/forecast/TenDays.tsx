@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { SignInOffer } from '@/components/account/SignInOffer';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { bestDay } from '@/domain/bite/bestDay';
 import { cautionsFor } from '@/domain/bite/cautions';
-import { bestHour } from '@/domain/bite/windows';
 
 import { DayRow } from './DayRow';
+import { openDayChart } from './openDayChart';
 import type { ScoredOutlook } from './OutlookScreen';
 
-export function TenDays({ outlook: { site, own, windowed, target } }: { outlook: ScoredOutlook }) {
+export function TenDays({ outlook }: { outlook: ScoredOutlook }) {
   const { t } = useTranslation();
+  const { site, spot, forecast, own, windowed, target } = outlook;
   const { days } = own.timeline;
   const best = bestDay(days, 'weather') ?? bestDay(days, 'seasonal');
   return (
@@ -26,15 +28,15 @@ export function TenDays({ outlook: { site, own, windowed, target } }: { outlook:
             key={day.date}
             site={site}
             day={day}
+            seasonalMeans={forecast?.seasonal}
             windows={windowed.timeline.days[index]?.windows ?? []}
             cautions={cautionsFor(site, target, day.start, day.end)}
             isBest={day === best}
-            onPress={() =>
-              router.push({ pathname: '/why', params: { at: bestHour(day.points)?.peak.at } })
-            }
+            onPress={() => openDayChart({ kind: 'spot', spotId: spot.id }, target.id, day.date)}
           />
         ))}
       </Panel>
+      <SignInOffer />
       {windowed.isGeneral && (
         <Notice action={{ label: t('forecast.seePro'), onPress: () => router.push('/pro') }}>
           {t('forecast.generalExplained')}

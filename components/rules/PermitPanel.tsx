@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,17 +7,23 @@ import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { useJurisdiction } from '@/hooks/useJurisdiction';
 import { useChosenSpot } from '@/hooks/useSpots';
-import type { JurisdictionId } from '@/types/jurisdiction';
+import { JURISDICTION_IDS, type JurisdictionId } from '@/types/jurisdiction';
 import type { Species } from '@/types/species';
 
 import { JurisdictionPanel } from './JurisdictionPanel';
 import { JurisdictionPicker } from './JurisdictionPicker';
 
-/** Permits and usual closed seasons for `species`. It starts in the country of the chosen spot. */
+/**
+ * Permits and usual closed seasons for `species`. It starts with the route's `jurisdictionId`
+ * parameter, or else in the country of the chosen spot.
+ */
 export function PermitPanel({ species }: { species: Species }) {
   const { t } = useTranslation();
+  const params = useLocalSearchParams<{ jurisdictionId?: string }>();
   const spotJurisdictionId = useJurisdiction(useChosenSpot());
-  const [selectedId, setSelectedId] = useState<JurisdictionId | null>();
+  const [selectedId, setSelectedId] = useState<JurisdictionId | null | undefined>(
+    JURISDICTION_IDS.find((id) => id === params.jurisdictionId),
+  );
   const jurisdictionId = selectedId === undefined ? spotJurisdictionId : selectedId;
   if (jurisdictionId === undefined) return <Loading />;
 

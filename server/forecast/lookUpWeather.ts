@@ -1,3 +1,4 @@
+import { REFRESH_AFTER_MS } from '@/domain/weather/isStale';
 import type { Forecast } from '@/types/forecast';
 import type { Instant, Position } from '@/types/measures';
 import type { WaterMode } from '@/types/water';
@@ -13,7 +14,7 @@ import { WeatherFault } from '../weather/WeatherFault';
 
 /** Water temperature is estimated from 30 past days. Ten whole local days take 11 in UTC. */
 const SPAN = { past_days: '30', forecast_days: '11' };
-const LIFE = { freshForMs: HOUR_MS, keptForMs: 10 * DAY_MS };
+const LIFE = { freshForMs: REFRESH_AFTER_MS, keptForMs: 10 * DAY_MS };
 /** Readings share one age, so much older sea readings would make fresh weather look stale. */
 const SEA_LAG_MS = 3 * HOUR_MS;
 

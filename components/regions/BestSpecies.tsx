@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PICTURES } from '@/assets/guide/fish';
+import { BandMark } from '@/components/forecast/BandMark';
+import { Plate } from '@/components/guide/Plate';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Panel';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { JURISDICTIONS } from '@/data/jurisdictions';
+import { SPECIES } from '@/data/species';
+import type { Site } from '@/domain/bite/site';
+import { rankSpecies } from '@/domain/planning/rankSpecies';
+import { findClosedSeason } from '@/domain/rules/closedSeasons';
+import { useFormat } from '@/hooks/useFormat';
+import type { Region } from '@/types/region';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+interface BestSpeciesProps {
+  region: Region;
+  site: Site;
+  /** Off when the selected species has no forecast, so that no score can be taken for its own. */
+  showScores: boolean;
+}
+
+export function BestSpecies({ region, site, showScores }: BestSpeciesProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isExpanded, setExpanded] = useState(false);
+  const ranking = useMemo(() => rankSpecies(site, Object.values(SPECIES)), [site]);
+  const rows = isExpanded ? ranking : ranking.slice(0, COLLAPSED_ROW_COUNT);
+  const jurisdiction = JURISDICTIONS[region.jurisdictionId];
+
+  return (
+    <Panel label={t('planning.regions.bestSpecies')}>
+      {rows.map(({ species, day }) => {
+        const closedSeason = findClosedSeason(jurisdiction, species.id, region.water, [day.date]);
+        const params = { regionId: region.id, speciesId: species.id };
+        return (
+          <Row
+            key={species.id}
+            leading={<Plate picture={PICTURES[species.id]} width={72} />}
+            title={format.name(species)}
+            detail={closedSeason && t(`planning.rules.scope.${closedSeason.scope}`)}
+            trailing={
+              showScores && (
+                <View style={styles.score}>
+                  <Text variant="figure">{day.score}</Text>
+                  <BandMark band={day.band} />
+                </View>
+              )
+            }
+            onPress={() => router.push({ pathname: '/regions', params })}
+          />
+        );
+      })}
+      {rows.length < ranking.length && (
+        <Button
+          variant="quiet"
+          label={t('planning.regions.showAll', { count: ranking.length })}
+          onPress={() => setExpanded(true)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ score: { alignItems: 'flex-end' } });

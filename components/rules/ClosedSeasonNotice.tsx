@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { JURISDICTIONS } from '@/data/jurisdictions';
+import { findClosedSeason } from '@/domain/rules/closedSeasons';
+import type { Place } from '@/domain/water/waterTemperature';
+import { useFormat } from '@/hooks/useFormat';
+import { useJurisdiction } from '@/hooks/useJurisdiction';
+import type { Jurisdiction } from '@/types/jurisdiction';
+import type { LocalDate } from '@/types/measures';
+import type { Species } from '@/types/species';
+import { dotted } from '@/utils/dotted';
+
+import { formatClosedSeason } from './formatClosedSeason';
+
+interface ClosedSeasonNoticeProps {
+  place: Place;
+  species: Species;
+  dates: readonly LocalDate[];
+}
+
+/** Renders nothing unless `species` is usually closed on any of `dates` in the country of `place`. */
+export function ClosedSeasonNotice({ place, species, dates }: ClosedSeasonNoticeProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const findSeason = (jurisdiction: Jurisdiction) =>
+    findClosedSeason(jurisdiction, species.id, place.water, dates);
+  // The border data is loaded only if the result depends on the country.
+  const isClosedAnywhere = Object.values(JURISDICTIONS).some(findSeason);
+  const jurisdictionId = useJurisdiction(isClosedAnywhere ? place : null);
+  const season = jurisdictionId && findSeason(JURISDICTIONS[jurisdictionId]);
+  if (!season) return null;
+
+  const openRules = () =>
+    router.push({
+      pathname: '/guide/fish/[id]',
+      params: { id: species.id, view: 'rules', jurisdictionId },
+    });
+  return (
+    <Notice
+      kind="caution"
+      icon="gavel"
+      action={{ label: t('planning.rules.check'), onPress: openRules }}
+    >
+      <Text variant="smallStrong">
+        {dotted(format.name(species), t(`planning.jurisdiction.${jurisdictionId}.name`))}
+      </Text>
+      <Text variant="small">{formatClosedSeason(t, format, season)}</Text>
+    </Notice>
+  );
+}

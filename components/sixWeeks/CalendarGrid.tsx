@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Hatch } from '@/components/charts/Hatch';
+import { BandBars } from '@/components/forecast/BandMark';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { BiteDay } from '@/domain/bite/timeline';
+import type { DayGroup } from '@/domain/planning/dayGroups';
+import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { useFormat } from '@/hooks/useFormat';
+import { themedStyles } from '@/hooks/useTheme';
+import type { LocalDate } from '@/types/measures';
+import { listWeeks } from '@/utils/dateRange';
+import { dotted } from '@/utils/dotted';
+
+/** Seven columns cannot reflow. The almanac gives the same figures at any text size. */
+const MAX_FONT_SCALE = 1.4;
+
+interface CalendarGridProps {
+  group: DayGroup;
+  today: LocalDate;
+  onSelect: (date: LocalDate) => void;
+}
+
+/** The days of one group in their calendar weeks. Days without weather are hatched. */
+export function CalendarGrid({ group: { days, bestDays }, today, onSelect }: CalendarGridProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const weeks = listWeeks([...daysByDate.keys()], getDeviceCalendar().firstWeekday);
+
+  function renderDay(day: BiteDay) {
+    const { date, score, band, basis } = day;
+    const isBest = bestDays.includes(day);
+    const dayOfMonth = Number(date.slice(8));
+    const spokenLabel = dotted(
+      format.date(date, 'long'),
+      t('forecast.day.rating', { score, band: t(`forecast.band.${band}`) }),
+      basis === 'seasonal' && t('forecast.group.seasonal'),
+      isBest && t('forecast.sixWeeks.amongBest'),
+    );
+    return (
+      <Tappable
+        key={date}
+        aria-label={spokenLabel}
+        onPress={() => onSelect(date)}
+        style={[styles.cell, isBest && styles.best]}
+      >
+        {basis === 'seasonal' && <Hatch />}
+        <Text
+          variant={date === today ? 'captionStrong' : 'caption'}
+          tone={date === today ? 'accent' : 'soft'}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {dayOfMonth === 1 || day === days[0] ? format.date(date, 'short') : dayOfMonth}
+        </Text>
+        <Text variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {score}
+        </Text>
+        <View style={styles.marks}>
+          <BandBars band={band} />
+          {isBest && <Icon name="star" size={14} tone="accent" />}
+        </View>
+      </Tappable>
+    );
+  }
+
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((date) => (
+          <Text
+            key={date}
+            variant="caption"
+            tone="soft"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {format.date(date, 'weekday')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((date) => {
+            const day = daysByDate.get(date);
+            return day ? renderDay(day) : <View key={date} style={[styles.cell, styles.empty]} />;
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  // Hides the left border of the first column.
+  grid: { marginLeft: -1 },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, paddingVertical: 6 },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: 5,
+    paddingBottom: 7,
+    borderLeftWidth: 1,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+  best: { backgroundColor: palette.accentTint },
+  empty: { backgroundColor: palette.page },
+  marks: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+}));

@@ -1,0 +1,55 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { readRegionForecast } from '@/db/regionForecasts';
+import { surveySite } from '@/domain/bite/site';
+import { isStale } from '@/domain/weather/isStale';
+import { isSignedIn } from '@/services/phone';
+import { refreshRegionForecast } from '@/services/refreshRegionForecast';
+import type { Region } from '@/types/region';
+import { localDateOf } from '@/utils/localTime';
+import { MINUTE_MS } from '@/utils/time';
+
+import { useNow } from './useNow';
+import type { SpotSite } from './useOutlook';
+import { usePhone } from './usePhone';
+import { useStored } from './useStored';
+
+/** A site's cached forecast, with the state of its background refresh. */
+export interface SiteForecast extends Omit<SpotSite, 'spot'> {
+  isRefreshing: boolean;
+  hasFailed: boolean;
+}
+
+/** Reads the cache without waiting for a network. Returns `undefined` while reading. */
+export function useRegionSite(region: Region | null): SiteForecast | undefined {
+  const phone = usePhone();
+  const now = useNow();
+  const { isFetching, isError, isPaused } = useQuery({
+    queryKey: ['regionForecastRefresh', region?.id],
+    queryFn:
+      region && isSignedIn(phone)
+        ? () => refreshRegionForecast(phone, region.id).then(() => null)
+        : skipToken,
+    refetchInterval: 5 * MINUTE_MS,
+  });
+  const forecast = useStored(
+    ['regionForecast', region?.id],
+    ['region_forecasts'],
+    async (db) => region && readRegionForecast(db, region.id),
+  );
+  const today = region && localDateOf(now, region.timeZone);
+  const site = useMemo(
+    () => (region && today && forecast !== undefined ? surveySite(region, forecast, today) : null),
+    [region, forecast, today],
+  );
+  if (!site || forecast === undefined) return undefined;
+  return {
+    site,
+    forecast,
+    now,
+    isStale: isStale(forecast?.weather, now),
+    isRefreshing: isFetching,
+    hasFailed: isError || isPaused,
+  };
+}
