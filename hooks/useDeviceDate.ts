@@ -1,0 +1,10 @@
+import type { LocalDate } from '@/types/measures';
+import { localDateOf } from '@/utils/localTime';
+
+import { getDeviceCalendar } from './getDeviceCalendar';
+import { useNow } from './useNow';
+
+/** Returns today's date in the phone's time zone. */
+export function useDeviceDate(): LocalDate {
+  return localDateOf(useNow(), getDeviceCalendar().timeZone);
+}
