@@ -5,19 +5,16 @@ import { writeRecords, type Change } from '@/db/writeRecords';
 import { useAction } from './useAction';
 import { showToast } from './useToast';
 
-/** `run` takes the change that would restore the record, which the toast's Undo applies. */
+/** `run` applies `deleteChange`, and shows `message` with an Undo that applies `undoChange`. */
 export function useDeleteWithUndo(message: string, onDeleted: () => void) {
   const { t } = useTranslation();
-  const restore = useAction(({ db }, change: Change) => writeRecords(db, [change]));
-  return useAction(
-    async ({ db }, restoringChange: Extract<Change, { kind: 'licences' | 'plans' }>) => {
-      const { kind, id } = restoringChange;
-      await writeRecords(db, [{ kind, id, remove: true }]);
-      onDeleted();
-      showToast({
-        message,
-        action: { label: t('common.undo'), onPress: () => void restore.run(restoringChange) },
-      });
-    },
-  );
+  const undo = useAction(({ db }, change: Change) => writeRecords(db, [change]));
+  return useAction(async ({ db }, deleteChange: Change, undoChange: Change) => {
+    await writeRecords(db, [deleteChange]);
+    onDeleted();
+    showToast({
+      message,
+      action: { label: t('common.undo'), onPress: () => void undo.run(undoChange) },
+    });
+  });
 }

@@ -46,7 +46,9 @@ export function LicenceViewer({ licence }: { licence: Licence }) {
       icon="delete-outline"
       tone="soft"
       label={t('licences.delete')}
-      onPress={() => deletion.run({ kind: 'licences', id, put: licence })}
+      onPress={() =>
+        deletion.run({ kind: 'licences', id, remove: true }, { kind: 'licences', id, put: licence })
+      }
     />
   );
   return (
