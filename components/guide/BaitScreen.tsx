@@ -11,7 +11,6 @@ import { listBaitUses } from '@/domain/guide/fishRelations';
 import { useFormat } from '@/hooks/useFormat';
 import { useGuideText } from '@/hooks/useGuideText';
 import type { Bait } from '@/types/bait';
-import { dotted } from '@/utils/dotted';
 
 import { EntryPlate } from './EntryPlate';
 import { EntryTiles, type EntryTile } from './EntryTiles';
@@ -40,7 +39,7 @@ function BaitContent({ bait }: { bait: Bait }) {
   const fishTiles = listBaitUses(Object.values(FISH_GUIDES), bait.id).map(
     ({ fishId, method, offering }): EntryTile => ({
       entry: { kind: 'fish', id: fishId },
-      detail: dotted(t(`tackle.method.${method}`), formatBaitAmount(offering, t, format)),
+      detail: [t(`tackle.method.${method}`), formatBaitAmount(offering, t, format)].join('\n'),
       onPress: () => openSetup(fishId, method),
     }),
   );

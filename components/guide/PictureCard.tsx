@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { GAP, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+
+/** Below this window width, long compound names fit a card only in the smaller title. */
+const MIN_LARGE_TITLE_WIDTH = 360;
 
 export interface PictureCardProps {
   picture: ReactNode;
@@ -17,11 +20,12 @@ export interface PictureCardProps {
 
 export function PictureCard({ picture, title, detail, note, badge, onPress }: PictureCardProps) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   return (
     <Tappable onPress={onPress} style={styles.card}>
       <View style={styles.paper}>{picture}</View>
-      <View style={styles.body}>
-        <Text variant="strong">{title}</Text>
+      <View style={[styles.body, isNarrow && styles.narrowBody]}>
+        <Text variant={isNarrow ? 'smallStrong' : 'strong'}>{title}</Text>
         {detail !== undefined && (
           <Text variant="small" tone="soft">
             {detail}
@@ -55,6 +59,7 @@ const useStyles = themedStyles((palette) => ({
   },
   paper: { paddingHorizontal: 5, paddingTop: 19, paddingBottom: 7, backgroundColor: palette.paper },
   body: { paddingHorizontal: GAP, paddingTop: 8, paddingBottom: GAP },
+  narrowBody: { paddingHorizontal: 6 },
   note: { marginTop: 4 },
   badge: {
     position: 'absolute',

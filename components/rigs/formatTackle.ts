@@ -52,7 +52,10 @@ export function formatLine(line: Line | Leader, t: TFunction, format: Format): s
 }
 
 export function formatLeader(leader: Leader, t: TFunction, format: Format): string {
-  return dotted(format.measure('tackleCm', leader.lengthCm), formatLine(leader, t, format));
+  return [
+    formatLine(leader, t, format),
+    t('tackle.length', { length: format.measure('tackleCm', leader.lengthCm) }),
+  ].join('\n');
 }
 
 export function formatHook({ type, sizes }: Hook, t: TFunction): string {
@@ -62,6 +65,6 @@ export function formatHook({ type, sizes }: Hook, t: TFunction): string {
 export function formatBaitAmount({ amount }: BaitOffering, t: TFunction, format: Format): string {
   if ('pieces' in amount) return t('rigs.pieces', { number: formatRange(amount.pieces) });
   return 'lengthCm' in amount
-    ? format.measure('lengthCm', amount.lengthCm)
+    ? format.measure('tackleCm', amount.lengthCm)
     : format.measure('smallMm', amount.diameterMm);
 }

@@ -20,3 +20,8 @@ function isPurchasable(part: RigPart): boolean {
 export function listPartsToBuy(rig: Rig, setup: Setup): RigPart[] {
   return everyPart(sizeRig(rig, setup).parts).filter(isPurchasable);
 }
+
+/** A swivel or snap must be at least as strong as the leaders that it joins. */
+export function getMinLinkStrengthKg({ leader, shockLeader }: Setup): number {
+  return Math.ceil(Math.max(leader.strengthKg[1], shockLeader?.strengthKg[1] ?? 0));
+}

@@ -77,6 +77,10 @@ describe('shopping list', () => {
     expect(getListText('cod', 'surfcasting')).toContain('- Shock leader, 8–10 m');
   });
 
+  it('rates a casting link for the shock leader', () => {
+    expect(getListText('cod', 'surfcasting')).toContain('- Bait clip · Rated for at least 36 kg');
+  });
+
   it('converts to imperial units', () => {
     expect(getListText('pike', 'spinning', 'imperial')).toContain('- Spinning rod, 7.9–8.9 ft');
   });

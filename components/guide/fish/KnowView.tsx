@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Cup } from '@/components/awards/Cup';
+import { CardGrid } from '@/components/lures/CardGrid';
 import { SpeciesSources } from '@/components/species/SpeciesSources';
 import { Cell, Cells, ReadingCell } from '@/components/ui/Cells';
 import { Panel, PanelBody } from '@/components/ui/Panel';
@@ -42,12 +44,12 @@ export function KnowView({ species }: { species: Species }) {
           <ReadingCell
             across={2}
             label={t('guide.know.usualLength')}
-            value={format.measure('lengthCm', usualCm)}
+            value={format.measure('roundedLengthCm', usualCm)}
           />
           <ReadingCell
             across={2}
             label={t('guide.know.maxLength')}
-            value={format.measure('lengthCm', maxCm)}
+            value={format.measure('roundedLengthCm', maxCm)}
           />
         </Cells>
       </Panel>
@@ -68,18 +70,20 @@ export function KnowView({ species }: { species: Species }) {
         )}
       </Panel>
       <Panel label={t('guide.know.names')}>
-        <Cells>
-          {LANGUAGES.filter((language) => language !== format.language).map((language) => (
-            <Cell key={language} across={2}>
-              <Text variant="caption" tone="soft">
-                {LANGUAGE_NAMES[language]}
-              </Text>
-              <Text variant="strong" align="center" accessibilityLanguage={language}>
-                {names[language]}
-              </Text>
-            </Cell>
-          ))}
-        </Cells>
+        <PanelBody>
+          <CardGrid>
+            {LANGUAGES.filter((language) => language !== format.language).map((language) => (
+              <View key={language}>
+                <Text variant="caption" tone="soft">
+                  {LANGUAGE_NAMES[language]}
+                </Text>
+                <Text variant="strong" accessibilityLanguage={language}>
+                  {names[language]}
+                </Text>
+              </View>
+            ))}
+          </CardGrid>
+        </PanelBody>
       </Panel>
       <SpeciesSources species={species} />
     </>

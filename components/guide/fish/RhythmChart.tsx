@@ -19,6 +19,8 @@ export function RhythmChart({ rhythm }: { rhythm: Rhythm }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [width, onLayout] = useWidth();
+  const nightColour = palette.isDark ? palette.page : palette.raised;
+  const dayColour = palette.isDark ? palette.raised : palette.fairTint;
   const curvePath = smoothLine(
     sampleRhythm(rhythm).map(({ dayFraction, activity }) => [
       dayFraction * width,
@@ -35,8 +37,8 @@ export function RhythmChart({ rhythm }: { rhythm: Rhythm }) {
       onLayout={onLayout}
     >
       <Svg width={width} height={HEIGHT} aria-hidden>
-        <Rect width={width} height={HEIGHT} rx={6} fill={palette.raised} />
-        <Rect x={width / 4} width={width / 2} height={HEIGHT} fill={palette.fairTint} />
+        <Rect width={width} height={HEIGHT} rx={6} fill={nightColour} />
+        <Rect x={width / 4} width={width / 2} height={HEIGHT} fill={dayColour} />
         <Path d={`${curvePath}V${HEIGHT}H0Z`} fill={palette.accent} fillOpacity={0.18} />
         <Path d={curvePath} fill="none" stroke={palette.accent} strokeWidth={2.5} />
       </Svg>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Panel, PanelBody } from '@/components/ui/Panel';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Panel } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { SPECIES } from '@/data/species';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -58,13 +58,23 @@ function ShoppingListSheet({ guide, setup, onClose }: ShoppingListProps & { onCl
     >
       {sections.map(({ title, items }) => (
         <Panel key={title} label={title}>
-          <PanelBody>
-            {items.map((item) => (
-              <Text key={item}>{item}</Text>
-            ))}
-          </PanelBody>
+          {items.map(({ name, detail }, index) => (
+            <ChecklistRow key={index} title={name} detail={detail} />
+          ))}
         </Panel>
       ))}
     </Sheet>
+  );
+}
+
+function ChecklistRow(props: { title: string; detail?: string }) {
+  const [isChecked, setChecked] = useState(false);
+  return (
+    <ChoiceRow
+      {...props}
+      role="checkbox"
+      chosen={isChecked}
+      onPress={() => setChecked(!isChecked)}
+    />
   );
 }
