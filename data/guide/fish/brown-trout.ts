@@ -37,6 +37,9 @@ export const brownTrout: FishGuide = {
     { kind: 'insect', id: 'caenis' },
     { kind: 'insect', id: 'hawthorn-fly' },
     { kind: 'insect', id: 'crane-fly' },
+    { kind: 'insect', id: 'yellow-sally' },
+    { kind: 'insect', id: 'blackfly' },
+    { kind: 'insect', id: 'grasshopper' },
   ],
   mildWaterC: [8, 16],
   setups: [

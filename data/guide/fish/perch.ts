@@ -34,6 +34,7 @@ export const perch: FishGuide = {
     { kind: 'prey', id: 'stickleback' },
     { kind: 'prey', id: 'goby' },
     { kind: 'insect', id: 'midge' },
+    { kind: 'insect', id: 'damselfly' },
   ],
   mildWaterC: [8, 18],
   setups: [

@@ -33,6 +33,7 @@ export const pike: FishGuide = {
     { kind: 'prey', id: 'smelt' },
     { kind: 'fish', id: 'herring' },
     { kind: 'prey', id: 'frog' },
+    { kind: 'prey', id: 'stickleback' },
   ],
   mildWaterC: [8, 18],
   setups: [
