@@ -12,13 +12,20 @@ const MIN_LARGE_TITLE_WIDTH = 360;
 export interface PictureCardProps {
   picture: ReactNode;
   title: string;
-  detail?: string;
+  details?: string[];
   note?: string;
   badge?: string;
   onPress: () => unknown;
 }
 
-export function PictureCard({ picture, title, detail, note, badge, onPress }: PictureCardProps) {
+export function PictureCard({
+  picture,
+  title,
+  details = [],
+  note,
+  badge,
+  onPress,
+}: PictureCardProps) {
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   return (
@@ -26,11 +33,11 @@ export function PictureCard({ picture, title, detail, note, badge, onPress }: Pi
       <View style={styles.paper}>{picture}</View>
       <View style={[styles.body, isNarrow && styles.narrowBody]}>
         <Text variant={isNarrow ? 'smallStrong' : 'strong'}>{title}</Text>
-        {detail !== undefined && (
-          <Text variant="small" tone="soft">
+        {details.map((detail) => (
+          <Text key={detail} variant="small" tone="soft">
             {detail}
           </Text>
-        )}
+        ))}
         {note !== undefined && (
           <Text variant="small" style={styles.note}>
             {note}

@@ -35,11 +35,12 @@ export function EntryCard({ entry }: { entry: GuideRef }) {
     return getEntry(entry).scientificNames?.[0];
   }
 
+  const detail = getDetail();
   return (
     <PictureCard
       picture={<EntryThumb entry={entry} />}
       title={format.name(getEntry(entry))}
-      detail={getDetail()}
+      details={detail === undefined ? [] : [detail]}
       badge={entry.kind === 'fish' && entry.id === target.id ? t('guide.fish.isTarget') : undefined}
       onPress={() => openEntry(entry)}
     />
