@@ -24,6 +24,11 @@ export default function ProfileRoute() {
           onPress={() => router.push('/tackle-box')}
         />
         <Row
+          icon="card-account-details-outline"
+          title={t('licences.title')}
+          onPress={() => router.push('/licences')}
+        />
+        <Row
           icon="star"
           title={t('pro.title')}
           trailing={t(isPro ? 'profile.proActive' : 'profile.free')}

@@ -11,6 +11,7 @@ import { DayStrip } from '@/components/home/DayStrip';
 import { MainActions } from '@/components/home/MainActions';
 import { SkyPanel } from '@/components/home/SkyPanel';
 import { SpotSwitcher } from '@/components/home/SpotSwitcher';
+import { NextPlanPanel } from '@/components/plans/NextPlanPanel';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
@@ -46,9 +47,10 @@ export default function HomeRoute() {
           <SignInOffer />
           <StartHere spotSite={outlook} target={outlook.target} />
           <Greyed when={outlook.isStale}>
-            {outlook.own && <DayStrip days={outlook.own.timeline.days} />}
+            {outlook.own && <DayStrip outlook={{ ...outlook, own: outlook.own }} />}
             {outlook.forecast?.weather && <SkyPanel known={outlook} />}
           </Greyed>
+          <NextPlanPanel />
           <ForecastCredits forecast={outlook.forecast} />
         </>
       ) : spot === null ? (
@@ -56,6 +58,7 @@ export default function HomeRoute() {
           <NoSpot />
           <MainActions />
           <SignInOffer />
+          <NextPlanPanel />
         </>
       ) : (
         <Loading />

@@ -12,6 +12,7 @@ import type { SpotOutlook } from '@/hooks/useOutlook';
 import type { Instant } from '@/types/measures';
 import { HOUR_MS } from '@/utils/time';
 
+import { WindowClosureNotice } from './WindowClosureNotice';
 import { WindowPanel } from './WindowPanel';
 
 /** Far enough to reach tomorrow's dawn window from a winter afternoon. */
@@ -38,6 +39,7 @@ export function BiteNow({ outlook }: { outlook: SpotOutlook }) {
           </Panel>
         )}
       </Greyed>
+      {own && <WindowClosureNotice outlook={outlook} />}
       <Cautions
         cautions={cautionsFor(site, target, now, now + CAUTIONS_AHEAD_MS)}
         now={now}

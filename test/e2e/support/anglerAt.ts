@@ -41,7 +41,8 @@ export function anglerAt(page) {
       if (at) await page.clock.install({ time: new Date(at) });
       await page.addInitScript(
         ([state, subscription]) => {
-          if (localStorage.getItem('settings')) return;
+          // The script also runs in the PDF viewer's frame, which has no storage.
+          if (window !== window.top || localStorage.getItem('settings')) return;
           localStorage.setItem('settings', JSON.stringify({ version: 1, state }));
           localStorage.setItem('sandbox-subscription', subscription);
         },
