@@ -3,6 +3,7 @@ import { Q } from '@nozbe/watermelondb';
 import type { DateRange } from '@/domain/map/catchPins';
 import type { Position } from '@/types/measures';
 
+import { buildDateClauses } from './logPages';
 import type { Db } from './openDb';
 import { listRecords } from './readRecords';
 
@@ -28,9 +29,7 @@ export async function listDriftTracks(
   const trips = await listRecords(
     db,
     'trips',
-    ...(dates
-      ? [Q.where('local_date', Q.gte(dates[0])), Q.where('local_date', Q.lte(dates[1]))]
-      : []),
+    ...buildDateClauses(dates),
     Q.where('fields', Q.includes('"driftTrack":[{')),
     Q.sortBy('start', Q.desc),
     Q.take(limit),

@@ -2,9 +2,10 @@ import type { TownLabel, Viewport } from '@/types/map';
 import type { Position } from '@/types/measures';
 
 import { getWorldWidthPx, projectLatitude, wrapLongitude } from './mercator';
-import { containsPosition } from './viewport';
+import { containsPosition, padBounds } from './viewport';
 
 const MAX_LABEL_COUNT = 14;
+const EDGE_SHARE = 0.09;
 const CLEARANCE_PX = { x: 76, y: 36 };
 
 function isOverlapping(first: Position, second: Position, zoom: number): boolean {
@@ -20,11 +21,13 @@ export function selectTownLabels(
   { bounds, zoom }: Viewport,
   obstacles: readonly Position[],
 ): TownLabel[] {
+  // A label near the edge would be cut off.
+  const innerBounds = padBounds(bounds, -EDGE_SHARE);
   const selected: TownLabel[] = [];
   for (const label of labels) {
     if (label.minZoom > zoom || selected.length === MAX_LABEL_COUNT) break;
     const overlapsLabel = (other: Position) => isOverlapping(label, other, zoom);
-    if (!containsPosition(bounds, label)) continue;
+    if (!containsPosition(innerBounds, label)) continue;
     if (!selected.some(overlapsLabel) && !obstacles.some(overlapsLabel)) selected.push(label);
   }
   return selected;

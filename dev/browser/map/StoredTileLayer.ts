@@ -15,6 +15,8 @@ export class StoredTileLayer extends GridLayer {
 
   protected override createTile(coordinates: Coords, done: DoneCallback): HTMLElement {
     const tile = document.createElement('div');
+    // Hides the seams between tiles at fractional zoom levels.
+    tile.style.mixBlendMode = 'plus-lighter';
     browserFileStore.findUri(Util.template(this.pathTemplate, coordinates)).then((uri) => {
       if (uri) tile.style.background = `url("${uri}") center / 100% 100%`;
       done(undefined, tile);
