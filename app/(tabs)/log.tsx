@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CatchList } from '@/components/logbook/CatchList';
 import { LogMenu } from '@/components/logbook/LogMenu';
 import { TripList } from '@/components/logbook/TripList';
+import { CatchMap } from '@/components/map/CatchMap';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
@@ -16,6 +17,7 @@ import { keysOf } from '@/utils/keysOf';
 const VIEWS = {
   trips: TripList,
   catches: CatchList,
+  map: CatchMap,
 };
 
 export default function LogRoute() {

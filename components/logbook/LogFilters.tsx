@@ -5,13 +5,11 @@ import { ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Picker } from '@/components/ui/Picker';
 import { SearchField } from '@/components/ui/SearchField';
-import { SPECIES } from '@/data/species';
-import type { CatchCategory, LogFilter, Period, TripCategory } from '@/domain/log/logFilter';
-import { useFormat } from '@/hooks/useFormat';
-import { useDeviceDate, useFilterOptions } from '@/hooks/useLogbook';
+import type { CatchCategory, LogFilter, TripCategory } from '@/domain/log/logFilter';
 import { useLogFormat } from '@/hooks/useLogFormat';
 import { useSpots } from '@/hooks/useSpots';
-import type { FishId } from '@/types/guideIds';
+
+import { DateAndSpeciesFilters } from './DateAndSpeciesFilters';
 
 interface LogFiltersProps<Category> {
   kind: 'catches' | 'trips';
@@ -27,19 +25,8 @@ export function LogFilters<Category extends CatchCategory | TripCategory>({
   onChange,
 }: LogFiltersProps<Category>) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { getSpotName } = useLogFormat();
   const spots = useSpots() ?? [];
-  const options = useFilterOptions(kind);
-  const thisYear = Number(useDeviceDate().slice(0, 4));
-
-  const yearCount = thisYear - (options?.firstYear ?? thisYear) + 1;
-  const years = Array.from({ length: yearCount }, (_, index) => thisYear - index);
-  const periods: (Period | null)[] = [null, 'today', 'week', 'month', ...years];
-  const getSpeciesName = (id: FishId) => format.name(SPECIES[id]);
-  const speciesIds = [...(options?.speciesIds ?? [])].sort((a, b) =>
-    getSpeciesName(a).localeCompare(getSpeciesName(b), format.language),
-  );
   const getCategoryName = (category: CatchCategory | TripCategory | null) =>
     t(`logbook.filter.category.${category ?? 'all'}`);
 
@@ -51,26 +38,7 @@ export function LogFilters<Category extends CatchCategory | TripCategory>({
         onChange={(text) => onChange({ ...filter, text })}
       />
       <ChipRow>
-        <Picker
-          look="filter"
-          label={t('logbook.field.date')}
-          options={periods}
-          labelOf={(period) =>
-            typeof period === 'number'
-              ? String(period)
-              : t(`logbook.filter.period.${period ?? 'all'}`)
-          }
-          value={filter.period}
-          onChange={(period) => onChange({ ...filter, period })}
-        />
-        <Picker
-          look="filter"
-          label={t(kind === 'trips' ? 'session.target' : 'logbook.field.species')}
-          options={[null, ...speciesIds]}
-          labelOf={(id) => (id ? getSpeciesName(id) : t('logbook.filter.allSpecies'))}
-          value={filter.speciesId}
-          onChange={(speciesId) => onChange({ ...filter, speciesId })}
-        />
+        <DateAndSpeciesFilters kind={kind} filter={filter} onChange={onChange} />
         <Picker
           look="filter"
           label={t('session.spot')}
