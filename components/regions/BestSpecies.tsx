@@ -10,11 +10,11 @@ import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { FISH_GUIDES } from '@/data/guide/fish';
 import { JURISDICTIONS } from '@/data/jurisdictions';
 import { SPECIES } from '@/data/species';
 import type { Site } from '@/domain/bite/site';
 import { rankSpecies } from '@/domain/planning/rankSpecies';
-import { findClosedSeason } from '@/domain/rules/closedSeasons';
 import { useFormat } from '@/hooks/useFormat';
 import type { Region } from '@/types/region';
 
@@ -31,21 +31,26 @@ export function BestSpecies({ region, site, showScores }: BestSpeciesProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isExpanded, setExpanded] = useState(false);
-  const ranking = useMemo(() => rankSpecies(site, Object.values(SPECIES)), [site]);
-  const rows = isExpanded ? ranking : ranking.slice(0, COLLAPSED_ROW_COUNT);
   const jurisdiction = JURISDICTIONS[region.jurisdictionId];
+  const ranking = useMemo(
+    () => rankSpecies(site, Object.values(SPECIES), FISH_GUIDES, jurisdiction),
+    [site, jurisdiction],
+  );
+  const rows = isExpanded ? ranking : ranking.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
     <Panel label={t('planning.regions.bestSpecies')}>
-      {rows.map(({ species, day }) => {
-        const closedSeason = findClosedSeason(jurisdiction, species.id, region.water, [day.date]);
+      {rows.map(({ species, day, isInSeason, closedSeason }) => {
+        const seasonNote = t(
+          isInSeason ? 'planning.check.goodSeason' : 'planning.check.slowSeason',
+        );
         const params = { regionId: region.id, speciesId: species.id };
         return (
           <Row
             key={species.id}
             leading={<Plate picture={PICTURES[species.id]} width={72} />}
             title={format.name(species)}
-            detail={closedSeason && t(`planning.rules.scope.${closedSeason.scope}`)}
+            detail={closedSeason ? t(`planning.rules.scope.${closedSeason.scope}`) : seasonNote}
             trailing={
               showScores && (
                 <View style={styles.score}>

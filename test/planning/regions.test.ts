@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { FISH_GUIDES } from '@/data/guide/fish';
+import { JURISDICTIONS } from '@/data/jurisdictions';
 import { REGIONS } from '@/data/regions';
 import { SPECIES } from '@/data/species';
 import { surveySite } from '@/domain/bite/site';
@@ -14,7 +16,13 @@ import { offsetMinutes } from '@/utils/localTime';
 import { TODAY } from '../support/forecasts';
 
 const regions = Object.values(REGIONS);
-const getRanking = (region) => rankSpecies(surveySite(region, null, TODAY), Object.values(SPECIES));
+const getRanking = (region, today = TODAY) =>
+  rankSpecies(
+    surveySite(region, null, today),
+    Object.values(SPECIES),
+    FISH_GUIDES,
+    JURISDICTIONS[region.jurisdictionId],
+  );
 
 it.each(JURISDICTION_IDS)('%s has an inland and a coastal region', (jurisdictionId) => {
   const modes = regions
@@ -41,10 +49,24 @@ describe.each(regions)('$id', (region) => {
 });
 
 describe('the species ranking', () => {
-  it('is in descending order of score', () => {
-    const scores = getRanking(REGIONS.vanern).map(({ day }) => day.score);
+  it('orders the species in season by score', () => {
+    const scores = getRanking(REGIONS['lake-erie'])
+      .filter(({ isInSeason }) => isInSeason)
+      .map(({ day }) => day.score);
 
     expect(scores).toEqual([...scores].sort((a, b) => b - a));
+  });
+
+  it('puts every species in season before those out of season', () => {
+    const flags = getRanking(REGIONS['lake-erie'], '2027-01-20').map(
+      ({ isInSeason }) => isInSeason,
+    );
+
+    expect(flags.indexOf(false)).toBe(flags.lastIndexOf(true) + 1);
+  });
+
+  it('puts a species that is usually closed last', () => {
+    expect(getRanking(REGIONS['silkeborg-lakes'], '2027-04-20').at(-1).species.id).toBe('pike');
   });
 
   it.each(['pike', 'red-drum', 'tusk'])('omits %s, which has no model in Lofoten', (speciesId) => {
