@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { LicenceForm } from '@/components/licences/LicenceForm';
 import { Loading } from '@/components/ui/Loading';
-import { useJurisdiction } from '@/hooks/useJurisdiction';
+import { useDefaultJurisdiction } from '@/hooks/useDefaultJurisdiction';
 import { useSetting } from '@/hooks/useSettings';
 import { useSharedFile } from '@/hooks/useSharedFile';
-import { useChosenSpot } from '@/hooks/useSpots';
 import { showToast } from '@/hooks/useToast';
 import { goBack } from '@/components/ui/Screen';
 
@@ -14,7 +13,7 @@ export default function NewLicenceRoute() {
   const { t } = useTranslation();
   const sharedFile = useSharedFile();
   const isOnboarded = useSetting('onboarded');
-  const jurisdictionId = useJurisdiction(useChosenSpot());
+  const jurisdictionId = useDefaultJurisdiction();
   if (jurisdictionId === undefined) return <Loading />;
 
   function leaveForm() {

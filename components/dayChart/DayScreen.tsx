@@ -114,6 +114,11 @@ function DayDetails({ siteForecast, species, date }: DayDetailsProps) {
       ) : (
         <ForecastStatus siteForecast={siteForecast} />
       )}
+      <Cautions
+        cautions={end > now ? cautionsFor(site, species, Math.max(start, now), end) : []}
+        now={now}
+        timeZone={site.place.timeZone}
+      />
       <Greyed when={isStale && !isSeasonal}>
         <DayChart
           site={site}
@@ -125,11 +130,6 @@ function DayDetails({ siteForecast, species, date }: DayDetailsProps) {
         {/* A seasonal day omits weather and tide by rule, so they are not reported as missing. */}
         <FactorPanel explanation={isSeasonal ? { ...explanation, missing: [] } : explanation} />
       </Greyed>
-      <Cautions
-        cautions={end > now ? cautionsFor(site, species, Math.max(start, now), end) : []}
-        now={now}
-        timeZone={site.place.timeZone}
-      />
       <ClosedSeasonNotice place={site.place} species={species} dates={[date]} />
       <Greyed when={isStale && !isSeasonal}>
         <DaySummary

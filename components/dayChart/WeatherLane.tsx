@@ -16,9 +16,9 @@ const HEIGHT = 52;
 
 /** Each line has its own scale and dash pattern. `minSpan` is in the stored unit. */
 const LINES = [
-  { field: 'airTempC', quantity: 'tempC', minSpan: 8, tone: 'fair', dashes: undefined },
-  { field: 'pressureHpa', quantity: 'pressureHpa', minSpan: 10, tone: 'good', dashes: '6 4' },
-  { field: 'windMs', quantity: 'windMs', minSpan: 8, tone: 'text', dashes: '2 4' },
+  { field: 'airTempC', quantity: 'tempC', minSpan: 3, tone: 'fair', dashes: undefined },
+  { field: 'pressureHpa', quantity: 'pressureHpa', minSpan: 4, tone: 'good', dashes: '6 4' },
+  { field: 'windMs', quantity: 'windMs', minSpan: 4, tone: 'text', dashes: '2 4' },
 ] as const;
 
 function WeatherLine({ line, path }: { line: (typeof LINES)[number]; path: string }) {

@@ -12,6 +12,7 @@ import type { BiteDay } from '@/domain/bite/timeline';
 import type { Spell } from '@/domain/bite/windows';
 import { getDayWeather } from '@/domain/planning/dayGroups';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { SeasonalMeans } from '@/types/forecast';
 
 import { BandMark } from './BandMark';
@@ -39,6 +40,7 @@ export function DayRow({
 }: DayRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const plotWidth = useIsNarrow() ? 76 : 100;
   const weather = getDayWeather(day, seasonalMeans);
   // With no weather data at all, the forecast stamp says so once for all days.
   const isMarkedSeasonal =
@@ -54,7 +56,7 @@ export function DayRow({
             {format.date(day.date, 'short')}
           </Text>
         </View>
-        <ScorePlot small points={day.points} windows={windows} width={100} height={38} />
+        <ScorePlot small points={day.points} windows={windows} width={plotWidth} height={38} />
         <View style={styles.score}>
           <Text variant="figure">{day.score}</Text>
           <BandMark band={day.band} />
@@ -89,6 +91,6 @@ const styles = StyleSheet.create({
   row: { gap: 7, paddingHorizontal: PANEL_PADDING, paddingVertical: 12 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
   day: { flexGrow: 1 },
-  score: { minWidth: 62, alignItems: 'flex-end' },
+  score: { minWidth: 62, marginLeft: 'auto', alignItems: 'flex-end' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

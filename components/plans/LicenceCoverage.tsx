@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { LicenceCard } from '@/components/licences/LicenceCard';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
@@ -65,6 +66,14 @@ export function LicenceCoverage({ jurisdictionId, mode, dates }: LicenceCoverage
       {matches.map((licence) => (
         <LicenceCard key={licence.id} licence={licence} />
       ))}
+      {uncoveredDates.length > 0 && (
+        <Button
+          variant="quiet"
+          icon="plus"
+          label={t('licences.add')}
+          onPress={() => router.push({ pathname: '/licences/new', params: { jurisdictionId } })}
+        />
+      )}
     </Panel>
   );
 }

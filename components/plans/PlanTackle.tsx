@@ -11,6 +11,7 @@ import { formatLeader, formatLine, formatReel, formatRod } from '@/components/ri
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { FactRow } from '@/components/ui/FactRow';
+import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
@@ -23,6 +24,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { FishId } from '@/types/guideIds';
 import type { Plan } from '@/types/records';
 import type { Method } from '@/types/tackle';
+import { dotted } from '@/utils/dotted';
 
 interface PlanTackleProps {
   plan: Plan;
@@ -51,7 +53,8 @@ export function PlanTackle({ plan, speciesId, site }: PlanTackleProps) {
   }
 
   const { method, from, rod, reel, line, leader, rig, offerings } = setup;
-  const packingItems = buildShoppingList(guide, setup, t, format).flatMap(({ items }) => items);
+  const tackleItems = buildShoppingList(guide, setup, t, format).flatMap(({ items }) => items);
+  const packingItems = [...new Set(tackleItems.map((item) => dotted(item.name, item.detail)))];
   const isListed = packingItems.every((item) =>
     plan.checklist.some((entry) => entry.item === item),
   );
@@ -87,13 +90,16 @@ export function PlanTackle({ plan, speciesId, site }: PlanTackleProps) {
         tiles={offerings.map((entry) => ({ entry, detail: formatOfferingSize(entry, t, format) }))}
       />
       <PanelBody>
-        <Button
-          variant="outlined"
-          icon={isListed ? 'check' : 'clipboard-check-outline'}
-          label={t(isListed ? 'planning.tackle.listed' : 'planning.tackle.addToChecklist')}
-          disabled={isListed}
-          onPress={() => addItems(packingItems)}
-        />
+        {isListed ? (
+          <Notice icon="check">{t('planning.tackle.listed')}</Notice>
+        ) : (
+          <Button
+            variant="outlined"
+            icon="clipboard-check-outline"
+            label={t('planning.tackle.addToChecklist')}
+            onPress={() => addItems(packingItems)}
+          />
+        )}
       </PanelBody>
     </Panel>
   );

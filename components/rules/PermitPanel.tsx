@@ -1,30 +1,22 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Loading } from '@/components/ui/Loading';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
-import { useJurisdiction } from '@/hooks/useJurisdiction';
-import { useChosenSpot } from '@/hooks/useSpots';
-import { JURISDICTION_IDS, type JurisdictionId } from '@/types/jurisdiction';
+import { useDefaultJurisdiction } from '@/hooks/useDefaultJurisdiction';
+import type { JurisdictionId } from '@/types/jurisdiction';
 import type { Species } from '@/types/species';
 
 import { JurisdictionPanel } from './JurisdictionPanel';
 import { JurisdictionPicker } from './JurisdictionPicker';
 
-/**
- * Permits and usual closed seasons for `species`. It starts with the route's `jurisdictionId`
- * parameter, or else in the country of the chosen spot.
- */
+/** Permits and usual closed seasons for `species`, with a choice of country. */
 export function PermitPanel({ species }: { species: Species }) {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ jurisdictionId?: string }>();
-  const spotJurisdictionId = useJurisdiction(useChosenSpot());
-  const [selectedId, setSelectedId] = useState<JurisdictionId | null | undefined>(
-    JURISDICTION_IDS.find((id) => id === params.jurisdictionId),
-  );
-  const jurisdictionId = selectedId === undefined ? spotJurisdictionId : selectedId;
+  const defaultJurisdictionId = useDefaultJurisdiction();
+  const [selectedId, setSelectedId] = useState<JurisdictionId | null>();
+  const jurisdictionId = selectedId === undefined ? defaultJurisdictionId : selectedId;
   if (jurisdictionId === undefined) return <Loading />;
 
   const picker = <JurisdictionPicker look="tag" value={jurisdictionId} onChange={setSelectedId} />;

@@ -6,6 +6,8 @@ import { BandBars } from '@/components/forecast/BandMark';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { cautionsFor, type CautionCode } from '@/domain/bite/cautions';
+import type { Site } from '@/domain/bite/site';
 import type { BiteDay } from '@/domain/bite/timeline';
 import type { DayGroup } from '@/domain/planning/dayGroups';
 import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
@@ -17,30 +19,38 @@ import { dotted } from '@/utils/dotted';
 
 /** Seven columns cannot reflow. The almanac gives the same figures at any text size. */
 const MAX_FONT_SCALE = 1.4;
+const ROUGH_WEATHER_CODES: CautionCode[] = ['thunder', 'gale', 'high-waves'];
 
 interface CalendarGridProps {
+  site: Site;
   group: DayGroup;
-  today: LocalDate;
   onSelect: (date: LocalDate) => void;
 }
 
 /** The days of one group in their calendar weeks. Days without weather are hatched. */
-export function CalendarGrid({ group: { days, bestDays }, today, onSelect }: CalendarGridProps) {
+export function CalendarGrid({ site, group: { days, bestDays }, onSelect }: CalendarGridProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const { today } = site;
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   const weeks = listWeeks([...daysByDate.keys()], getDeviceCalendar().firstWeekday);
 
   function renderDay(day: BiteDay) {
     const { date, score, band, basis } = day;
     const isBest = bestDays.includes(day);
+    const caution =
+      basis === 'weather' &&
+      cautionsFor(site, null, day.start, day.end).find(({ code }) =>
+        ROUGH_WEATHER_CODES.includes(code),
+      );
     const dayOfMonth = Number(date.slice(8));
     const spokenLabel = dotted(
       format.date(date, 'long'),
       t('forecast.day.rating', { score, band: t(`forecast.band.${band}`) }),
       basis === 'seasonal' && t('forecast.group.seasonal'),
       isBest && t('forecast.sixWeeks.amongBest'),
+      caution && t(`forecast.caution.${caution.code}.name`),
     );
     return (
       <Tappable
@@ -63,7 +73,8 @@ export function CalendarGrid({ group: { days, bestDays }, today, onSelect }: Cal
         </Text>
         <View style={styles.marks}>
           <BandBars band={band} />
-          {isBest && <Icon name="star" size={14} tone="accent" />}
+          {caution && <Icon name="alert-outline" size={14} tone="fair" />}
+          {isBest && !caution && <Icon name="star" size={14} tone="accent" />}
         </View>
       </Tappable>
     );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Hatch } from '@/components/charts/Hatch';
 import { BandMark } from '@/components/forecast/BandMark';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/hooks/useTheme';
 import { BANDS } from '@/types/bite';
@@ -23,12 +24,18 @@ export function CalendarLegend() {
           {t('forecast.group.seasonal')}
         </Text>
       </View>
+      <View style={styles.entry}>
+        <Icon name="alert-outline" size={14} tone="fair" />
+        <Text variant="caption" tone="soft">
+          {t('forecast.sixWeeks.roughWeather')}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 6 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   swatch: {
     width: 24,

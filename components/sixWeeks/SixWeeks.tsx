@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SignInOffer } from '@/components/account/SignInOffer';
 import { openDayChart } from '@/components/forecast/openDayChart';
@@ -9,6 +10,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { scoreTimeline } from '@/domain/bite/timeline';
 import { groupDays, PLANNER_DAYS } from '@/domain/planning/dayGroups';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { LocalDate } from '@/types/measures';
 
 import { AlmanacTable } from './AlmanacTable';
@@ -22,6 +24,7 @@ const BEST_DAY_COUNT = 3;
 export function SixWeeks({ outlook }: { outlook: ScoredOutlook }) {
   const { t } = useTranslation();
   const { site, spot, target, forecast } = outlook;
+  const isNarrow = useIsNarrow();
   const { model } = outlook.own;
   const [view, setView] = useState<(typeof VIEWS)[number]>('calendar');
   const groups = useMemo(
@@ -45,12 +48,11 @@ export function SixWeeks({ outlook }: { outlook: ScoredOutlook }) {
       {groups.map((group) => (
         <Panel
           key={group.kind}
+          style={isNarrow && styles.widePanel}
           label={t(`forecast.group.${group.kind}`)}
           action={t('forecast.dayCount', { count: group.days.length })}
         >
-          {view === 'calendar' && (
-            <CalendarGrid group={group} today={site.today} onSelect={openDay} />
-          )}
+          {view === 'calendar' && <CalendarGrid site={site} group={group} onSelect={openDay} />}
           {view === 'calendar' && (
             <BestDays days={group.bestDays} today={site.today} onSelect={openDay} />
           )}
@@ -74,3 +76,6 @@ export function SixWeeks({ outlook }: { outlook: ScoredOutlook }) {
     </>
   );
 }
+
+// Seven 44 px columns need most of the gutter on a 320 px screen.
+const styles = StyleSheet.create({ widePanel: { marginHorizontal: -11 } });
