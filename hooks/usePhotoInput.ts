@@ -2,13 +2,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { preparePhoto } from '@/services/preparePhoto';
-import type { PhotoResult } from '@/types/photoAnalysis';
+import { preparePhoto } from '@/services/photo/preparePhoto';
+import type { CatchFormPatch } from '@/store/catchFormStore';
 import type { PickedPhoto } from '@/types/photos';
 
+import { fillCatchForm } from './useCatchFormPatch';
 import { useMediaUri } from './useMediaUri';
 import { usePhone } from './usePhone';
-import { useSendPhotoResult } from './usePhotoResult';
 import { useSharedFile } from './useSharedFile';
 
 export type PhotoInput = ReturnType<typeof usePhotoInput>;
@@ -19,7 +19,6 @@ export function usePhotoInput() {
   const { photoKey = null } = useLocalSearchParams<{ photoKey?: string }>();
   const storedUri = useMediaUri(photoKey);
   const sharedFile = useSharedFile();
-  const sendResult = useSendPhotoResult();
   const [source, setSource] = useState<PickedPhoto | 'route' | null>('route');
 
   const isFromRoute = source === 'route';
@@ -43,7 +42,7 @@ export function usePhotoInput() {
     isUnreadable: prepared.isError,
     pickPhoto: (photo: PickedPhoto) => setSource(photo),
     clearPhoto: () => setSource(null),
-    fillCatchForm: (values: Omit<PhotoResult, 'photo'>) =>
-      sendResult({ ...values, photo: newPhoto }),
+    sendToCatchForm: (patch: CatchFormPatch) =>
+      fillCatchForm({ ...patch, photo: newPhoto ?? undefined }),
   };
 }

@@ -5,7 +5,7 @@ import { GAP, GUTTER } from '@/constants/theme';
 
 interface CanvasControlsProps {
   /** Reserves room, so that the photo does not shift under the finger as the content changes. */
-  minHeight: number;
+  minHeight?: number;
   children: ReactNode;
 }
 

@@ -18,7 +18,7 @@ export function MeasureScreen() {
       <MeasureEditor
         key={input.photo.uri}
         photo={input.photo}
-        onConfirm={(lengthCm) => input.fillCatchForm({ lengthCm })}
+        onConfirm={(lengthCm) => input.sendToCatchForm({ lengthCm })}
         onChangePhoto={input.clearPhoto}
       />
     );

@@ -29,7 +29,6 @@ export function MeasurementFooter({ measurement, onConfirm }: MeasurementFooterP
       </View>
       <View style={styles.action}>
         <Button
-          icon="check"
           label={t('photo.measure.confirm')}
           disabled={!measurement.isWithinLimits}
           onPress={() => onConfirm(measurement.lengthCm)}

@@ -1,3 +1,4 @@
+import type { PixelRect } from '@/types/photoAnalysis';
 import type { PixelSize } from '@/types/photos';
 import { clamp, lerp } from '@/utils/maths';
 
@@ -32,4 +33,13 @@ export function findNearestIndex(
 /** Returns the distance from each point to the next. */
 export function getSegmentLengths(points: readonly Point[]): number[] {
   return points.slice(1).map((end, index) => getDistance(points[index] ?? end, end));
+}
+
+/** Returns the whole-pixel rectangle around `points`, cut to the photo. */
+export function getBoundingRect(points: readonly Point[], photo: PixelSize): PixelRect {
+  const inside = points.map((point) => clampPoint(point, photo));
+  const xs = inside.map(({ x }) => Math.round(x));
+  const ys = inside.map(({ y }) => Math.round(y));
+  const [originX, originY] = [Math.min(...xs), Math.min(...ys)];
+  return { originX, originY, width: Math.max(...xs) - originX, height: Math.max(...ys) - originY };
 }

@@ -1,3 +1,4 @@
+import type { PixelRect } from '@/types/photoAnalysis';
 import type { PixelSize } from '@/types/photos';
 import { clamp } from '@/utils/maths';
 
@@ -14,11 +15,23 @@ export interface Viewport {
 
 export const WHOLE_PHOTO: Viewport = { zoom: 1, center: { x: 0, y: 0 } };
 
+function getFitScale(content: PixelSize, view: PixelSize): number {
+  return Math.min(view.width / content.width, view.height / content.height);
+}
+
+/** Returns the viewport in which `rect` just fits the view. */
+export function fitViewport(rect: PixelRect, photo: PixelSize, view: PixelSize): Viewport {
+  return {
+    zoom: clamp(getFitScale(rect, view) / getFitScale(photo, view), 1, MAX_ZOOM),
+    center: { x: rect.originX + rect.width / 2, y: rect.originY + rect.height / 2 },
+  };
+}
+
 export type Projection = ReturnType<typeof createProjection>;
 
 /** Maps between photo pixels and view coordinates. The photo cannot be panned out of the view. */
 export function createProjection(viewport: Viewport, photo: PixelSize, view: PixelSize) {
-  const scale = viewport.zoom * Math.min(view.width / photo.width, view.height / photo.height);
+  const scale = viewport.zoom * getFitScale(photo, view);
   const clampAxis = (value: number, dimension: keyof PixelSize) => {
     const margin = Math.min(view[dimension] / scale, photo[dimension]) / 2;
     return clamp(value, margin, photo[dimension] - margin);
