@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { PhotoButtons } from '@/components/media/PhotoButtons';
 import { StoredPhoto } from '@/components/media/StoredPhoto';
+import { PhotoToolChips } from '@/components/photo/PhotoToolChips';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { CatchPhotoApi } from '@/hooks/useCatchPhoto';
 
@@ -16,12 +17,22 @@ interface PhotoSectionProps {
 /** A screen opened from here returns its result with `fillCatchForm`. */
 export function PhotoSection({ photoKey, photo }: PhotoSectionProps) {
   const { t } = useTranslation();
-  if (!photoKey) return <PhotoButtons onPick={photo.attachPhoto} />;
+  if (!photoKey) {
+    return (
+      <>
+        <PhotoButtons onPick={photo.attachPhoto} />
+        <ChipRow>
+          <PhotoToolChips photoKey={null} />
+        </ChipRow>
+      </>
+    );
+  }
   return (
     <>
       {photo.offer && <PhotoOffer metadata={photo.offer} onAccept={photo.acceptOffer} />}
       <StoredPhoto mediaKey={photoKey} alt={t('logbook.photo.alt')} style={styles.photo} />
       <ChipRow>
+        <PhotoToolChips photoKey={photoKey} />
         <Chip icon="delete-outline" label={t('logbook.photo.remove')} onPress={photo.removePhoto} />
       </ChipRow>
     </>
