@@ -73,6 +73,6 @@ const useStyles = themedStyles((palette) => ({
   },
   firstRank: { backgroundColor: palette.accent },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 120, alignItems: 'flex-start', gap: 2 },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 134, alignItems: 'flex-start', gap: 2 },
   result: { minWidth: 52, alignItems: 'flex-end' },
 }));

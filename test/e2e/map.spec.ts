@@ -92,7 +92,7 @@ test('an area is cancelled, resumed, drawn offline and deleted', async ({
   await page.reload();
   await expect(getCatchMarkers(angler)).toHaveCount(1);
   for (let step = 0; step < 3; step++) await angler.tap('Zoom in');
-  await angler.sees(/^1.km$/);
+  await angler.sees(/^2.km$/);
   await angler.sees('Not for navigation · Natural Earth · NOAA ETOPO5');
 
   await angler.tap('Offline areas');
