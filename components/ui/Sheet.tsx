@@ -55,7 +55,7 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetProp
       />
       <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" size={22} label={t('common.close')} onPress={onClose} />
@@ -64,7 +64,11 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetProp
           {tall ? (
             content
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+            >
               {content}
             </ScrollView>
           )}
@@ -95,5 +99,6 @@ const useStyles = themedStyles((palette) => ({
     padding: 8,
     paddingLeft: GUTTER,
   },
+  title: { flex: 1 },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));
