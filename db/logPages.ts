@@ -13,7 +13,7 @@ import { listRecords, queryLive } from './readRecords';
 import { IS_STARTED, listTrips } from './trips';
 
 /** A page holds at least this many records, and always ends with a complete day. */
-const PAGE_SIZE = 30;
+const PAGE_SIZES = { catches: 30, trips: 12 };
 
 export interface LogPage<Item> {
   /** Newest first. */
@@ -64,7 +64,13 @@ async function planPage(
   if (query.spotId) clauses.push(Q.where('spot_id', query.spotId));
   if (beforeDate) clauses.push(Q.where('local_date', Q.lt(beforeDate)));
 
-  const [lastRow] = await queryLive(db, kind, ...clauses, Q.skip(PAGE_SIZE - 1), Q.take(1)).fetch();
+  const [lastRow] = await queryLive(
+    db,
+    kind,
+    ...clauses,
+    Q.skip(PAGE_SIZES[kind] - 1),
+    Q.take(1),
+  ).fetch();
   const nextCursor = lastRow ? String(lastRow._getRaw('local_date')) : null;
   if (nextCursor) clauses.push(Q.where('local_date', Q.gte(nextCursor)));
   return { clauses, nextCursor };

@@ -14,6 +14,8 @@ import { getDeviceCalendar } from './getDeviceCalendar';
 import { useFormat } from './useFormat';
 import { useSpots } from './useSpots';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Formats the parts of catches and trips that several screens show. */
 export function useLogFormat() {
   const { t } = useTranslation();
@@ -37,7 +39,7 @@ export function useLogFormat() {
     formatSize: ({ lengthCm, weightKg }: CatchFields) =>
       dotted(
         lengthCm !== null && format.measure('lengthCm', lengthCm),
-        weightKg !== null && format.measure('fishKg', weightKg),
+        weightKg !== null && format.measure('fishKg', weightKg).replace(' ', NO_BREAK_SPACE),
       ),
     formatPlace: ({ spotId, position }: CatchPlace) =>
       getSpotName(spotId) ?? (position ? writeCoordinates(position) : t('logbook.place.none')),

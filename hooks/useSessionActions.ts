@@ -51,6 +51,7 @@ export function useEndSession(onEnded: () => void) {
     async (phone, trip: Trip, fields: Pick<TripFields, 'end' | 'luresFished' | 'notes'>) => {
       await endSession(phone, trip, fields);
       phone.haptics.play('saved').catch(phone.crashes.record);
+      showToast(null);
       onEnded();
     },
   );

@@ -1,19 +1,25 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { LurePicker } from '@/components/lures/LurePicker';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FieldRow } from '@/components/ui/FieldButton';
 import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
 import { SelectField } from '@/components/ui/SelectField';
+import { Text } from '@/components/ui/Text';
 import { RETRIEVES } from '@/data/guide/retrieves';
 import type { CatchContext } from '@/domain/log/catchDraft';
+import { isDuringTrip } from '@/domain/log/tripRules';
 import { toWallTime } from '@/domain/log/wallTime';
 import type { CatchFormApi } from '@/hooks/useCatchForm';
 import type { CatchPhotoApi } from '@/hooks/useCatchPhoto';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { useTrip } from '@/hooks/useTrip';
 import { RETRIEVE_IDS } from '@/types/guideIds';
+import type { Instant } from '@/types/measures';
 
 import { ConditionPills } from './ConditionPills';
 import { PhotoSection } from './PhotoSection';
@@ -23,14 +29,22 @@ import { WallTimeFields } from './WallTimeFields';
 
 const FATES = ['released', 'kept'] as const;
 
+function OutsideTripNotice({ tripId, caughtAt }: { tripId: string; caughtAt: Instant }) {
+  const { t } = useTranslation();
+  const trip = useTrip(tripId)?.trip;
+  if (!trip || isDuringTrip(trip, caughtAt)) return null;
+  return <Notice>{t('logbook.form.outsideTrip')}</Notice>;
+}
+
 interface CatchFieldsProps {
   control: CatchFormApi['control'];
   context: CatchContext;
   photo: CatchPhotoApi;
+  tripId: string | null;
   isNew: boolean;
 }
 
-export function CatchFields({ control, context, photo, isNew }: CatchFieldsProps) {
+export function CatchFields({ control, context, photo, tripId, isNew }: CatchFieldsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -81,7 +95,12 @@ export function CatchFields({ control, context, photo, isNew }: CatchFieldsProps
         ))}
       </ChipRow>
       <LurePicker value={lure.value} onChange={lure.onChange} />
-      <PhotoSection photoKey={photoKey} photo={photo} />
+      <View style={styles.photo}>
+        <Text variant="label" tone="soft">
+          {t('logbook.field.photo')}
+        </Text>
+        <PhotoSection photoKey={photoKey} photo={photo} />
+      </View>
       <PlaceField value={{ spotId, position }} onChange={place.onChange} />
       <WallTimeFields
         dateLabel={t('logbook.field.date')}
@@ -90,6 +109,7 @@ export function CatchFields({ control, context, photo, isNew }: CatchFieldsProps
         error={isInFuture ? t('logbook.form.futureTime') : undefined}
         onChange={wallTime.onChange}
       />
+      {tripId && wallTime.value && <OutsideTripNotice tripId={tripId} caughtAt={caughtAt} />}
       {capturesConditions && (
         <ConditionPills context={context} speciesId={species.value.speciesId} />
       )}
@@ -119,3 +139,5 @@ export function CatchFields({ control, context, photo, isNew }: CatchFieldsProps
     </>
   );
 }
+
+const styles = StyleSheet.create({ photo: { gap: 8 } });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
 import { hasPlace } from '@/domain/log/catchPlace';
 import { useAction } from '@/hooks/useAction';
@@ -11,7 +12,9 @@ import { useCatchForm, type CatchFormOptions } from '@/hooks/useCatchForm';
 import { useCatchFormPatch } from '@/hooks/useCatchFormPatch';
 import { useCatchPhoto } from '@/hooks/useCatchPhoto';
 import { useFormat } from '@/hooks/useFormat';
+import { useLogFormat } from '@/hooks/useLogFormat';
 import type { PickedPhoto } from '@/types/photos';
+import { dotted } from '@/utils/dotted';
 
 import { CatchFields } from './CatchFields';
 import { SaveFeedback } from './SaveFeedback';
@@ -24,6 +27,7 @@ interface CatchFormProps extends CatchFormOptions {
 export function CatchForm({ onRestart, ...options }: CatchFormProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { formatPlace } = useLogFormat();
   const { saved, isLive } = options;
   const { form, context, result, isSaving, submitForm, discardDraft } = useCatchForm(options);
   const photo = useCatchPhoto(form, context, isLive);
@@ -37,6 +41,12 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
     if (picked) void attachPhoto.run(picked);
   });
 
+  // The place field is below the fold on a small phone, and a two-tap save never scrolls to it.
+  const subtitle = (
+    <Text variant="small" tone="soft" numberOfLines={1}>
+      {dotted(formatPlace(context), format.time(context.caughtAt, context.timeZone))}
+    </Text>
+  );
   const footer = (
     <>
       {!hasPlace(context) && <Notice kind="caution">{t('logbook.place.warning')}</Notice>}
@@ -50,7 +60,11 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
   );
 
   return (
-    <Screen title={t(saved ? 'logbook.form.editTitle' : 'common.logCatch')} footer={footer}>
+    <Screen
+      title={t(saved ? 'logbook.form.editTitle' : 'common.logCatch')}
+      subtitle={subtitle}
+      footer={footer}
+    >
       <View style={styles.fields}>
         {onRestart && (
           <Notice
@@ -63,7 +77,13 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
             {t('logbook.form.restored')}
           </Notice>
         )}
-        <CatchFields control={form.control} context={context} photo={photo} isNew={!saved} />
+        <CatchFields
+          control={form.control}
+          context={context}
+          photo={photo}
+          tripId={options.draft.tripId}
+          isNew={!saved}
+        />
       </View>
       <UnsavedGuard
         when={(form.formState.isDirty || onRestart !== undefined) && !result}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PinPicker } from '@/components/map/PinPicker';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { parseCoordinates, writeCoordinates } from '@/domain/spots/parseCoordinates';
@@ -25,6 +26,7 @@ export function PinEntry({ initialPosition, onConfirm }: PinEntryProps) {
 
   return (
     <>
+      <PinPicker position={position} onChange={(pin) => setText(writeCoordinates(pin))} />
       <TextField
         label={t('spotForm.coordinates')}
         hint={t('spotForm.coordinatesHint')}

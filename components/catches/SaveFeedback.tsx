@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CupMoment } from '@/components/awards/CupMoment';
@@ -18,8 +18,10 @@ export function SaveFeedback({ result: { award }, lure }: SaveFeedbackProps) {
   const { t } = useTranslation();
   const addToBox = useAddToBox();
   const tier = award?.tier;
+  const [isDismissed, setDismissed] = useState(false);
+  const isCupShown = tier && !isDismissed;
 
-  function closeForm() {
+  const closeForm = useEffectEvent(() => {
     const isTypedLure = lure !== null && lure.name !== null && lure.boxId === null;
     showToast({
       message: t(award ? 'logbook.savedPersonalBest' : 'logbook.saved'),
@@ -28,12 +30,13 @@ export function SaveFeedback({ result: { award }, lure }: SaveFeedbackProps) {
         : undefined,
     });
     goBack();
-  }
+  });
 
-  const onSavedWithoutCup = useEffectEvent(closeForm);
   useEffect(() => {
-    if (!tier) onSavedWithoutCup();
-  }, [tier]);
+    if (!isCupShown) closeForm();
+  }, [isCupShown]);
 
-  return tier ? <CupMoment best={award.best} tier={tier} onClose={closeForm} /> : null;
+  return isCupShown ? (
+    <CupMoment best={award.best} tier={tier} onClose={() => setDismissed(true)} />
+  ) : null;
 }

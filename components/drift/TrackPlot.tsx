@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '@/constants/theme';
 import { locateCatchesOnTrack, splitTrack } from '@/domain/drift/measureTrack';
-import { createTrackProjection } from '@/domain/drift/projectTrack';
+import { createTrackProjection, separateMarkers } from '@/domain/drift/projectTrack';
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/hooks/useTheme';
 import { useWidth } from '@/hooks/useWidth';
@@ -14,6 +14,7 @@ import type { Catch, TrackPoint } from '@/types/records';
 const HEIGHT = 220;
 const PADDING = 36;
 const GRID_STEP = 55;
+const MARKER_RADIUS = 11;
 /** More points than this add no visible detail. */
 const MAX_DRAWN_POINTS = 800;
 
@@ -35,6 +36,10 @@ export function TrackPlot({ track, catches }: TrackPlotProps) {
   );
   const segments = splitTrack(track);
   const locatedCatches = locateCatchesOnTrack(track, catches);
+  const markerCentres = separateMarkers(
+    locatedCatches.map(({ point }) => projectPosition(point)),
+    2 * MARKER_RADIUS,
+  );
   const stride = Math.ceil(track.length / MAX_DRAWN_POINTS);
   const labelProps = { fontFamily: FONTS.semibold, fontSize: 12, fill: palette.soft };
   const gridPath = Array.from({ length: Math.ceil(width / GRID_STEP) }, (_, index) => {
@@ -90,9 +95,14 @@ export function TrackPlot({ track, catches }: TrackPlotProps) {
           <Path d={gridPath} stroke={palette.hairline} strokeWidth={0.5} />
           <G transform={`translate(${width / 2},${HEIGHT / 2})`}>
             {segments.map(renderSegment)}
-            {locatedCatches.map(({ record, point }, index) => (
-              <G key={record.id} transform={`translate(${projectPosition(point)})`}>
-                <Circle r={11} fill={palette.text} stroke={palette.page} strokeWidth={2} />
+            {markerCentres.map((centre, index) => (
+              <G key={index} transform={`translate(${centre})`}>
+                <Circle
+                  r={MARKER_RADIUS}
+                  fill={palette.text}
+                  stroke={palette.page}
+                  strokeWidth={2}
+                />
                 <SvgText {...labelProps} y={4.3} textAnchor="middle" fill={palette.page}>
                   {index + 1}
                 </SvgText>

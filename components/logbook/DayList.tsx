@@ -20,7 +20,8 @@ interface DayListProps<Item> {
   log: PagedLog<Item>;
   header: ReactNode;
   emptyState: ReactElement;
-  countFish: (item: Item) => number;
+  /** If given, each day's heading shows its total. */
+  countFish?: (item: Item) => number;
   renderRow: (item: Item) => ReactElement;
 }
 
@@ -37,7 +38,7 @@ export function DayList<Item extends { id: string }>({
   const format = useFormat();
   const today = useDeviceDate();
   const entries = log.days?.flatMap(({ date, items }): ListEntry<Item>[] => [
-    { type: 'heading', date, fishCount: sum(items.map(countFish)) },
+    { type: 'heading', date, fishCount: countFish ? sum(items.map(countFish)) : 0 },
     ...items.map((item, index) => ({
       type: 'row' as const,
       item,

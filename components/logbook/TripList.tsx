@@ -84,7 +84,7 @@ export function TripList() {
       log={log}
       header={header}
       emptyState={emptyState}
-      countFish={(trip) => trip.fishCount}
+
       renderRow={(trip) => <TripRow trip={trip} />}
     />
   );

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CatchThumb } from '@/components/catches/CatchThumb';
 import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { TripWithSummary } from '@/hooks/useLogbook';
 import { useLogFormat } from '@/hooks/useLogFormat';
-import { dotted } from '@/utils/dotted';
 
 import { LogRow } from './LogRow';
 import { openTrip } from './navigation';
@@ -30,7 +30,8 @@ export function TripRow({ trip }: { trip: TripWithSummary }) {
       thumbnail={<CatchThumb speciesId={trip.targetSpeciesId} />}
       title={getSpotName(trip.spotId) ?? t('logbook.place.none')}
       result={<TripResult trip={trip} />}
-      detail={dotted(formatTripTimes(trip), longest)}
+      detail={formatTripTimes(trip)}
+      badge={longest && <Text variant="small">{longest}</Text>}
       onPress={() => openTrip(trip)}
     />
   );

@@ -33,8 +33,14 @@ export function EndSessionSheet({ session, notes, onNotesChange, onClose }: EndS
   const { trip, catches, isForgotten } = session;
   const now = useNow();
   const box = useTackleBox() ?? [];
-  const endSession = useEndSession(() => replaceWithTrip(trip.id));
-  const deleteTrip = useDeleteTrip(goBack);
+  const endSession = useEndSession(() => {
+    onClose();
+    replaceWithTrip(trip.id);
+  });
+  const deleteTrip = useDeleteTrip(() => {
+    onClose();
+    goBack();
+  });
   // `null` ends the session at the moment of saving.
   const [end, setEnd] = useState(isForgotten ? getLastActivity(trip, catches) : null);
   const [lures, setLures] = useState<LureUse[] | null>(catches.flatMap(({ lure }) => lure ?? []));

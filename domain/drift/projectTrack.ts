@@ -4,6 +4,11 @@ const METRES_PER_DEGREE = 111_320;
 /** A shorter track is not enlarged further, so that receiver noise stays small. */
 const MIN_EXTENT_M = 60;
 
+/** A marker that still overlaps after this many shifts stays at its true point. */
+const MAX_MARKER_SHIFTS = 3;
+
+type PlotPoint = [x: number, y: number];
+
 /** Returns a north-up projection that fits `positions` into a box centred on the origin. */
 export function createTrackProjection(
   positions: readonly Position[],
@@ -28,9 +33,25 @@ export function createTrackProjection(
   const metresPerPixel = Math.max(east.extentM / widthPx, south.extentM / heightPx);
   return {
     metresPerPixel,
-    projectPosition: (position: Position): [x: number, y: number] => [
+    projectPosition: (position: Position): PlotPoint => [
       (getEastM(position) - east.centreM) / metresPerPixel,
       (getSouthM(position) - south.centreM) / metresPerPixel,
     ],
   };
+}
+
+/** Shifts each marker vertically, towards the origin, until it is `spacingPx` from those before it. */
+export function separateMarkers(points: readonly PlotPoint[], spacingPx: number): PlotPoint[] {
+  const centres: PlotPoint[] = [];
+  const isFree = ([x, y]: PlotPoint) =>
+    centres.every((centre) => Math.round(Math.hypot(x - centre[0], y - centre[1])) >= spacingPx);
+  for (const [x, y] of points) {
+    const stepPx = y > 0 ? -spacingPx : spacingPx;
+    const candidates = Array.from({ length: MAX_MARKER_SHIFTS + 1 }, (_, index): PlotPoint => [
+      x,
+      y + index * stepPx,
+    ]);
+    centres.push(candidates.find(isFree) ?? [x, y]);
+  }
+  return centres;
 }

@@ -31,12 +31,13 @@ interface Batch {
 export interface BackfillOptions {
   /** Awaited before each request. */
   waitForNextRequest(): Promise<void>;
-  /** When each attempted version of a record may be retried. Reuse it between passes. */
-  retryTimes: Map<string, Instant>;
+  /** Earlier attempts by record id. Reuse it between passes. */
+  attempts: Map<string, { updatedAt: Instant; retryAt: Instant }>;
   signal?: AbortSignal;
 }
 
-const getVersionKey = ({ id, updatedAt }: Catch | Trip) => `${id} ${updatedAt}`;
+/** The smallest newer stamp, so that any edit or delete by the user, on any phone, wins over a backfill. */
+const getBackfillStamp = (record: Catch | Trip) => record.updatedAt + 1;
 
 /** Records without a spot share a batch within a tenth of a degree, the weather model's grid. */
 function groupByPlace(date: LocalDate, records: (Catch | Trip)[], spots: Spot[]): Batch[] {
@@ -72,8 +73,7 @@ function createChange(
   );
   if (JSON.stringify(conditions) === JSON.stringify(record.conditions)) return null;
 
-  // The smallest newer stamp, so that any edit or delete by the user, on any phone, wins over this one.
-  const version = { updatedAt: record.updatedAt + 1, editId };
+  const version = { updatedAt: getBackfillStamp(record), editId };
   return isCatch
     ? { kind: 'catches', id: record.id, put: { ...record, conditions }, version }
     : { kind: 'trips', id: record.id, put: { ...record, conditions }, version };
@@ -104,11 +104,14 @@ async function fillBatch(
 /** Fetches missing weather for catches and ended trips, newest day first, with one request per place and day. */
 export async function backfillConditions(
   phone: SignedInPhone,
-  { waitForNextRequest, retryTimes, signal }: BackfillOptions,
+  { waitForNextRequest, attempts, signal }: BackfillOptions,
 ): Promise<void> {
   const { db, clock } = phone;
-  const isDue = (record: Catch | Trip) =>
-    clock.now() >= (retryTimes.get(getVersionKey(record)) ?? 0);
+  function isDue(record: Catch | Trip): boolean {
+    const attempt = attempts.get(record.id);
+    return !attempt || record.updatedAt > attempt.updatedAt || clock.now() >= attempt.retryAt;
+  }
+
   let failedBatchCount = 0;
   // A local date can be one day ahead of UTC.
   let day = await readDayWithoutWeather(db, addDays(localDateOf(clock.now(), 'UTC'), 2));
@@ -120,7 +123,9 @@ export async function backfillConditions(
       const hasWeather = await fillBatch(phone, batch, signal);
       if (!hasWeather) failedBatchCount += 1;
       const retryAt = clock.now() + (hasWeather ? RETRY_AFTER_GAP_MS : RETRY_AFTER_FAILURE_MS);
-      for (const { record } of batch.entries) retryTimes.set(getVersionKey(record), retryAt);
+      for (const { record } of batch.entries) {
+        attempts.set(record.id, { updatedAt: getBackfillStamp(record), retryAt });
+      }
     }
     day = await readDayWithoutWeather(db, day.date);
   }

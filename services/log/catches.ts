@@ -101,7 +101,9 @@ export async function editCatch(
   if ('caughtAt' in edit) {
     derivedFields.tripId = (await findTripForCatch(db, edited.caughtAt, saved.tripId))?.id ?? null;
   }
-  if ('caughtAt' in edit || 'spotId' in edit || 'position' in edit) {
+  // The conditions of a catch at a spot are the spot's, wherever its pin is.
+  const hasNewPlace = 'spotId' in edit || ('position' in edit && !edited.spotId);
+  if ('caughtAt' in edit || hasNewPlace) {
     derivedFields.conditions = await captureConditions(db, edited, edited.caughtAt);
   }
   await writeRecords(db, [{ kind: 'catches', id: saved.id, edit: { ...edit, ...derivedFields } }]);

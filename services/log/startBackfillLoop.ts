@@ -13,7 +13,7 @@ export function startBackfillLoop(phone: SignedInPhone): () => void {
   const controller = new AbortController();
   const options: BackfillOptions = {
     waitForNextRequest: () => new Promise((resolve) => setTimeout(resolve, REQUEST_INTERVAL_MS)),
-    retryTimes: new Map(),
+    attempts: new Map(),
     signal: controller.signal,
   };
   const loop = startRetryLoop({
