@@ -10,13 +10,9 @@ import { listRecords } from './readRecords';
 export type PersonalBest = Catch & { speciesId: FishId; lengthCm: number };
 
 /** Returns the catches of the given trips, newest first. */
-export function listTripCatches(db: Db, tripIds: string[]): Promise<Catch[]> {
-  return listRecords(
-    db,
-    'catches',
-    Q.where('trip_id', Q.oneOf(tripIds)),
-    Q.sortBy('caught_at', Q.desc),
-  );
+export async function listTripCatches(db: Db, tripIds: string[]): Promise<Catch[]> {
+  const catches = await listRecords(db, 'catches', Q.where('trip_id', Q.oneOf(tripIds)));
+  return catches.sort((a, b) => b.caughtAt - a.caughtAt);
 }
 
 /** Returns the catches within `times` that belong to no trip. */

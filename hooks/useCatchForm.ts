@@ -34,6 +34,8 @@ export interface CatchFormOptions {
   saved?: Catch;
   /** Whether the catch is being logged as it happens, so that the phone's position applies. */
   isLive: boolean;
+  /** Whether `draft` was read from storage. */
+  isRestored?: boolean;
 }
 
 function useCatchSchema() {
@@ -64,7 +66,7 @@ function useCatchSchema() {
 
 type ParsedValues = z.output<ReturnType<typeof useCatchSchema>>;
 
-export function useCatchForm({ draft, saved, isLive }: CatchFormOptions) {
+export function useCatchForm({ draft, saved, isLive, isRestored }: CatchFormOptions) {
   const { t } = useTranslation();
   const { db, crashes } = usePhone();
   const spots = useSpots() ?? [];
@@ -89,12 +91,16 @@ export function useCatchForm({ draft, saved, isLive }: CatchFormOptions) {
     if (!isDraftPersisted) return undefined;
     return subscribe({
       formState: { values: true },
-      callback: ({ values, name }) => {
-        if (name)
-          saveCatchDraft(db, { ...draft, defaultContext: defaults, values }).catch(crashes.record);
+      callback: ({ values }) => {
+        // An unchanged form closes without a question, so it must leave no draft behind.
+        const hasInput = isRestored || keysOf(pickChanged(draft.values, values)).length > 0;
+        const pendingWrite = hasInput
+          ? saveCatchDraft(db, { ...draft, defaultContext: defaults, values })
+          : deleteCatchDraft(db);
+        pendingWrite.catch(crashes.record);
       },
     });
-  }, [isDraftPersisted, subscribe, db, crashes, draft, defaults]);
+  }, [isDraftPersisted, isRestored, subscribe, db, crashes, draft, defaults]);
 
   /** An untouched measure is left out, because its text is a rounded form of the stored value. */
   function pickEditedFields(original: Catch, fields: CatchEdit): CatchEdit {

@@ -19,13 +19,5 @@ export default function NewCatchRoute() {
   });
   if (!loaded) return <LoadingScreen title={t('common.logCatch')} />;
 
-  const { draft, isRestored, isLive } = loaded;
-  return (
-    <CatchForm
-      key={draft.catchId}
-      draft={draft}
-      isLive={isLive}
-      onRestart={isRestored ? () => reloadDraft() : undefined}
-    />
-  );
+  return <CatchForm key={loaded.draft.catchId} {...loaded} onRestart={() => reloadDraft()} />;
 }

@@ -20,7 +20,7 @@ import { CatchFields } from './CatchFields';
 import { SaveFeedback } from './SaveFeedback';
 
 interface CatchFormProps extends CatchFormOptions {
-  /** Set for a restored draft. Called after the user has discarded it. */
+  /** Called after the user has discarded a restored draft. */
   onRestart?: () => unknown;
 }
 
@@ -28,7 +28,7 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { formatPlace } = useLogFormat();
-  const { saved, isLive } = options;
+  const { saved, isLive, isRestored = false } = options;
   const { form, context, result, isSaving, submitForm, discardDraft } = useCatchForm(options);
   const photo = useCatchPhoto(form, context, isLive);
   const attachPhoto = useAction((_phone, picked: PickedPhoto) => photo.attachPhoto(picked));
@@ -66,7 +66,7 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
       footer={footer}
     >
       <View style={styles.fields}>
-        {onRestart && (
+        {isRestored && (
           <Notice
             icon="restore"
             action={{
@@ -86,7 +86,7 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
         />
       </View>
       <UnsavedGuard
-        when={(form.formState.isDirty || onRestart !== undefined) && !result}
+        when={(form.formState.isDirty || isRestored) && !result}
         onDiscard={discardDraft}
       />
       {result && <SaveFeedback result={result} lure={form.getValues('lure')} />}

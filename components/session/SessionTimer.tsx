@@ -10,7 +10,13 @@ export function SessionTimer({ start }: { start: Instant }) {
   const elapsedMs = Math.max(0, useNow(SECOND_MS) - start);
   const minutesAndSeconds = new Date(elapsedMs).toISOString().slice(14, 19);
   return (
-    <Text variant="display" role="timer" aria-label={format.duration(elapsedMs)}>
+    <Text
+      variant="display"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      role="timer"
+      aria-label={format.duration(elapsedMs)}
+    >
       {`${Math.floor(elapsedMs / HOUR_MS)}:${minutesAndSeconds}`}
     </Text>
   );

@@ -31,7 +31,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         style={styles.slot}
       >
         <Icon name={ICONS[name][isOpen ? 1 : 0]} size={24} tone={tone} />
-        <Text variant="captionStrong" tone={tone} align="center">
+        <Text
+          variant="captionStrong"
+          tone={tone}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {t(`common.tabs.${name}`)}
         </Text>
       </Tappable>

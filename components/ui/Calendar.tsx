@@ -104,7 +104,15 @@ export function Calendar({ value, today, minDate, maxDate, onChange }: CalendarP
       </View>
       <View aria-hidden style={styles.row}>
         {days.slice(0, 7).map((day) => (
-          <Text key={day} variant="caption" tone="soft" align="center" style={styles.weekday}>
+          <Text
+            key={day}
+            variant="caption"
+            tone="soft"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.weekday}
+          >
             {format.date(day, 'weekday')}
           </Text>
         ))}

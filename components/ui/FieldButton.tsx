@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/constants/iconPaths';
 import { GAP, RADIUS } from '@/constants/theme';
@@ -8,6 +8,8 @@ import { themedStyles } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+const MIN_COLUMN_WIDTH = 135;
 
 interface FieldButtonProps {
   label: string;
@@ -64,12 +66,16 @@ export function FieldButton({
   );
 }
 
-/** Lays out form fields side by side, and wraps them on a narrow screen. */
+/** Lays out form fields side by side, and wraps them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      {Children.map(children, (field) => field && <View style={styles.column}>{field}</View>)}
+      {Children.map(
+        children,
+        (field) => field && <View style={[styles.column, { flexBasis }]}>{field}</View>,
+      )}
     </View>
   );
 }
@@ -92,5 +98,5 @@ const useStyles = themedStyles((palette) => ({
   invalid: { borderColor: palette.error },
   value: { flex: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 135 },
+  column: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -60,6 +60,8 @@ export function OptionGrid<Value>({
           variant={option.isDisabled ? 'body' : 'strong'}
           tone={isSelected ? 'onAccent' : 'text'}
           align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {option.label}
         </Text>

@@ -102,6 +102,27 @@ test('restores a half-filled form after a restart, until it is saved', async ({ 
   await expect(angler.role('textbox', 'Weight')).toHaveValue('');
 });
 
+test('leaves no draft after its input is erased', async ({ angler }) => {
+  await angler.open('/log');
+  await angler.tap('Log catch');
+  await angler.type('Length', '50');
+  await angler.type('Length', '');
+  await angler.tap('Back');
+  await angler.tap('Log catch');
+  await angler.sees('Snout to tail tip');
+  await expect(angler.text('Discard it and start again')).toBeHidden();
+});
+
+test('leaves no draft after it is discarded', async ({ angler }) => {
+  await angler.open('/log');
+  await angler.tap('Log catch');
+  await angler.type('Length', '50');
+  await angler.tap('Back');
+  await angler.tap('Discard');
+  await angler.tap('Log catch');
+  await expect(angler.role('textbox', 'Length')).toHaveValue('');
+});
+
 test('refuses an impossible length, and keeps what was typed', async ({ angler }) => {
   await angler.open('/log');
   await angler.tap('Log catch');
