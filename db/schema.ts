@@ -75,7 +75,8 @@ const LOOKUP_COLUMNS: { [Kind in RecordKind]: LookupColumn<RecordFields[Kind]>[]
 const COMPOSITE_INDEXES: Record<string, string[]> = {
   trips: ['local_date, start', 'needs_weather, local_date, start'],
   catches: [
-    'local_date, caught_at',
+    // The trailing columns let a search reject a row without reading it.
+    'local_date, caught_at, search_text, species_id, spot_id, stock_lure_id',
     'trip_id, caught_at',
     'spot_id, local_date, caught_at',
     'species_id, local_date, caught_at',
