@@ -35,6 +35,18 @@ export const CREDITS = [
     licence: null,
     url: 'https://www.ncei.noaa.gov/products/etopo-global-relief-model',
   },
+  {
+    id: 'photoModel',
+    name: 'MobileNetV2',
+    licence: 'Apache 2.0',
+    url: 'https://github.com/google-coral/test_data',
+  },
+  {
+    id: 'modelPhotos',
+    name: 'A Large-Scale Fish Dataset',
+    licence: 'CC BY, MIT, Apache 2.0',
+    url: 'https://github.com/DiclehanOguzhan/A-Large-Scale-Fish-Dataset',
+  },
   { id: 'typeface', name: 'Inter', licence: 'SIL OFL 1.1', url: 'https://github.com/rsms/inter' },
   {
     id: 'icons',
