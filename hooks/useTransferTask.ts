@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Phone } from '@/services/phone';
+import { roundTo } from '@/utils/maths';
 import { createProgressReporter, yieldToEventLoop, type ReportProgress } from '@/utils/progress';
 
 import { useAction } from './useAction';
@@ -27,7 +28,11 @@ export function useTransferTask() {
     const controller = new AbortController();
     const cancel = CANCELLABLE_KINDS.includes(kind) ? () => controller.abort() : undefined;
     cancelRef.current = cancel;
-    const showProgress = (share: number) => setProgress({ kind, share, cancel });
+    function showProgress(exactShare: number) {
+      // Whole percents limit a task to a hundred renders.
+      const share = roundTo(exactShare, 2);
+      setProgress((shown) => (shown?.share === share ? shown : { kind, share, cancel }));
+    }
     // Most updates finish within a frame, and a progress bar for them would only flicker.
     if (kind !== 'updating') {
       showProgress(0);

@@ -1,6 +1,6 @@
 import {
-  deleteImportEntry,
   getUndoBatchKey,
+  importsTable,
   listCatchIdsInTrips,
   listUsedSpotIds,
   undoBatchesTable,
@@ -42,10 +42,9 @@ export async function undoImport(
 ): Promise<void> {
   for (let batchIndex = entry.batchCount - 1; batchIndex >= 0; batchIndex--) {
     await reportProgress(1 - (batchIndex + 1) / entry.batchCount);
-    await revertBatch(
-      db,
-      (await undoBatchesTable.read(db, getUndoBatchKey(entry.id, batchIndex))) ?? [],
-    );
+    const batchKey = getUndoBatchKey(entry.id, batchIndex);
+    await revertBatch(db, (await undoBatchesTable.read(db, batchKey)) ?? []);
+    await undoBatchesTable.remove(db, batchKey);
   }
-  await deleteImportEntry(db, entry);
+  await importsTable.remove(db, entry.id);
 }

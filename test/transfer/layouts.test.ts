@@ -24,6 +24,8 @@ describe('CSV', () => {
       'a separator hint': ['sep=;', HEADER, ROW],
       'empty rows': [HEADER, ';;;', '  ', ROW, ';;;'],
       'a total row': [HEADER, ROW, 'Summa 2025;;;92,5'],
+      'a dividing line': [HEADER, ROW, '=====;=====;;'],
+      'run-together capitals': ['CATCHDATE;TIMECAUGHT;SPECIESNAME;LENGTHCM', ROW],
       'a repeated header': [HEADER, HEADER, ROW],
       'a row of units': ['Date;Time;Species;Length', ';;;cm', ROW],
       'a space after each comma': [
@@ -199,6 +201,17 @@ describe('XLSX', () => {
       }),
     );
     expect(problems).toMatchObject([{ code: 'no-table', sheetName: 'Totals' }]);
+  });
+
+  it('makes no blank trips of a dated sheet that has no species column', async () => {
+    const workbook = encodeWorkbook({
+      Log: [header, row],
+      Costs: [
+        ['Date', 'Item'],
+        [row[0], 'Reel'],
+      ],
+    });
+    expect((await previewContent(workbook)).trips).toEqual([]);
   });
 
   it('uses only the fraction of a time cell that exceeds a day', async () => {

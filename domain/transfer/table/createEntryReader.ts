@@ -36,7 +36,7 @@ export function readSpotEntry(row: RowReader): SpotEntry | RowProblemCode {
   return { type: 'spot', recordId: row.recordId, name: row.getText('spot'), position, water };
 }
 
-/** The first place named is the spot. Any other, such as the lake it lies in, is a detail. */
+/** The first place named is the spot. Any other, such as a peg on it, is a detail. */
 function readPlace(row: RowReader): LogEntry['place'] {
   const column = row.findColumn('spot');
   if (!column) return null;
@@ -94,12 +94,9 @@ export function createEntryReader(
     const hasTallyColumn =
       row.listColumns('tally').length + row.listColumns('speciesCount').length > 0;
     if (hasTallyColumn || times.end !== null) return true;
-    const question = {
-      subject: '',
-      example: '',
-      options: ['blank', 'skip'],
-      answer: 'blank',
-    } as const;
+    // A dated list without a species column may not be about fishing at all.
+    const answer = row.listColumns('species').length > 0 ? 'blank' : 'skip';
+    const question = { subject: '', example: '', options: ['blank', 'skip'], answer } as const;
     return report.askQuestion({ kind: 'noFish', ...question }) === 'blank';
   }
 

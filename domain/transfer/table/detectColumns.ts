@@ -98,6 +98,7 @@ function assignFieldsByContent(columns: Column[], matcher: SpeciesMatcher): void
   }
   // Under an unknown heading, a time may be the sunrise and a weight that of the lure.
   if (columns.every(({ heading }) => heading === '')) {
+    assignField('species', (text) => !/\d/.test(text));
     assignField('time', (text) => text.includes(':') && parseTime(text) !== null);
     assignField('length', (text) => /^[\d.,½ ]+(cm|in|")$/i.test(text));
     assignField('weight', (text) => /^[\d., ]+(kg|g|lbs?|oz)\b/i.test(text));

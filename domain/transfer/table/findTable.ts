@@ -1,10 +1,11 @@
 import type { Cell, Sheet } from '@/types/transfer';
 import { foldText } from '@/utils/foldText';
 
+import { unitNamed } from '../../units/parseMeasure';
 import { isEmptyRow, readCellText } from '../cells/cellText';
 import { isDate } from '../cells/parseDate';
 import { IMPORT_LIMITS } from '../limits';
-import { findMeasureUnit, parseHeading } from './parseHeading';
+import { parseHeading } from './parseHeading';
 
 export interface TableRow {
   /** 1-based, as a spreadsheet shows it. */
@@ -30,7 +31,11 @@ function countKnownHeadings(row: TableRow): number {
 
 function isUnitsRow(row: TableRow): boolean {
   const texts = listTexts(row);
-  return !texts.some(hasDigit) && texts.some((text) => findMeasureUnit(foldText(text)));
+  if (texts.length === 0 || texts.some(hasDigit)) return false;
+  return (
+    texts.some((text) => unitNamed(foldText(text))) ||
+    texts.every((text) => /^[([].*[)\]]$/.test(text))
+  );
 }
 
 /** Returns the index of the header row, if there is one, and of the first row below it. */

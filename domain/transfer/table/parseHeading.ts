@@ -26,9 +26,10 @@ const FIELD_BY_UNIT: Record<MeasureUnit, ColumnField | null> = {
   lb: 'weight',
 };
 const MEASURE_UNITS = keysOf(FIELD_BY_UNIT);
+const ATTACHED_FILLER = /^(?:fish|catch)|(?:type|name|caught)$/g;
 const ATTACHED_UNIT = /^(.+?)(cm|mm|inches|in|kg|lbs|lb|oz|ft|g|m)$/;
 
-export function findMeasureUnit(word: string): MeasureUnit | null {
+function findMeasureUnit(word: string): MeasureUnit | null {
   const unit = unitNamed(word);
   return MEASURE_UNITS.find((measureUnit) => measureUnit === unit) ?? null;
 }
@@ -37,6 +38,8 @@ export function findMeasureUnit(word: string): MeasureUnit | null {
 function splitWords(heading: string): string[] {
   const words = foldText(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).split(' ');
   return words.flatMap((word) => {
+    const wordWithoutFiller = word.replace(ATTACHED_FILLER, '');
+    if (!findField(word) && findField(wordWithoutFiller)) return [wordWithoutFiller];
     const [, stem = '', unit = ''] = ATTACHED_UNIT.exec(word) ?? [];
     return isQuantityField(findField(stem) ?? '') ? [stem, unit] : [word];
   });

@@ -37,9 +37,10 @@ export function mapSheet(
   return { name: sheet.name, table, columns };
 }
 
-/** Whether a row has no date and a label such as "Total" or "Summa 2025". */
-function isTotalRow({ cells }: TableRow, dateText: string): boolean {
+/** Whether a row has no date, and is a dividing line or has a label such as "Summa 2025". */
+function isTotalOrDivider({ cells }: TableRow, dateText: string): boolean {
   if (/^\d/.test(dateText) || isDate(dateText)) return false;
+  if (!/[\p{L}\p{N}]/u.test(cells.join(''))) return true;
   return cells.some(
     (cell) => findRowMarker(readCellText(cell).replace(/[:(\d].*/, '')) === 'total',
   );
@@ -67,6 +68,8 @@ export async function readSheet(
     dateOrder: 'dmy',
   };
   for (const column of columns) (layout.columnsByField[column.field] ??= []).push(column);
+  // Of several place columns, the one with the fewest names is the water, and names the spot.
+  layout.columnsByField.spot?.sort((a, b) => new Set(a.samples).size - new Set(b.samples).size);
   layout.dateOrder = await chooseDateOrder(
     table.rows,
     (tableRow) => getDateText(new RowReader(layout, tableRow)),
@@ -83,7 +86,7 @@ export async function readSheet(
     const { rowNumber, cells } = tableRow;
     const row = new RowReader(layout, tableRow);
     const dateText = getDateText(row);
-    if (!row.recordId && isTotalRow(tableRow, dateText)) return;
+    if (!row.recordId && isTotalOrDivider(tableRow, dateText)) return;
 
     // An unquoted separator shifts every later value into the wrong column.
     const hasExtraCells = !isEmptyRow(cells.slice(columns.length));
