@@ -1,5 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import type { Instant } from '@/types/measures';
 import { DAY_MS } from '@/utils/time';
 
@@ -30,15 +32,24 @@ export async function openSession(db: Database, accountId: string, now: Instant)
   return token;
 }
 
+interface SessionRow {
+  account_id: string | null;
+  used_at: Instant;
+  last_changed_at: number | null;
+}
+
+/** Runs for every request, so it avoids the cost of the query builder and of planning a join. */
+async function findSessionRow(db: Database, tokenHash: string): Promise<SessionRow | undefined> {
+  const { rows } = await sql<SessionRow>`
+    select account_id, used_at, (select last_changed_at from accounts where id = account_id)
+    from sessions where token_hash = ${tokenHash}`.execute(db);
+  return rows[0];
+}
+
 export async function resumeSession({ db, clock }: Context, token: string): Promise<Session> {
   const now = clock.now();
   const tokenHash = hashOf(token);
-  const found = await db
-    .selectFrom('sessions')
-    .leftJoin('accounts', 'accounts.id', 'account_id')
-    .select(['account_id', 'used_at', 'last_changed_at'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  const found = await findSessionRow(db, tokenHash);
   if (!found || found.used_at < now - IDLE_LIMIT_MS) {
     throw new ApiError('signed-out', 'The token is not valid. Sign in again.');
   }

@@ -94,6 +94,7 @@ test('a local-only user makes no API request', async ({ angler, page }) => {
   await angler.open('/', { at: '2026-10-13T14:00+02:00', pro: true });
   await angler.tap('Forecast');
   await angler.tap('Back');
+  for (const tab of ['Spots', 'Log', 'Map', 'Home']) await angler.tap(tab, 'tab');
   await angler.tap('Profile');
   await angler.tap('Settings');
   await angler.sees('Your log is only on this phone.');
