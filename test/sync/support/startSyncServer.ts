@@ -20,7 +20,9 @@ export async function startSyncServer(serverType) {
   const backend = await startBackend({ clock, rates: { spend: doNothing, refund: doNothing } });
   return {
     ...timeControls,
-    transport: (path, init) => fetch(backend.apiUrl + path, init),
+    // A kept-alive socket would fail the first request after a restart, and no seed would reproduce it.
+    transport: (path, init) =>
+      fetch(backend.apiUrl + path, { ...init, headers: { ...init.headers, connection: 'close' } }),
     readCode: (address) => latestCode(backend.mailboxUrl, address),
     restart: backend.restartServer,
     stop: backend.stop,
