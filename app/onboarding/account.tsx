@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { SignInOffer } from '@/components/account/SignInOffer';
 import { AccountBenefits } from '@/components/onboarding/AccountBenefits';
 import { StepPage } from '@/components/onboarding/StepPage';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { useAccount } from '@/hooks/useAccount';
 import { changeSettings } from '@/hooks/useSettings';
 
 function finishOnboarding(): void {
@@ -19,6 +21,16 @@ function finishWithSignIn(): void {
 
 export default function AccountStepRoute() {
   const { t } = useTranslation();
+  const { canSignIn } = useAccount();
+  if (!canSignIn) {
+    const continueButton = <Button label={t('common.continue')} onPress={finishOnboarding} />;
+    return (
+      <StepPage step="account" footer={continueButton}>
+        <SignInOffer />
+      </StepPage>
+    );
+  }
+
   const buttons = (
     <ButtonRow>
       <Button variant="outlined" label={t('onboarding.notNow')} onPress={finishOnboarding} />

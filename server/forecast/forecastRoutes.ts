@@ -7,11 +7,12 @@ import {
 
 import type { Routes } from '../context';
 import { sendJson } from '../http/json';
-import { readSpot } from '../sync/readSpot';
+import { createSpotReader } from '../sync/readSpot';
 import { forecastBatchRoutes } from './forecastBatchRoutes';
 import { forecastWriter } from './forecastWriter';
 
 export const forecastRoutes: Routes = async (app, { context }) => {
+  const readSpot = createSpotReader(context.db);
   const writeForecast = forecastWriter(context);
   app.register(forecastBatchRoutes, { db: context.db, writeForecast });
 
@@ -24,9 +25,9 @@ export const forecastRoutes: Routes = async (app, { context }) => {
         response: { 200: forecastReplySchema },
       },
     },
-    async ({ session: { accountId }, query }, reply) => {
-      const spot = await readSpot(context.db, accountId, query.spotId);
-      return sendJson(reply, await writeForecast(spot, accountId));
+    async ({ session, query }, reply) => {
+      const spot = await readSpot(session, query.spotId);
+      return sendJson(reply, await writeForecast(spot, session.accountId));
     },
   );
 

@@ -14,7 +14,7 @@ import { gridCellOf } from '../weather/gridCellOf';
 import { createSeasonalMeansLookup } from './createSeasonalMeansLookup';
 import { lookUpWeather } from './lookUpWeather';
 
-/** About 40 MB of weather and 20 MB of tide. */
+/** About 40 MB of weather, 20 MB of tide and 60 MB of joined replies. */
 const ENTRIES_IN_MEMORY = 1000;
 const TIDE_DAYS_BACK = 1;
 const TIDE_DAYS_AHEAD = 43;
@@ -27,7 +27,7 @@ const gapOf = (gap: Forecast['tideGap']) => [Buffer.from(`,"tideGap":"${gap}"`)]
 
 /**
  * Writes the JSON of a place's `Forecast`. Places share weather by cell and tide by station, so those
- * long series are kept in memory as bytes and only joined for each request.
+ * long series are kept in memory as bytes and joined again only when one of them changes.
  */
 export function forecastWriter(context: Context) {
   const { clock, rates } = context;
@@ -35,6 +35,8 @@ export function forecastWriter(context: Context) {
   const weatherByCell = new LruMap<{ bytes: Buffer; refreshAt: Instant }>(ENTRIES_IN_MEMORY);
   const lookupsUnderWay = new Map<string, Promise<Buffer>>();
   const tideByStation = new LruMap<Promise<Buffer>>(ENTRIES_IN_MEMORY);
+  const repliesByPlace = new LruMap<{ weather: Buffer; bytes: Buffer }>(ENTRIES_IN_MEMORY);
+  const getUtcDay = () => Math.floor(clock.now() / DAY_MS);
 
   async function weatherOf(place: ForecastPlace, accountId: string): Promise<Buffer> {
     const cell = gridCellOf(place);
@@ -62,7 +64,7 @@ export function forecastWriter(context: Context) {
     const station = await stationForSpot(place);
     if (typeof station === 'string') return gapOf(station);
 
-    const today = Math.floor(clock.now() / DAY_MS);
+    const today = getUtcDay();
     const key = `${station.id} ${today}`;
     const start = (today - TIDE_DAYS_BACK) * DAY_MS;
     const end = (today + 1 + TIDE_DAYS_AHEAD) * DAY_MS;
@@ -72,7 +74,14 @@ export function forecastWriter(context: Context) {
   }
 
   return async (place: ForecastPlace, accountId: string): Promise<Buffer> => {
-    const [weather, tide] = await Promise.all([weatherOf(place, accountId), tideOf(place)]);
-    return Buffer.concat([Buffer.from('{'), weather, ...tide, Buffer.from('}')]);
+    const weather = await weatherOf(place, accountId);
+    const key = JSON.stringify([place.lat, place.lon, place.water, place.tideStation, getUtcDay()]);
+    const cachedReply = repliesByPlace.get(key);
+    if (cachedReply?.weather === weather) return cachedReply.bytes;
+
+    const tide = await tideOf(place);
+    const bytes = Buffer.concat([Buffer.from('{'), weather, ...tide, Buffer.from('}')]);
+    repliesByPlace.set(key, { weather, bytes });
+    return bytes;
   };
 }
