@@ -1,7 +1,7 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,19 +13,31 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const styles = useStyles();
   const { crashes } = usePhone();
   useEffect(() => crashes.record(error), [crashes, error]);
+
+  async function recoverAtHome() {
+    await retry();
+    router.replace('/');
+  }
+
   return (
-    <View style={styles.page}>
+    <ScrollView contentContainerStyle={styles.page}>
       <EmptyState
         icon="alert-circle-outline"
         title={t('common.crashed.title')}
         message={t('common.crashed.message')}
       >
         <Button label={t('common.tryAgain')} onPress={retry} />
+        <Button label={t('common.notFound.home')} variant="outlined" onPress={recoverAtHome} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  page: { flex: 1, justifyContent: 'center', backgroundColor: palette.page },
+  page: {
+    flexGrow: 1,
+    paddingVertical: 48,
+    justifyContent: 'center',
+    backgroundColor: palette.page,
+  },
 }));
