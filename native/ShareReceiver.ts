@@ -1,9 +1,17 @@
-import { useShareIntent } from 'expo-share-intent';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { ShareIntentModule, useShareIntent } from 'expo-share-intent';
 import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
 
-import type { ShareReceiverProps } from '@/types/files';
+import type { ExternalFile, ShareReceiverProps } from '@/types/files';
 
-export function ShareReceiver({ onShare, onError }: ShareReceiverProps) {
+/** The payload of the module's `onChange` event on Android, which the library types as a string. */
+interface AndroidShare {
+  files?: { contentUri: string; fileName?: string | null; mimeType?: string | null }[];
+}
+
+function IosShareReceiver({ onShare, onError }: ShareReceiverProps) {
   const { shareIntent, error, resetShareIntent } = useShareIntent({ resetOnBackground: false });
   const file = shareIntent.files?.[0];
 
@@ -24,3 +32,45 @@ export function ShareReceiver({ onShare, onError }: ShareReceiverProps) {
 
   return null;
 }
+
+/** Copies the file, because a content URI has no random access and its read permission expires. */
+async function copySharedFile({ files: [source] = [] }: AndroidShare): Promise<ExternalFile> {
+  if (!source) throw new Error('The share intent has no file.');
+  const copy = new File(Paths.cache, `shared-${randomUUID()}`);
+  await new File(source.contentUri).copy(copy);
+  return {
+    uri: copy.uri,
+    name: source.fileName ?? '',
+    mimeType: source.mimeType ?? null,
+    sizeBytes: copy.size,
+  };
+}
+
+/**
+ * `useShareIntent` replaces a document's content URI with a path in shared storage, which scoped
+ * storage makes unreadable, so this component listens to the module directly.
+ */
+function AndroidShareReceiver({ onShare, onError }: ShareReceiverProps) {
+  const deliverShare = useEffectEvent(onShare);
+  const reportError = useEffectEvent(onError);
+
+  useEffect(() => {
+    const changeSubscription = ShareIntentModule?.addListener('onChange', ({ value }) => {
+      copySharedFile(value as unknown as AndroidShare).then(deliverShare, reportError);
+    });
+    const errorSubscription = ShareIntentModule?.addListener('onError', ({ value }) => {
+      // A failed path lookup is followed by an `onChange` event with a usable content URI.
+      if (!value.includes('absoluteFilePath')) reportError();
+    });
+    // Emits the share that launched the app. It returns a promise, although typed as a string.
+    Promise.resolve(ShareIntentModule?.getShareIntent('')).catch(reportError);
+    return () => {
+      changeSubscription?.remove();
+      errorSubscription?.remove();
+    };
+  }, []);
+
+  return null;
+}
+
+export const ShareReceiver = Platform.OS === 'ios' ? IosShareReceiver : AndroidShareReceiver;
