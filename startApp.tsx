@@ -6,7 +6,9 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { preventAutoHideAsync as holdSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { FatalErrorBoundary } from '@/components/shell/FatalErrorBoundary';
 import { FONT_FILES } from '@/constants/fonts';
+import { updateDeviceInBackground } from '@/hooks/deviceUpdates';
 import { loadPhone } from '@/hooks/useOwnerData';
 import { settingsStore } from '@/store/settingsStore';
 import { systemStore } from '@/store/systemStore';
@@ -32,9 +34,12 @@ async function prepare(ports: Ports): Promise<void> {
 /** Every entry point starts the app here, with its own ports. */
 export function startApp(ports: Ports, beside?: ReactNode): void {
   const prepared = prepare(ports).catch(ports.crashes.record);
+  ports
+    .registerBackgroundRefresh(() => updateDeviceInBackground(ports))
+    .catch(ports.crashes.record);
   registerRootComponent(function Root() {
     const [isReady, setReady] = useState(false);
     useEffect(() => void prepared.then(() => setReady(true)), []);
-    return isReady && <App ports={ports}>{beside}</App>;
+    return <FatalErrorBoundary>{isReady && <App ports={ports}>{beside}</App>}</FatalErrorBoundary>;
   });
 }

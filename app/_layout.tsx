@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
 import { BackgroundSync } from '@/components/account/BackgroundSync';
+import { DeviceIntegration } from '@/components/shell/DeviceIntegration';
 import { IncomingShares } from '@/components/shell/IncomingShares';
 import { usePhone } from '@/hooks/usePhone';
 import { LogTasks } from '@/components/shell/LogTasks';
@@ -34,6 +35,7 @@ export default function RootLayout() {
         />
       </Stack>
       <BackgroundSync />
+      <DeviceIntegration />
       <IncomingShares />
       <LogTasks />
     </ThemeProvider>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPanel } from '@/components/account/AccountPanel';
 import { AppearancePanel } from '@/components/settings/AppearancePanel';
+import { NotificationsPanel } from '@/components/settings/NotificationsPanel';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +13,7 @@ export default function SettingsRoute() {
   return (
     <Screen title={t('profile.settings')}>
       <AppearancePanel />
+      <NotificationsPanel />
       <AccountPanel />
       <Panel>
         <Row

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listTripCatches } from '@/db/catches';
 import { findActiveTrip } from '@/db/trips';
 import { getIdleDeadline, startSession, type SessionOptions } from '@/services/log/sessions';
+import { settingsStore } from '@/store/settingsStore';
 import type { Catch, Trip } from '@/types/records';
 
 import { getDeviceCalendar } from './getDeviceCalendar';
@@ -48,5 +49,8 @@ export function useStartSession() {
     const { wasRunning } = await startSession(phone, { ...options, timeZone });
     if (wasRunning) showToast({ message: t('session.alreadyRunning') });
     router.navigate('/session');
+    if (settingsStore.getState().notifications.showsSessionOnLockScreen) {
+      phone.lockScreen.requestPermission().catch(phone.crashes.record);
+    }
   });
 }

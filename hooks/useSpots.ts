@@ -1,4 +1,5 @@
 import { listRecords } from '@/db/readRecords';
+import { findChosenSpot } from '@/domain/spots/findChosenSpot';
 import { settingsStore } from '@/store/settingsStore';
 import type { Spot } from '@/types/records';
 import { MODE_OF_WATER } from '@/types/water';
@@ -17,8 +18,8 @@ export function useSpots(): Spot[] | undefined {
 export function useChosenSpot(): Spot | null | undefined {
   const mode = useSetting('mode');
   const chosenId = useSetting('spotIds')[mode];
-  const spots = useSpots()?.filter((spot) => MODE_OF_WATER[spot.water] === mode);
-  return spots && (spots.find((spot) => spot.id === chosenId) ?? spots[0] ?? null);
+  const spots = useSpots();
+  return spots && findChosenSpot(spots, mode, chosenId);
 }
 
 /** Also switches to the spot's mode. */

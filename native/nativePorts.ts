@@ -1,13 +1,17 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { Ports } from '@/types/ports';
 
+import { registerBackgroundRefresh } from './backgroundRefresh';
 import { commonPorts } from './commonPorts';
+import { consoleReporter } from './crashReporter';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
 import { NativeMapView } from './NativeMapView';
 import { createApiTransport, watchConnectivity } from './network';
+import { notifications } from './notifications';
+import { ongoingNotification } from './ongoingNotification';
 import { PdfViewer } from './PdfViewer';
 import { photos } from './photos';
 import { secureStore } from './secureStore';
@@ -15,19 +19,27 @@ import { shareFile } from './shareFile';
 import { ShareReceiver } from './ShareReceiver';
 import { trackRecorder } from './trackRecorder';
 import { watchAccessNeeds } from './watchAccessNeeds';
+import { watchRouteRequests } from './watchRouteRequests';
+import { publishAndroidTimeline } from './widgets/androidWidget';
+import { publishIosTimeline } from './widgets/iosWidget';
+import { liveActivity } from './widgets/liveActivity';
 
 export const nativePorts: Ports = {
   ...commonPorts,
   apiTransport: createApiTransport(process.env.EXPO_PUBLIC_API_URL),
   billing: null,
-  crashes: { record: (error) => console.error(error) },
+  crashes: consoleReporter,
   files: fileStore,
   haptics,
+  lockScreen: Platform.OS === 'ios' ? liveActivity : ongoingNotification,
   MapView: NativeMapView,
+  notifications,
   // JSI would need manual linking on Android.
   openDatabase: (spec) => new SQLiteAdapter({ ...spec, jsi: false }),
   PdfViewer,
   photos,
+  publishWidgetTimeline: Platform.OS === 'ios' ? publishIosTimeline : publishAndroidTimeline,
+  registerBackgroundRefresh,
   secureStore,
   shareFile,
   async shareText(message) {
@@ -37,4 +49,5 @@ export const nativePorts: Ports = {
   trackRecorder,
   watchAccessNeeds,
   watchConnectivity,
+  watchRouteRequests,
 };

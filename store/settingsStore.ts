@@ -3,10 +3,12 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { DEFAULT_NOTIFICATION_SETTINGS } from '@/constants/notifications';
 import type { StoredWaterObservation } from '@/types/advice';
 import type { FishId } from '@/types/guideIds';
 import { LANGUAGES, type Language } from '@/types/language';
 import type { UnitSystem } from '@/types/measures';
+import type { NotificationSettings } from '@/types/notifications';
 import type { WaterMode } from '@/types/water';
 
 export interface Settings {
@@ -16,6 +18,7 @@ export interface Settings {
   theme: 'system' | 'daylight' | 'night';
   contrast: 'system' | 'normal' | 'high';
   motion: 'system' | 'full' | 'reduced';
+  notifications: NotificationSettings;
   mode: WaterMode;
   /** Each mode keeps its own target and spot, so switching back loses neither. */
   targets: Record<WaterMode, FishId>;
@@ -42,6 +45,7 @@ export const settingsStore = create<Settings>()(
       theme: 'system',
       contrast: 'system',
       motion: 'system',
+      notifications: DEFAULT_NOTIFICATION_SETTINGS,
       mode: 'freshwater',
       targets: { freshwater: 'pike', marine: 'cod' },
       spotIds: { freshwater: null, marine: null },

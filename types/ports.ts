@@ -6,12 +6,15 @@ import type { ComponentType } from 'react';
 import type { SecureStore } from './account';
 import type { Billing } from './billing';
 import type { ExternalFile, FileStore, OutgoingFile, ShareReceiverProps } from './files';
+import type { LockScreen } from './lockScreen';
 import type { MapViewProps } from './map';
 import type { Instant, Position } from './measures';
 import type { ApiTransport, WatchConnectivity } from './network';
+import type { Notifications, WatchRouteRequests } from './notifications';
 import type { PdfViewerProps } from './pdf';
 import type { Photos } from './photos';
 import type { TrackRecorder } from './trackRecorder';
+import type { PublishWidgetTimeline } from './widget';
 
 export interface Clock {
   now(): Instant;
@@ -55,14 +58,19 @@ export interface Ports {
   files: FileStore;
   haptics: Haptics;
   locator: Locator;
+  lockScreen: LockScreen;
   MapView: ComponentType<MapViewProps>;
   newId(): string;
+  notifications: Notifications;
   openDatabase(spec: DatabaseSpec): DatabaseAdapter;
   /** Shows a stored PDF without a network, filling its parent. */
   PdfViewer: ComponentType<PdfViewerProps>;
   photos: Photos;
   /** Opens the system's file picker. Resolves to `null` if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<ExternalFile | null>;
+  publishWidgetTimeline: PublishWidgetTimeline;
+  /** Asks the system to call `refresh` every 15 minutes while the app is not in the foreground. */
+  registerBackgroundRefresh(refresh: () => Promise<void>): Promise<void>;
   secureStore: SecureStore;
   /** Opens the system's share sheet. */
   shareFile(file: OutgoingFile): Promise<void>;
@@ -73,4 +81,5 @@ export interface Ports {
   /** Reports the system's settings now, and again whenever they change. */
   watchAccessNeeds(onChange: (needs: Partial<AccessNeeds>) => void): void;
   watchConnectivity: WatchConnectivity;
+  watchRouteRequests: WatchRouteRequests;
 }

@@ -10,6 +10,7 @@ import { browserNetwork } from './browserNetwork';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { browserPhotos } from './browserPhotos';
 import { browserSecureStore } from './browserSecureStore';
+import { browserSystemPorts } from './browserSystemPorts';
 import { browserTrackRecorder } from './browserTrackRecorder';
 import { downloadFile } from './downloadFile';
 import { openBrowserDatabase } from './openBrowserDatabase';
@@ -18,6 +19,7 @@ import { watchMediaQueries } from './watchMediaQueries';
 export const browserPorts: Ports = {
   ...commonPorts,
   ...browserNetwork,
+  ...browserSystemPorts,
   billing: sandboxBilling,
   crashes: { record: (error) => console.error(error) },
   files: browserFileStore,

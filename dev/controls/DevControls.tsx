@@ -7,9 +7,11 @@ import { usePhone } from '@/hooks/usePhone';
 import { AccountControls } from './AccountControls';
 import { controlPanel } from './controlPanel';
 import { DriftControls } from './DriftControls';
+import { NotificationControls } from './NotificationControls';
 import { PermissionControls } from './PermissionControls';
 import { SampleDataControls } from './SampleDataControls';
 import { StoreControls } from './StoreControls';
+import { WidgetControls } from './WidgetControls';
 
 export function DevControls() {
   const { db } = usePhone();
@@ -25,6 +27,8 @@ export function DevControls() {
       <StoreControls />
       <PermissionControls />
       <DriftControls />
+      <WidgetControls />
+      <NotificationControls />
     </>,
     controlPanel,
   );

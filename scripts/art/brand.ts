@@ -23,5 +23,8 @@ void Promise.all([
     .toFile('assets/icon.png'),
   sharp(picture(0.54)).toFile('assets/icon-foreground.png'),
   sharp(picture(0.54, { sun: '#FFFFFF', water: '#FFFFFF' })).toFile('assets/icon-monochrome.png'),
+  sharp(picture(0.95, { sun: '#FFFFFF', water: '#FFFFFF' }))
+    .resize(96)
+    .toFile('assets/notification-icon.png'),
   sharp(picture(0.8)).toFile('assets/splash.png'),
 ]);
