@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StartHere } from '@/components/advice/StartHere';
 import { SignInOffer } from '@/components/account/SignInOffer';
+import { EcologyLink } from '@/components/ecology/EcologyLink';
 import { ForecastCredits } from '@/components/forecast/ForecastCredits';
 import { Greyed } from '@/components/forecast/Greyed';
 import { NoSpot } from '@/components/forecast/NoSpot';
@@ -50,6 +51,7 @@ export default function HomeRoute() {
             {outlook.own && <DayStrip outlook={{ ...outlook, own: outlook.own }} />}
             {outlook.forecast?.weather && <SkyPanel known={outlook} />}
           </Greyed>
+          <EcologyLink />
           <NextPlanPanel />
           <ForecastCredits forecast={outlook.forecast} />
         </>

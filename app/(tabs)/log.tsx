@@ -3,6 +3,7 @@ import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { InsightsView } from '@/components/insights/InsightsView';
 import { CatchList } from '@/components/logbook/CatchList';
 import { LogMenu } from '@/components/logbook/LogMenu';
 import { TripList } from '@/components/logbook/TripList';
@@ -18,6 +19,7 @@ const VIEWS = {
   trips: TripList,
   catches: CatchList,
   map: CatchMap,
+  insights: InsightsView,
 };
 
 export default function LogRoute() {

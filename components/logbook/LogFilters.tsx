@@ -6,10 +6,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Picker } from '@/components/ui/Picker';
 import { SearchField } from '@/components/ui/SearchField';
 import type { CatchCategory, LogFilter, TripCategory } from '@/domain/log/logFilter';
-import { useLogFormat } from '@/hooks/useLogFormat';
-import { useSpots } from '@/hooks/useSpots';
 
 import { DateAndSpeciesFilters } from './DateAndSpeciesFilters';
+import { SpotFilter } from './SpotFilter';
 
 interface LogFiltersProps<Category> {
   kind: 'catches' | 'trips';
@@ -25,8 +24,6 @@ export function LogFilters<Category extends CatchCategory | TripCategory>({
   onChange,
 }: LogFiltersProps<Category>) {
   const { t } = useTranslation();
-  const { getSpotName } = useLogFormat();
-  const spots = useSpots() ?? [];
   const getCategoryName = (category: CatchCategory | TripCategory | null) =>
     t(`logbook.filter.category.${category ?? 'all'}`);
 
@@ -39,14 +36,7 @@ export function LogFilters<Category extends CatchCategory | TripCategory>({
       />
       <ChipRow>
         <DateAndSpeciesFilters kind={kind} filter={filter} onChange={onChange} />
-        <Picker
-          look="filter"
-          label={t('session.spot')}
-          options={[null, ...spots.map(({ id }) => id)]}
-          labelOf={(id) => getSpotName(id) ?? t('logbook.filter.allSpots')}
-          value={filter.spotId}
-          onChange={(spotId) => onChange({ ...filter, spotId })}
-        />
+        <SpotFilter spotId={filter.spotId} onChange={(spotId) => onChange({ ...filter, spotId })} />
         <Picker<Category | null>
           look="filter"
           label={t('logbook.filter.show')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EcologyLink } from '@/components/ecology/EcologyLink';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { FISH_GUIDES } from '@/data/guide/fish';
 import { useGuideText } from '@/hooks/useGuideText';
@@ -50,6 +51,7 @@ export function FindView({ species, conditions }: FindViewProps) {
         </PanelBody>
         <EntryTiles tiles={guide.eats.map((entry) => ({ entry }))} />
       </Panel>
+      <EcologyLink speciesId={species.id} />
     </>
   );
 }
