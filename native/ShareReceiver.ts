@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import { ShareIntentModule, useShareIntent } from 'expo-share-intent';
+import { ShareIntentModule, useShareIntent, type ShareIntentFile } from 'expo-share-intent';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
@@ -11,18 +11,29 @@ interface AndroidShare {
   files?: { contentUri: string; fileName?: string | null; mimeType?: string | null }[];
 }
 
+const createCacheFile = (extension = '') => new File(Paths.cache, randomUUID() + extension);
+
+/** The share extension leaves its copy in the app group's directory, which iOS never purges. */
+async function moveSharedFile(shared: ShareIntentFile): Promise<ExternalFile> {
+  const source = new File(shared.path);
+  const destination = createCacheFile(source.extension);
+  await source.move(destination);
+  return {
+    uri: destination.uri,
+    // The library types `fileName` as a string, but sets `null` when the sender gives none.
+    name: shared.fileName ?? '',
+    mimeType: shared.mimeType,
+    sizeBytes: destination.size,
+  };
+}
+
 function IosShareReceiver({ onShare, onError }: ShareReceiverProps) {
   const { shareIntent, error, resetShareIntent } = useShareIntent({ resetOnBackground: false });
   const file = shareIntent.files?.[0];
 
   const deliverShare = useEffectEvent(() => {
-    if (file) {
-      // The library types `fileName` as a string, but sets `null` when the sender gives none.
-      const name = file.fileName ?? '';
-      onShare({ uri: file.path, name, mimeType: file.mimeType, sizeBytes: file.size });
-    } else {
-      onError();
-    }
+    if (file) moveSharedFile(file).then(onShare, onError);
+    else onError();
     resetShareIntent();
   });
 
@@ -36,7 +47,7 @@ function IosShareReceiver({ onShare, onError }: ShareReceiverProps) {
 /** Copies the file, because a content URI has no random access and its read permission expires. */
 async function copySharedFile({ files: [source] = [] }: AndroidShare): Promise<ExternalFile> {
   if (!source) throw new Error('The share intent has no file.');
-  const copy = new File(Paths.cache, `shared-${randomUUID()}`);
+  const copy = createCacheFile();
   await new File(source.contentUri).copy(copy);
   return {
     uri: copy.uri,

@@ -3,9 +3,9 @@ import * as Location from 'expo-location';
 import type { Locator } from '@/types/ports';
 import { SECOND_MS } from '@/utils/time';
 
-const PATIENCE_MS = 20 * SECOND_MS;
+const TIMEOUT_MS = 20 * SECOND_MS;
 
-async function fix(): Promise<Location.LocationObject | null> {
+async function readLocation(mayPrompt: boolean): Promise<Location.LocationObject | null> {
   const recent = await Location.getLastKnownPositionAsync({
     maxAge: 30 * SECOND_MS,
     requiredAccuracy: 50,
@@ -14,8 +14,12 @@ async function fix(): Promise<Location.LocationObject | null> {
   return (
     recent ??
     Promise.race([
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
-      new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null)),
+      Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        // By default, Android asks to turn on network location, also when `ask` is false.
+        mayShowUserSettingsDialog: mayPrompt,
+      }),
+      new Promise<null>((resolve) => setTimeout(resolve, TIMEOUT_MS, null)),
     ])
   );
 }
@@ -27,7 +31,7 @@ export const locator: Locator = {
       : Location.getForegroundPermissionsAsync());
     if (!granted) return { failure: 'denied' };
     // It rejects when location services are switched off.
-    const found = await fix().catch(() => null);
+    const found = await readLocation(ask).catch(() => null);
     return found
       ? { position: { lat: found.coords.latitude, lon: found.coords.longitude } }
       : { failure: 'unavailable' };
