@@ -72,9 +72,9 @@ test('a denied permission is explained accessibly', async ({ angler, page }) => 
 });
 
 test.describe('the error screen', () => {
-  // The day chart formats a long weekday, and Home does not.
+  // The forecast formats a long weekday, and Home does not.
   test.beforeEach(async ({ angler, page }) => {
-    await angler.open('/', { pro: true });
+    await angler.open('/');
     await page.addInitScript(() => {
       Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
         construct(Formatter, [locale, options]) {
@@ -83,7 +83,7 @@ test.describe('the error screen', () => {
         },
       });
     });
-    await page.goto(`/day/${new Date(Date.now() + 86_400_000).toISOString().slice(0, 10)}`);
+    await page.goto('/forecast');
     await angler.sees('Something went wrong');
   });
 
