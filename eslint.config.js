@@ -39,15 +39,32 @@ const banImports = (folders, group) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
 });
 
+const PHONE_BAN_MESSAGE = 'It is missing or unreliable on phones.';
+const banProperties = (object, properties) =>
+  properties.map((property) => ({ object, property, message: PHONE_BAN_MESSAGE }));
 const NOT_IN_HERMES = [
-  ...['toSorted'].map((property) => ({ property })),
-  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
-  ...['RelativeTimeFormat', 'ListFormat', 'Locale', 'DisplayNames', 'Segmenter'].map(
-    (property) => ({ object: 'Intl', property }),
-  ),
-  ...['timeout', 'any'].map((property) => ({ object: 'AbortSignal', property })),
-  { property: 'formatToParts' },
-].map((ban) => ({ ...ban, message: 'It is missing or unreliable on phones.' }));
+  ...banProperties(undefined, ['toSorted', 'groupBy', 'toBase64', 'fromBase64', 'throwIfAborted']),
+  ...banProperties(undefined, ['formatToParts', 'formatRange', 'formatRangeToParts']),
+  ...banProperties('Intl', ['RelativeTimeFormat', 'ListFormat', 'Locale', 'DisplayNames']),
+  ...banProperties('Intl', ['Segmenter', 'DurationFormat', 'supportedValuesOf']),
+  ...banProperties('AbortSignal', ['timeout', 'any']),
+  ...banProperties('Array', ['fromAsync']),
+  ...banProperties('Promise', ['try']),
+  ...banProperties('RegExp', ['escape']),
+];
+const BROWSER_AND_NODE_GLOBALS = [
+  ...['document', 'navigator', 'localStorage', 'sessionStorage', 'indexedDB', 'DOMParser'],
+  ...['crypto', 'Buffer', 'Blob', 'Worker', 'WebAssembly', 'MessageChannel'],
+  ...['CompressionStream', 'DecompressionStream', 'OffscreenCanvas', 'createImageBitmap'],
+].map((name) => ({ name, message: PHONE_BAN_MESSAGE }));
+const SYNTAX_NOT_ON_PHONES = [
+  // Expo's TextDecoder supports only UTF-8.
+  "NewExpression[callee.name='TextDecoder'][arguments.length>0][arguments.0.value!='utf-8']",
+  "MetaProperty[meta.name='import']",
+  // Metro bundles only an import whose path is a literal.
+  "ImportExpression[source.type!='Literal']",
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: PHONE_BAN_MESSAGE }));
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'out', 'ios', 'android', 'test-results', 'dev/public']),
@@ -70,7 +87,11 @@ module.exports = defineConfig([
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: within(...PHONE_FOLDERS),
-    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-globals': ['error', ...BROWSER_AND_NODE_GLOBALS],
+      'no-restricted-syntax': ['error', ...SYNTAX_NOT_ON_PHONES],
+    },
   },
   banImports(PHONE_FOLDERS, SERVER_ONLY),
   banImports(['app', 'components', 'hooks', 'store'], [...SERVER_ONLY, ...DATABASE]),
@@ -80,6 +101,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...SYNTAX_NOT_ON_PHONES,
         ...[
           "CallExpression[callee.object.name='Date'][callee.property.name='now']",
           "CallExpression[callee.object.name='Math'][callee.property.name='random']",

@@ -17,6 +17,8 @@ export async function createTranslator(language: Language) {
   await translator.init({
     lng: language,
     fallbackLng: false,
+    // The default starts loading from a timer, and Android pauses timers in the background.
+    initAsync: false,
     interpolation: { escapeValue: false },
   });
   return translator;
