@@ -1,6 +1,6 @@
-// Reads for insights and verification. Rows are filtered by the database and fetched in chunks,
+// Reads for insights and verification. Rows are filtered by the database and fetched in pages,
 // bypassing the model cache, so that a long log neither blocks the screen nor stays in memory.
-import { Q } from '@nozbe/watermelondb';
+import { Q, type DirtyRaw } from '@nozbe/watermelondb';
 
 import type { AnalysisCatch, AnalysisFilter, AnalysisTrip } from '@/types/insights';
 import type { CatchFields, TripFields } from '@/types/records';
@@ -12,21 +12,71 @@ import type { Db } from './openDb';
 import { queryLive } from './readRecords';
 import { listTrips } from './trips';
 
-/** A trip can hold a drift track of thousands of points, so its chunks are smaller. */
-const TRIP_CHUNK_SIZE = 100;
-const CATCH_CHUNK_SIZE = 250;
+/** A trip can hold a drift track of thousands of points, so its pages are smaller. */
+const PAGING = {
+  trips: { timeColumn: 'start', pageSize: 100 },
+  catches: { timeColumn: 'caught_at', pageSize: 250 },
+};
+const TRIP_IDS_PER_QUERY = 100;
 
-async function* fetchRowChunks(
+/** Yields the matching rows, oldest first. Each page continues after the last row of the one before. */
+async function* fetchRowPages(
   db: Db,
-  kind: 'trips' | 'catches',
-  column: 'id' | 'trip_id',
-  chunks: string[][],
+  kind: keyof typeof PAGING,
+  clauses: Q.Where[],
   reportProgress: ReportProgress,
-) {
-  for (const [index, values] of chunks.entries()) {
-    await reportProgress(index / chunks.length);
-    yield await queryLive(db, kind, Q.where(column, Q.oneOf(values))).unsafeFetchRaw();
+): AsyncGenerator<DirtyRaw[]> {
+  const { timeColumn, pageSize } = PAGING[kind];
+  // This is the order of the composite indexes, also after a species or a spot.
+  const pageClauses = [
+    Q.sortBy('local_date'),
+    Q.sortBy(timeColumn),
+    Q.sortBy('id'),
+    Q.take(pageSize),
+  ];
+  for (let cursorClauses: Q.Where[] = []; ;) {
+    // Counting the rows for a real share would itself scan the table.
+    await reportProgress(0);
+    const rows = await queryLive(
+      db,
+      kind,
+      ...clauses,
+      ...cursorClauses,
+      ...pageClauses,
+    ).unsafeFetchRaw();
+    yield rows;
+    if (rows.length < pageSize) return;
+    const { id: lastId, local_date: lastDate, [timeColumn]: lastTime } = rows.at(-1);
+    cursorClauses = [
+      Q.where('local_date', Q.gte(lastDate)),
+      Q.or(
+        Q.where('local_date', Q.gt(lastDate)),
+        Q.where(timeColumn, Q.gt(lastTime)),
+        Q.and(Q.where(timeColumn, lastTime), Q.where('id', Q.gt(lastId))),
+      ),
+    ];
   }
+}
+
+async function fetchTripCatchRows(
+  db: Db,
+  trips: readonly AnalysisTrip[],
+  clauses: Q.Where[],
+  reportProgress: ReportProgress,
+): Promise<DirtyRaw[]> {
+  const chunks = splitIntoChunks(trips, TRIP_IDS_PER_QUERY);
+  const rows: DirtyRaw[] = [];
+  for (const [index, chunk] of chunks.entries()) {
+    await reportProgress(index / chunks.length);
+    const tripClause = Q.where('trip_id', Q.oneOf(chunk.map(({ id }) => id)));
+    rows.push(...(await queryLive(db, 'catches', tripClause, ...clauses).unsafeFetchRaw()));
+  }
+  return rows;
+}
+
+function parseCatchRow(row: DirtyRaw): AnalysisCatch {
+  const fields: CatchFields = JSON.parse(row.fields);
+  return Object.assign(fields, { localDate: row.local_date });
 }
 
 function toAnalysisTrip(id: string, fields: TripFields): AnalysisTrip {
@@ -60,15 +110,9 @@ export async function listAnalysisTrips(
   const trips = storedActiveTrips
     .filter(({ isSuperseded }) => isSuperseded)
     .map((trip) => toAnalysisTrip(trip.id, trip));
-  const ids = await queryLive(
-    db,
-    'trips',
-    Q.where('state', 'ended'),
-    ...clauses,
-    Q.sortBy('start'),
-  ).fetchIds();
-  const chunks = splitIntoChunks(ids, TRIP_CHUNK_SIZE);
-  for await (const rows of fetchRowChunks(db, 'trips', 'id', chunks, reportProgress)) {
+  // With an equality on `state`, SQLite would use that index and sort all trips for every page.
+  const endedClauses = [Q.where('state', Q.notIn(['planned', 'active'])), ...clauses];
+  for await (const rows of fetchRowPages(db, 'trips', endedClauses, reportProgress)) {
     for (const row of rows) trips.push(toAnalysisTrip(row.id, JSON.parse(row.fields)));
   }
   return trips.sort((a, b) => a.start - b.start);
@@ -84,37 +128,32 @@ export async function listAnalysisCatches(
   trips: readonly AnalysisTrip[],
   reportProgress: ReportProgress,
 ): Promise<AnalysisCatch[]> {
-  const scopeClauses = buildDateClauses(dateRange);
-  if (spotId) scopeClauses.push(Q.where('spot_id', spotId));
-  const clauses: Q.Clause[] = [Q.sortBy('caught_at')];
-  if (speciesId) clauses.push(Q.where('species_id', speciesId));
-  if (scopeClauses.length > 0) {
-    const tripIds = trips.map(({ id }) => id);
-    clauses.push(Q.or(Q.and(scopeClauses), Q.where('trip_id', Q.oneOf(tripIds))));
+  const speciesClauses = speciesId ? [Q.where('species_id', speciesId)] : [];
+  const clauses = [...speciesClauses, ...buildDateClauses(dateRange)];
+  const outOfScopeClauses: Q.Where[] = [];
+  if (dateRange) outOfScopeClauses.push(Q.where('local_date', Q.gt(dateRange[1])));
+  if (spotId) {
+    clauses.push(Q.where('spot_id', spotId));
+    outOfScopeClauses.push(Q.where('spot_id', Q.notEq(spotId)));
   }
 
-  const ids = await queryLive(db, 'catches', ...clauses).fetchIds();
-  const chunks = splitIntoChunks(ids, CATCH_CHUNK_SIZE);
   const catches: AnalysisCatch[] = [];
-  for await (const rows of fetchRowChunks(db, 'catches', 'id', chunks, reportProgress)) {
-    for (const row of rows.sort((a, b) => a.caught_at - b.caught_at)) {
-      const fields: CatchFields = JSON.parse(row.fields);
-      catches.push(Object.assign(fields, { localDate: row.local_date }));
-    }
+  for await (const rows of fetchRowPages(db, 'catches', clauses, reportProgress)) {
+    catches.push(...rows.map(parseCatchRow));
   }
-  return catches;
+  if (outOfScopeClauses.length === 0) return catches;
+  const extraClauses = [...speciesClauses, Q.or(outOfScopeClauses)];
+  const extraRows = await fetchTripCatchRows(db, trips, extraClauses, reportProgress);
+  if (extraRows.length === 0) return catches;
+  return catches.concat(extraRows.map(parseCatchRow)).sort((a, b) => a.caughtAt - b.caughtAt);
 }
 
-/** Returns those of `tripIds` that have a catch. It parses no records. */
+/** Returns the ids of those of `trips` that have a catch. It parses no records. */
 export async function findTripIdsWithCatch(
   db: Db,
-  tripIds: readonly string[],
+  trips: readonly AnalysisTrip[],
   reportProgress: ReportProgress,
 ): Promise<Set<string>> {
-  const chunks = splitIntoChunks(tripIds, TRIP_CHUNK_SIZE);
-  const tripIdsWithCatch = new Set<string>();
-  for await (const rows of fetchRowChunks(db, 'catches', 'trip_id', chunks, reportProgress)) {
-    for (const row of rows) tripIdsWithCatch.add(row.trip_id);
-  }
-  return tripIdsWithCatch;
+  const rows = await fetchTripCatchRows(db, trips, [], reportProgress);
+  return new Set(rows.map((row) => row.trip_id));
 }

@@ -34,6 +34,7 @@ const DIET_RANK_PENALTY = 0.35;
 const MAX_DIET_ITEM_COUNT = 4;
 const MAX_IMITATION_COUNT = 4;
 const MAX_FOOD_WEB_WIDTH = 3;
+const MAX_ICE_LURE_TEMP_C = 4;
 const BAITFISH_IDS: PreyId[] = ['minnow', 'bleak', 'smelt', 'sprat', 'menhaden'];
 const BAITFISH_LURE_FAMILIES: LureFamily[] = ['plug', 'jerkbait', 'spoon'];
 /** The water in which the adults of a species do not feed. */
@@ -112,6 +113,13 @@ function listImitations(food: FoodRef, speciesId: FishId): DietItem['imitations'
   return [...PREY[livesInWater(food, 'lake') ? 'minnow' : 'sprat'].imitatedBy];
 }
 
+function isUsable(imitation: GuideRef<'lure' | 'bait'>, { water, waterTempC }: Habitat): boolean {
+  if (imitation.kind === 'bait') return true;
+  const { waters, family } = LURES[imitation.id];
+  const isIcePossible = waterTempC !== null && waterTempC <= MAX_ICE_LURE_TEMP_C;
+  return waters.includes(water) && (family !== 'ice' || isIcePossible);
+}
+
 /** Returns the likeliest foods first. Scarce foods are listed only if there is nothing else. */
 function estimateDiet(speciesId: FishId, habitat: Habitat, today: LocalDate): DietItem[] {
   if (FASTING_WATERS[speciesId] === habitat.water) return [];
@@ -136,7 +144,9 @@ function estimateDiet(speciesId: FishId, habitat: Habitat, today: LocalDate): Di
       food,
       availability,
       dayParts: food.kind === 'fish' ? [] : getForage(food).dayParts,
-      imitations: listImitations(food, speciesId).slice(0, MAX_IMITATION_COUNT),
+      imitations: listImitations(food, speciesId)
+        .filter((imitation) => isUsable(imitation, habitat))
+        .slice(0, MAX_IMITATION_COUNT),
     }));
 }
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { EntryRow } from '@/components/guide/EntryRow';
 import { EntryThumb } from '@/components/guide/EntryThumb';
 import { openEntry } from '@/components/guide/openEntry';
 import { Prose } from '@/components/guide/Prose';
 import { Panel, PanelBody } from '@/components/ui/Panel';
-import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -19,12 +19,29 @@ import { dotted } from '@/utils/dotted';
 
 const MIN_IMITATION_WIDTH = 150;
 
+/** Groups the foods that the same lures match, as prey fish usually are. */
+function groupByImitations(diet: readonly DietItem[]) {
+  const groups: { key: string; items: DietItem[]; imitations: DietItem['imitations'] }[] = [];
+  for (const item of diet) {
+    const key = item.imitations.map(({ id }) => id).join();
+    const group = groups.find((other) => other.key === key);
+    if (group) group.items.push(item);
+    else groups.push({ key, items: [item], imitations: item.imitations });
+  }
+  return groups;
+}
+
 export function DietPanel({ speciesId, diet }: { speciesId: FishId; diet: readonly DietItem[] }) {
   const { t } = useTranslation();
   return (
     <Panel label={t('insights.ecology.diet.title')}>
-      {diet.map((item, index) => (
-        <DietSection key={item.food.id} item={item} isMostLikely={index === 0} />
+      {groupByImitations(diet).map(({ key, items, imitations }) => (
+        <View key={key} style={styles.section}>
+          {items.map((item) => (
+            <FoodRow key={item.food.id} item={item} isMostLikely={item === diet[0]} />
+          ))}
+          <Imitations imitations={imitations} />
+        </View>
       ))}
       {diet.length === 0 && <DietDescription speciesId={speciesId} />}
     </Panel>
@@ -40,48 +57,50 @@ function DietDescription({ speciesId }: { speciesId: FishId }) {
   );
 }
 
-function DietSection({ item, isMostLikely }: { item: DietItem; isMostLikely: boolean }) {
+function FoodRow({ item, isMostLikely }: { item: DietItem; isMostLikely: boolean }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { fontScale } = useWindowDimensions();
-  const { food, availability, dayParts, imitations } = item;
+  const { food, availability, dayParts } = item;
   const status =
     food.kind === 'fish'
       ? t(`insights.ecology.diet.${availability === 'peak' ? 'spawningPrey' : 'residentPrey'}`)
       : t(`insights.ecology.availability.${availability}`);
   return (
-    <View style={styles.section}>
-      <Row
-        leading={<EntryThumb entry={food} width={120} />}
-        title={format.name(getEntry(food))}
-        detail={
-          <View style={styles.details}>
-            <Text variant="small" tone="soft">
-              {dotted(status, ...dayParts.map((dayPart) => t(`guide.dayPart.${dayPart}`)))}
-            </Text>
-            {isMostLikely && <Tag label={t('insights.ecology.diet.mostLikely')} />}
-          </View>
-        }
-        onPress={() => openEntry(food)}
-      />
-      <View style={styles.imitations}>
-        <Text variant="label" tone="soft">
-          {t('insights.ecology.diet.match')}
-        </Text>
-        <View style={styles.imitationGrid}>
-          {imitations.map((imitation) => (
-            <Tappable
-              key={`${imitation.kind}/${imitation.id}`}
-              onPress={() => openEntry(imitation)}
-              style={[styles.imitation, { flexBasis: MIN_IMITATION_WIDTH * fontScale }]}
-            >
-              <EntryThumb entry={imitation} width={56} />
-              <Text variant="captionStrong" tone="accent">
-                {format.name(getEntry(imitation))}
-              </Text>
-            </Tappable>
-          ))}
+    <EntryRow
+      entry={food}
+      detail={
+        <View style={styles.details}>
+          <Text variant="small" tone="soft">
+            {dotted(status, ...dayParts.map((dayPart) => t(`guide.dayPart.${dayPart}`)))}
+          </Text>
+          {isMostLikely && <Tag label={t('insights.ecology.diet.mostLikely')} />}
         </View>
+      }
+    />
+  );
+}
+
+function Imitations({ imitations }: Pick<DietItem, 'imitations'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.imitations}>
+      <Text variant="label" tone="soft">
+        {t('insights.ecology.diet.match')}
+      </Text>
+      <View style={styles.imitationGrid}>
+        {imitations.map((imitation) => (
+          <Tappable
+            key={`${imitation.kind}/${imitation.id}`}
+            onPress={() => openEntry(imitation)}
+            style={[styles.imitation, { flexBasis: MIN_IMITATION_WIDTH * fontScale }]}
+          >
+            <EntryThumb entry={imitation} width={56} />
+            <Text variant="captionStrong" tone="accent">
+              {format.name(getEntry(imitation))}
+            </Text>
+          </Tappable>
+        ))}
       </View>
     </View>
   );

@@ -14,9 +14,27 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/hooks/useTheme';
 import { useWidth } from '@/hooks/useWidth';
 import type { FishId } from '@/types/guideIds';
+import { lerp } from '@/utils/maths';
 
 const COLUMN_COUNT = 3;
-const ARROW_HEIGHT = 48;
+const ARROW_HEIGHT = 56;
+const ARROW_MARGIN = 5;
+const ARROWHEAD = { length: 7, halfAngleRad: 0.5 };
+/** Moves both ends of an arrow toward each other, so that the arrows of one node stay apart. */
+const ARROW_INSET_SHARE = 0.16;
+
+function createArrowPath(foodX: number, eaterX: number): string {
+  const tailX = lerp(foodX, eaterX, ARROW_INSET_SHARE);
+  const tailY = ARROW_HEIGHT - ARROW_MARGIN;
+  const tipX = lerp(eaterX, foodX, ARROW_INSET_SHARE);
+  const moveToTip = `M${tipX} ${ARROW_MARGIN}`;
+  const shaftAngleRad = Math.atan2(tailY - ARROW_MARGIN, tailX - tipX);
+  const barbs = [-1, 1].map((side) => {
+    const angleRad = shaftAngleRad + side * ARROWHEAD.halfAngleRad;
+    return `${moveToTip}l${ARROWHEAD.length * Math.cos(angleRad)} ${ARROWHEAD.length * Math.sin(angleRad)}`;
+  });
+  return `${moveToTip}L${tailX} ${tailY}${barbs.join('')}`;
+}
 
 /** `levels` run from predators down to the food of the prey. */
 export function FoodWebPanel({
@@ -78,12 +96,9 @@ function FoodArrows({ eaters, foods }: { eaters: FoodWebNode[]; foods: FoodWebNo
   const getCentreX = (index: number, nodeCount: number) =>
     width / 2 + ((index - (nodeCount - 1) / 2) * width) / COLUMN_COUNT;
   const arrowPaths = eaters.flatMap(({ foodIndexes }, eaterIndex) =>
-    foodIndexes.map((foodIndex) => {
-      const fromX = getCentreX(foodIndex, foods.length);
-      const toX = getCentreX(eaterIndex, eaters.length);
-      const shaft = `M${fromX} ${ARROW_HEIGHT - 3}C${fromX} 22 ${toX} 36 ${toX} 12V4`;
-      return `${shaft}M${toX - 4} 9L${toX} 4L${toX + 4} 9`;
-    }),
+    foodIndexes.map((foodIndex) =>
+      createArrowPath(getCentreX(foodIndex, foods.length), getCentreX(eaterIndex, eaters.length)),
+    ),
   );
   const sentences = eaters
     .filter(({ foodIndexes }) => foodIndexes.length > 0)

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryThumb } from '@/components/guide/EntryThumb';
 import { openEntry } from '@/components/guide/openEntry';
+import { useColumnCount } from '@/components/lures/CardGrid';
 import { LureThumb } from '@/components/lures/LureThumb';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
@@ -104,6 +105,7 @@ function describeLeader(t: TFunction, result: TestedResult | UntestedResult) {
 function LeaderPanel({ result }: { result: TestedResult | UntestedResult }) {
   const { t } = useTranslation();
   const lureName = useLureWords().name(result.lure);
+  const hasRoomForPlate = useColumnCount() > 1;
   const { stockId } = result.lure;
   const entry = stockId && ({ kind: 'lure', id: stockId } as const);
   const { counts, reasons } = describeLeader(t, result);
@@ -119,7 +121,13 @@ function LeaderPanel({ result }: { result: TestedResult | UntestedResult }) {
       }
     >
       <Row
-        leading={entry ? <EntryThumb entry={entry} width={108} /> : <LureThumb stockId={null} />}
+        leading={
+          entry && hasRoomForPlate ? (
+            <EntryThumb entry={entry} width={108} />
+          ) : (
+            <LureThumb stockId={stockId} />
+          )
+        }
         title={lureName}
         detail={<Text variant="small">{counts}</Text>}
         onPress={entry ? () => openEntry(entry) : undefined}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import { AxisText } from '@/components/charts/AxisText';
+import { useColumnCount } from '@/components/lures/CardGrid';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { GAP } from '@/constants/theme';
@@ -33,6 +34,7 @@ export function ModelPanel({ insights }: { insights: Insights }) {
   const format = useFormat();
   const styles = useStyles();
   const { formatBand, formatRatio } = useFindingFormat(insights);
+  const isSideBySide = useColumnCount() > 1;
   const { findings } = insights.patterns;
   if (findings.length === 0) return null;
 
@@ -54,7 +56,7 @@ export function ModelPanel({ insights }: { insights: Insights }) {
             accessible
             role="img"
             aria-label={describeFinding(finding)}
-            style={styles.row}
+            style={isSideBySide && styles.row}
           >
             <View style={styles.labels}>
               <Text variant="smallStrong">{formatBand(finding.better)}</Text>
@@ -65,7 +67,12 @@ export function ModelPanel({ insights }: { insights: Insights }) {
             <RatioPlot finding={finding} />
           </View>
         ))}
-        <Svg width={PLOT_WIDTH} height={16} aria-hidden style={styles.axis}>
+        <Svg
+          width={PLOT_WIDTH}
+          height={16}
+          aria-hidden
+          style={isSideBySide ? styles.axis : undefined}
+        >
           {TICK_RATIOS.map((ratio) => (
             <AxisText key={ratio} x={getX(ratio)} y={12}>
               {formatRatio(ratio)}
@@ -129,7 +136,7 @@ function RatioPlot({ finding: { priorRatio, fittedRatio, fittedInterval } }: { f
 const useStyles = themedStyles((palette) => ({
   body: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  labels: { flex: 1 },
+  labels: { flexGrow: 1, flexShrink: 1 },
   axis: { alignSelf: 'flex-end' },
   priorSwatch: {
     width: 11,

@@ -1,4 +1,4 @@
-import type { AnalysisLog } from '@/types/insights';
+import type { AnalysisLog, AnalysisTrip } from '@/types/insights';
 import type { LureUse } from '@/types/records';
 import { sum } from '@/utils/maths';
 import { forEachWithProgress, type ReportProgress } from '@/utils/progress';
@@ -11,6 +11,7 @@ import {
   getSuccessRate,
   poolProportions,
   SIGNIFICANCE_LEVEL,
+  subtractProportion,
   type Proportion,
 } from '../statistics/fisherExactTest';
 
@@ -18,7 +19,7 @@ export const MIN_CATCH_COUNT = 20;
 export const MIN_LURE_COUNT = 3;
 /** A favourite stays on the line longer, which in a long log makes a small lead significant. */
 const MIN_PATTERN_RATIO = 1.25;
-/** Lures are compared within strata of a trip's hours per lure, since more time gives more fish. */
+/** Upper limits of the bands of hours per lure. */
 const STRATUM_MAX_HOURS = [1, 2, 4, Infinity];
 
 export interface BelowGateResult {
@@ -59,13 +60,30 @@ interface LureTotals {
   lure: LureUse;
   fishCount: number;
   recordedFishCount: number;
-  strata: Proportion[];
+  outcomesByStratum: Map<string, Proportion>;
 }
 
 /** A trip that records the lures fished. */
 interface RecordedTrip {
-  hours: number;
+  trip: AnalysisTrip;
   hasCatchByLure: Map<LureTotals, boolean>;
+}
+
+/** Lures are compared only on trips with the same target and a similar time per lure. */
+function getStratumKey({ trip, hasCatchByLure }: RecordedTrip): string {
+  const hoursPerLure = (trip.end - trip.start) / HOUR_MS / hasCatchByLure.size;
+  return `${trip.targetSpeciesId} ${STRATUM_MAX_HOURS.find((maxHours) => hoursPerLure < maxHours)}`;
+}
+
+function addTrial(outcomesByStratum: Map<string, Proportion>, key: string, isSuccess: boolean) {
+  const { successCount, trialCount } = outcomesByStratum.get(key) ?? {
+    successCount: 0,
+    trialCount: 0,
+  };
+  outcomesByStratum.set(key, {
+    successCount: successCount + Number(isSuccess),
+    trialCount: trialCount + 1,
+  });
 }
 
 async function sumByLure({ trips, catches, boxLures }: LureLog, reportProgress: ReportProgress) {
@@ -84,7 +102,7 @@ async function sumByLure({ trips, catches, boxLures }: LureLog, reportProgress: 
         lure: boxLure ? fromBox(boxLure) : lure,
         fishCount: 0,
         recordedFishCount: 0,
-        strata: STRATUM_MAX_HOURS.map(() => ({ successCount: 0, trialCount: 0 })),
+        outcomesByStratum: new Map(),
       };
       totalsByKey.set(key, totals);
     }
@@ -92,10 +110,10 @@ async function sumByLure({ trips, catches, boxLures }: LureLog, reportProgress: 
   }
 
   const recordedTrips = new Map<string | null, RecordedTrip>();
-  await forEachWithProgress(trips, reportProgress, ({ id, start, end, luresFished }) => {
-    if (!luresFished?.length) return;
-    const hasCatchByLure = new Map(luresFished.map((lure) => [getTotals(lure), false]));
-    recordedTrips.set(id, { hours: (end - start) / HOUR_MS, hasCatchByLure });
+  await forEachWithProgress(trips, reportProgress, (trip) => {
+    if (!trip.luresFished?.length) return;
+    const hasCatchByLure = new Map(trip.luresFished.map((lure) => [getTotals(lure), false]));
+    recordedTrips.set(trip.id, { trip, hasCatchByLure });
   });
   await forEachWithProgress(catches, reportProgress, ({ tripId, lure, count }) => {
     if (!lure) return;
@@ -106,39 +124,38 @@ async function sumByLure({ trips, catches, boxLures }: LureLog, reportProgress: 
     totals.recordedFishCount += count;
     trip.hasCatchByLure.set(totals, true);
   });
-  await forEachWithProgress([...recordedTrips.values()], reportProgress, (trip) => {
-    const hoursPerLure = trip.hours / trip.hasCatchByLure.size;
-    const stratumIndex = STRATUM_MAX_HOURS.findIndex((maxHours) => hoursPerLure < maxHours);
-    trip.hasCatchByLure.forEach((hasCatch, { strata }) => {
-      const stratum = strata[stratumIndex];
-      if (!stratum) return;
-      stratum.trialCount += 1;
-      if (hasCatch) stratum.successCount += 1;
+  const totalsByStratum = new Map<string, Proportion>();
+  await forEachWithProgress([...recordedTrips.values()], reportProgress, (recordedTrip) => {
+    const key = getStratumKey(recordedTrip);
+    recordedTrip.hasCatchByLure.forEach((hasCatch, { outcomesByStratum }) => {
+      addTrial(outcomesByStratum, key, hasCatch);
+      addTrial(totalsByStratum, key, hasCatch);
     });
   });
   return {
+    totalsByStratum,
     lures: [...totalsByKey.values()].sort((a, b) => b.fishCount - a.fishCount),
     unrecordedTripCount: trips.length - recordedTrips.size,
   };
 }
 
 /** Tests each lure against the rest. Of those that do at least as well, returns the one with the lowest p-value. */
-function findStrongestLure(fishedLures: readonly LureTotals[]) {
-  const stratumTotals = STRATUM_MAX_HOURS.map((_, index) =>
-    poolProportions(fishedLures.flatMap(({ strata }) => strata[index] ?? [])),
-  );
+function findStrongestLure(
+  fishedLures: readonly LureTotals[],
+  totalsByStratum: Map<string, Proportion>,
+) {
+  const total = poolProportions([...totalsByStratum.values()]);
   const [strongest] = fishedLures
-    .map(({ lure, strata }) => {
-      const pairs = strata.map((group, index) => {
-        const total = stratumTotals[index] ?? group;
-        const successCount = total.successCount - group.successCount;
-        return { group, rest: { successCount, trialCount: total.trialCount - group.trialCount } };
-      });
-      const rest = poolProportions(pairs.map((pair) => pair.rest));
-      return { lure, leader: poolProportions(strata), rest, pairs };
+    .flatMap(({ lure, outcomesByStratum }) => {
+      const leader = poolProportions([...outcomesByStratum.values()]);
+      const rest = subtractProportion(total, leader);
+      if (getSuccessRate(leader) < getSuccessRate(rest)) return [];
+      const strata = [...outcomesByStratum].map(([key, group]) => ({
+        group,
+        rest: subtractProportion(totalsByStratum.get(key) ?? group, group),
+      }));
+      return [{ lure, leader, rest, pValue: computeFisherMidPValue(strata) }];
     })
-    .filter(({ leader, rest }) => getSuccessRate(leader) >= getSuccessRate(rest))
-    .map(({ pairs, ...candidate }) => ({ ...candidate, pValue: computeFisherMidPValue(pairs) }))
     .sort((a, b) => a.pValue - b.pValue || getSuccessRate(b.leader) - getSuccessRate(a.leader));
   return strongest;
 }
@@ -147,7 +164,7 @@ export async function findLuckyLure(
   log: LureLog,
   reportProgress: ReportProgress,
 ): Promise<LuckyLureResult> {
-  const { lures, unrecordedTripCount } = await sumByLure(log, reportProgress);
+  const { lures, totalsByStratum, unrecordedTripCount } = await sumByLure(log, reportProgress);
   const fishCount = sum(lures.map((totals) => totals.fishCount));
   const lureCount = lures.filter((totals) => totals.fishCount > 0).length;
   const [mostProductive, runnerUp] = lures;
@@ -157,8 +174,9 @@ export async function findLuckyLure(
   }
 
   const recordedFishCount = sum(lures.map((totals) => totals.recordedFishCount));
-  const fishedLures = lures.filter(({ strata }) => poolProportions(strata).trialCount > 0);
-  const strongest = recordedFishCount >= MIN_CATCH_COUNT && findStrongestLure(fishedLures);
+  const fishedLures = lures.filter(({ outcomesByStratum }) => outcomesByStratum.size > 0);
+  const strongest =
+    recordedFishCount >= MIN_CATCH_COUNT && findStrongestLure(fishedLures, totalsByStratum);
   if (!strongest) {
     return {
       status: 'untested',

@@ -13,7 +13,7 @@ import {
 /** A verdict needs this many trips with a high score, and as many with a low one. */
 export const MIN_TRIPS_PER_GROUP = 5;
 /** A smaller lead in the share of trips with fish counts as none. */
-const MIN_USEFUL_LEAD = 0.05;
+const MIN_USEFUL_LEAD = 0.08;
 const LATEST_TRIP_COUNT = 8;
 
 export type Verdict = 'tooFewTrips' | 'helped' | 'unclear' | 'notHelped';

@@ -33,6 +33,13 @@ export function poolProportions(proportions: readonly Proportion[]): Proportion 
   );
 }
 
+export function subtractProportion(total: Proportion, part: Proportion): Proportion {
+  return {
+    successCount: total.successCount - part.successCount,
+    trialCount: total.trialCount - part.trialCount,
+  };
+}
+
 const logFactorials = [0];
 
 function getLogFactorial(value: number): number {

@@ -10,6 +10,6 @@ export async function loadVerification(
   reportProgress: ReportProgress,
 ): Promise<Verification> {
   const trips = await listAnalysisTrips(db, filter, reportProgress);
-  const scoredTripIds = trips.filter((trip) => trip.predictedScore !== null).map(({ id }) => id);
-  return verifyForecast(trips, await findTripIdsWithCatch(db, scoredTripIds, reportProgress));
+  const scoredTrips = trips.filter((trip) => trip.predictedScore !== null);
+  return verifyForecast(trips, await findTripIdsWithCatch(db, scoredTrips, reportProgress));
 }
