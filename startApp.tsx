@@ -10,21 +10,22 @@ import { FatalErrorBoundary } from '@/components/shell/FatalErrorBoundary';
 import { FONT_FILES } from '@/constants/fonts';
 import { updateDeviceInBackground } from '@/hooks/deviceUpdates';
 import { loadPhone } from '@/hooks/useOwnerData';
+import { loadTranslator } from '@/services/translator';
 import { settingsStore } from '@/store/settingsStore';
 import { systemStore } from '@/store/systemStore';
 import type { Ports } from '@/types/ports';
 
 import { App } from './App';
 
+async function loadSettingsAndText(): Promise<void> {
+  await settingsStore.persist.rehydrate();
+  await loadTranslator(settingsStore.getState().language);
+}
+
 /** Reads what the first screen needs from the phone. Nothing here waits for a network or a store. */
 async function prepare(ports: Ports): Promise<void> {
   ports.watchAccessNeeds((needs) => systemStore.setState(needs));
-  await Promise.all([
-    holdSplash(),
-    loadFonts(FONT_FILES),
-    settingsStore.persist.rehydrate(),
-    loadPhone(ports),
-  ]);
+  await Promise.all([holdSplash(), loadFonts(FONT_FILES), loadSettingsAndText(), loadPhone(ports)]);
   Promise.resolve(ports.billing?.isPro() ?? false).then(
     (isPro) => settingsStore.setState({ isPro }),
     ports.crashes.record,

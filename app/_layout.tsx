@@ -2,11 +2,11 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
-import { BackgroundSync } from '@/components/account/BackgroundSync';
-import { DeviceIntegration } from '@/components/shell/DeviceIntegration';
+import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { IncomingShares } from '@/components/shell/IncomingShares';
+import { RouteRequests } from '@/components/shell/RouteRequests';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { usePhone } from '@/hooks/usePhone';
-import { LogTasks } from '@/components/shell/LogTasks';
 import { usePalette, useReducedMotion } from '@/hooks/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -34,10 +34,11 @@ export default function RootLayout() {
           }}
         />
       </Stack>
-      <BackgroundSync />
-      <DeviceIntegration />
+      <RouteRequests />
       <IncomingShares />
-      <LogTasks />
+      <WhenIdle>
+        <BackgroundTasks />
+      </WhenIdle>
     </ThemeProvider>
   );
 }

@@ -1,5 +1,5 @@
 import { publishToDevice, refreshDeviceForecasts } from '@/services/device/publishToDevice';
-import { createTranslator } from '@/services/translator';
+import { loadTranslator } from '@/services/translator';
 import { deliveryStore } from '@/store/deliveryStore';
 import { settingsStore, type Settings } from '@/store/settingsStore';
 import type { Ports } from '@/types/ports';
@@ -19,7 +19,7 @@ async function loadSettings(): Promise<Settings> {
 async function runUpdate(ports: Ports): Promise<void> {
   if (!deliveryStore.persist.hasHydrated()) await deliveryStore.persist.rehydrate();
   const settings = await loadSettings();
-  const { t } = await createTranslator(settings.language);
+  const { t } = await loadTranslator(settings.language);
   const deliveryTimes = await publishToDevice(await loadPhone(ports), {
     localization: { t, format: formatForDevice(t, settings.language, settings.units) },
     settings,

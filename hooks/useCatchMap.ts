@@ -4,7 +4,7 @@ import { listDriftTracks } from '@/db/listDriftTracks';
 import { getDateRange, type LogFilter } from '@/domain/log/logFilter';
 import { createCatchPins } from '@/domain/map/catchPins';
 
-import { useDeviceDate } from './useLogbook';
+import { useDeviceDate } from './useDeviceDate';
 import { useCatchSummaries } from './useSpotRecords';
 import { useSpots } from './useSpots';
 import { useStored } from './useStored';

@@ -8,7 +8,7 @@ import { loadVerification } from '@/services/insights/loadVerification';
 import type { AnalysisFilter } from '@/types/insights';
 import { createProgressReporter, type ReportProgress } from '@/utils/progress';
 
-import { useDeviceDate } from './useLogbook';
+import { useDeviceDate } from './useDeviceDate';
 import { usePhone } from './usePhone';
 import { useTarget } from './useTarget';
 

@@ -15,11 +15,10 @@ import {
 import { captureConditions, type RecordLocation } from '@/services/log/captureConditions';
 import { listAwards } from '@/services/log/catches';
 import type { Instant, LocalDate } from '@/types/measures';
-import { localDateOf } from '@/utils/localTime';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { useDeviceDate } from './useDeviceDate';
 import { useFormat } from './useFormat';
-import { useNow } from './useNow';
+import { useHasBeenIdle } from './useHasBeenIdle';
 import { usePhone } from './usePhone';
 import { useSpots } from './useSpots';
 import { useStored } from './useStored';
@@ -32,11 +31,6 @@ export interface PagedLog<Item> {
   /** Whether the log has any record, regardless of the filter. */
   hasRecords: boolean;
   loadNextPage: () => void;
-}
-
-/** Returns today's date on the phone's clock. */
-export function useDeviceDate(): LocalDate {
-  return localDateOf(useNow(), getDeviceCalendar().timeZone);
 }
 
 function usePagedLog<Category, Item>(
@@ -89,7 +83,11 @@ export const useTripLog = (filter: LogFilter<TripCategory>) =>
   usePagedLog('trips', filter, readTripPage);
 
 export function useFilterOptions(kind: 'catches' | 'trips') {
-  return useStored(['logFilterOptions', kind], [kind], (db) => readFilterOptions(db, kind));
+  // The options take one query per species, and the first page must not wait for them.
+  const enabled = useHasBeenIdle();
+  return useStored(['logFilterOptions', kind], [kind], (db) => readFilterOptions(db, kind), {
+    enabled,
+  });
 }
 
 export function useFishTotals() {

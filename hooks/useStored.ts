@@ -13,12 +13,13 @@ export function useStored<Result>(
   key: QueryKey,
   tables: readonly TableName[],
   read: (db: Db) => Promise<Result>,
-  { keepWhileReading = false } = {},
+  { keepWhileReading = false, enabled = true } = {},
 ): Result | undefined {
   const { db } = usePhone();
   return useQuery({
     queryKey: ['stored', ...key],
     queryFn: () => read(db),
+    enabled,
     meta: { tables },
     networkMode: 'always',
     staleTime: Infinity,

@@ -1,7 +1,7 @@
 import type { i18n } from 'i18next';
 import { useEffect, useMemo, useState } from 'react';
 
-import { createTranslator } from '@/services/translator';
+import { loadTranslator } from '@/services/translator';
 import type { Language } from '@/types/language';
 import type { CrashReporter } from '@/types/ports';
 
@@ -10,19 +10,19 @@ import { useSetting } from './useSettings';
 
 /** The translator and format for the settings. The last language stays until the next has loaded. */
 export function useWording(crashes: CrashReporter) {
-  const wanted = useSetting('language');
+  const selectedLanguage = useSetting('language');
   const units = useSetting('units');
   const [loaded, setLoaded] = useState<{ language: Language; translator: i18n }>();
 
   useEffect(() => {
-    let isWanted = true;
-    createTranslator(wanted).then((translator) => {
-      if (isWanted) setLoaded({ language: wanted, translator });
+    let isCurrent = true;
+    loadTranslator(selectedLanguage).then((translator) => {
+      if (isCurrent) setLoaded({ language: selectedLanguage, translator });
     }, crashes.record);
     return () => {
-      isWanted = false;
+      isCurrent = false;
     };
-  }, [wanted, crashes]);
+  }, [selectedLanguage, crashes]);
 
   return useMemo(
     () =>

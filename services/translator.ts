@@ -2,6 +2,7 @@ import { createInstance, type BackendModule } from 'i18next';
 
 import { LOCALES } from '@/locales';
 import type { Language } from '@/types/language';
+import { remembered } from '@/utils/remembered';
 
 const bundledText: BackendModule = {
   type: 'backend',
@@ -23,3 +24,6 @@ export async function createTranslator(language: Language) {
   });
   return translator;
 }
+
+/** Returns the shared translator of a language, loading it on the first call. */
+export const loadTranslator = remembered(createTranslator);

@@ -7,5 +7,10 @@ import { useSetting } from '@/hooks/useSettings';
 export default function TabsLayout() {
   const isOnboarded = useSetting('onboarded');
   if (!isOnboarded) return <Redirect href="/onboarding" />;
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    />
+  );
 }

@@ -13,6 +13,7 @@ import { MainActions } from '@/components/home/MainActions';
 import { SkyPanel } from '@/components/home/SkyPanel';
 import { SpotSwitcher } from '@/components/home/SpotSwitcher';
 import { NextPlanPanel } from '@/components/plans/NextPlanPanel';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
@@ -46,14 +47,16 @@ export default function HomeRoute() {
           <BiteNow outlook={outlook} />
           <MainActions />
           <SignInOffer />
-          <StartHere spotSite={outlook} target={outlook.target} />
-          <Greyed when={outlook.isStale}>
-            {outlook.own && <DayStrip outlook={{ ...outlook, own: outlook.own }} />}
-            {outlook.forecast?.weather && <SkyPanel known={outlook} />}
-          </Greyed>
-          <EcologyLink />
-          <NextPlanPanel />
-          <ForecastCredits forecast={outlook.forecast} />
+          <WhenIdle>
+            <StartHere spotSite={outlook} target={outlook.target} />
+            <Greyed when={outlook.isStale}>
+              {outlook.own && <DayStrip outlook={{ ...outlook, own: outlook.own }} />}
+              {outlook.forecast?.weather && <SkyPanel known={outlook} />}
+            </Greyed>
+            <EcologyLink />
+            <NextPlanPanel />
+            <ForecastCredits forecast={outlook.forecast} />
+          </WhenIdle>
         </>
       ) : spot === null ? (
         <>

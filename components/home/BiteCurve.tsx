@@ -6,6 +6,7 @@ import { AxisText } from '@/components/charts/AxisText';
 import { Scrubber } from '@/components/charts/Scrubber';
 import type { ScoredOutlook } from '@/components/forecast/OutlookScreen';
 import { SCALE_WIDTH, ScorePlot } from '@/components/forecast/ScorePlot';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { startOfStep, STEP_MS } from '@/domain/bite/site';
 import { scoreCurve } from '@/domain/bite/timeline';
 import { bestHour, STEPS_AN_HOUR } from '@/domain/bite/windows';
@@ -72,18 +73,21 @@ export function BiteCurve({
               width={width}
               height={PLOT_HEIGHT}
             />
-            <Scrubber
-              label={t('home.curveSummary', {
-                score: peak.score,
-                time: format.time(peak.at, timeZone),
-              })}
-              valueText={valueText}
-              width={width}
-              lastStep={LAST_STEP}
-              step={scrubbedAt && stepOf(scrubbedAt)}
-              stride={STEPS_AN_HOUR}
-              onChange={(step) => onScrub(start + step * STEP_MS)}
-            />
+            {/* The scrubber loads Reanimated and Gesture Handler. */}
+            <WhenIdle>
+              <Scrubber
+                label={t('home.curveSummary', {
+                  score: peak.score,
+                  time: format.time(peak.at, timeZone),
+                })}
+                valueText={valueText}
+                width={width}
+                lastStep={LAST_STEP}
+                step={scrubbedAt && stepOf(scrubbedAt)}
+                stride={STEPS_AN_HOUR}
+                onChange={(step) => onScrub(start + step * STEP_MS)}
+              />
+            </WhenIdle>
           </View>
           <Svg width={fullWidth} height={AXIS_HEIGHT} aria-hidden>
             <AxisText x={0} y={15} anchor="start">

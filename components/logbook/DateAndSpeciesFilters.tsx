@@ -4,7 +4,8 @@ import { Picker } from '@/components/ui/Picker';
 import { SPECIES } from '@/data/species';
 import type { LogFilter, Period } from '@/domain/log/logFilter';
 import { useFormat } from '@/hooks/useFormat';
-import { useDeviceDate, useFilterOptions } from '@/hooks/useLogbook';
+import { useDeviceDate } from '@/hooks/useDeviceDate';
+import { useFilterOptions } from '@/hooks/useLogbook';
 import type { FishId } from '@/types/guideIds';
 
 interface DateAndSpeciesFiltersProps<Filter> {
