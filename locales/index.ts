@@ -1,32 +1,14 @@
 import type { Language } from '@/types/language';
 
-import type * as english from './en';
+import { de } from './de';
 import { GUIDE_TEXT as englishGuide } from './en/guide/index';
+import type { Locale } from './locale';
+import { nl } from './nl';
+import { sv } from './sv';
 
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof english };
-  }
-}
-
-export type GuideText = {
-  [Kind in keyof typeof englishGuide]: Awaited<ReturnType<(typeof englishGuide)[Kind]>>['TEXT'];
-};
-
-interface Locale {
-  screens(): Promise<object>;
-  guide: { [Kind in keyof GuideText]: () => Promise<{ TEXT: GuideText[Kind] }> };
-}
+export type { GuideText } from './locale';
 
 const en: Locale = { screens: () => import('./en'), guide: englishGuide };
 
 /** Loaders, so that only the language in use is read. */
-export const LOCALES: Record<Language, Locale> = {
-  en,
-  sv: en,
-  nl: en,
-  de: en,
-  fr: en,
-  da: en,
-  nb: en,
-};
+export const LOCALES: Record<Language, Locale> = { en, sv, nl, de, fr: en, da: en, nb: en };

@@ -232,7 +232,7 @@ export const RETRIEVES: Record<RetrieveId, Retrieve> = {
     id: 'swing',
     names: {
       en: 'Swing',
-      sv: 'Nedströms sving',
+      sv: 'Nedströmssving',
       nl: 'Swingen',
       de: 'Herumschwingen lassen',
       fr: 'Dérive aval en arc',

@@ -51,7 +51,7 @@ export const KNOTS: Record<KnotId, Knot> = {
     id: 'non-slip-loop',
     names: {
       en: 'Non-slip loop knot',
-      sv: 'Fast öglesknut',
+      sv: 'Fast ögleknut',
       nl: 'Non-slip-lusknoop',
       de: 'Non-Slip-Schlaufe',
       fr: 'Nœud à boucle fixe',

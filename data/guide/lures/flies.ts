@@ -7,7 +7,7 @@ export const FLIES = {
     id: 'parachute-dun',
     names: {
       en: 'Parachute dun',
-      sv: 'Fallskärmsdagslända',
+      sv: 'Fallskärmsfluga',
       nl: 'Parachutevlieg',
       de: 'Parachute-Trockenfliege',
       fr: 'Éphémère parachute',
@@ -102,8 +102,8 @@ export const FLIES = {
     id: 'pheasant-tail-nymph',
     names: {
       en: 'Pheasant tail nymph',
-      sv: 'Fasanstjärtsnymf',
-      nl: 'Fazantenstaartnimf',
+      sv: 'Pheasant Tail-nymf',
+      nl: 'Pheasant tail-nimf',
       de: 'Fasanenschwanznymphe',
       fr: 'Nymphe pheasant tail',
       da: 'Fasanhalenymfe',

@@ -119,7 +119,7 @@ export const SOFT_PLASTICS = {
     id: 'stick-worm',
     names: {
       en: 'Stick worm',
-      sv: 'Stickmask',
+      sv: 'Stickworm',
       nl: 'Stickworm',
       de: 'Stickwurm',
       fr: 'Ver stick',

@@ -205,7 +205,7 @@ export const SPINNERS = {
     id: 'tail-spinner',
     names: {
       en: 'Tail spinner',
-      sv: 'Spinntail',
+      sv: 'Tailspinnare',
       nl: 'Spinjig',
       de: 'Jig-Spinner',
       fr: 'Tail spinner',

@@ -35,7 +35,7 @@ export const SPOONS = {
     id: 'slender-spoon',
     names: {
       en: 'Slender spoon',
-      sv: 'Långskeddrag',
+      sv: 'Smalt skeddrag',
       nl: 'Slanke lepel',
       de: 'Schlanker Blinker',
       fr: 'Ondulante allongée',

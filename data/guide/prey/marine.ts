@@ -230,7 +230,7 @@ export const MARINE_PREY = {
     id: 'squid',
     names: {
       en: 'Squid',
-      sv: 'Kalmar',
+      sv: 'Bläckfisk',
       nl: 'Pijlinktvis',
       de: 'Kalmar',
       fr: 'Calmar',

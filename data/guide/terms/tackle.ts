@@ -58,7 +58,7 @@ export const TACKLE_TERMS = {
     topic: 'line',
     names: {
       en: 'Trace',
-      sv: 'Bettafs',
+      sv: 'Bitsäker tafs',
       nl: 'Bijtvaste onderlijn',
       de: 'Bissfestes Vorfach',
       fr: 'Avançon',

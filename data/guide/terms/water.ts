@@ -84,7 +84,7 @@ export const WATER_TERMS = {
     topic: 'water',
     names: {
       en: 'Riffle',
-      sv: 'Stryk',
+      sv: 'Strömstråk',
       nl: 'Stroomversnelling',
       de: 'Rausche',
       fr: 'Radier',
@@ -99,7 +99,7 @@ export const WATER_TERMS = {
       en: 'Glide',
       sv: 'Blankström',
       nl: 'Gladde stroom',
-      de: 'Glatte Strömung',
+      de: 'Glatter Zug',
       fr: 'Lisse',
       da: 'Glat strøm',
       nb: 'Blankstrøm',
@@ -215,7 +215,7 @@ export const WATER_TERMS = {
     names: {
       en: 'Snag',
       sv: 'Bottennapp',
-      nl: 'Vastloper',
+      nl: 'Obstakel',
       de: 'Hänger',
       fr: 'Accroc',
       da: 'Bundbid',
