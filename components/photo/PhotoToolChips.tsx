@@ -10,6 +10,11 @@ export function PhotoToolChips({ photoKey }: { photoKey: string | null }) {
   return (
     <>
       <Chip
+        icon="image-search-outline"
+        label={t('photo.identify.open')}
+        onPress={() => router.push({ pathname: '/photo/identify', params })}
+      />
+      <Chip
         icon="ruler"
         label={t('photo.measure.open')}
         onPress={() => router.push({ pathname: '/photo/measure', params })}

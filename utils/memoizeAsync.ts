@@ -1,0 +1,15 @@
+/** Calls `load` once for each key. A rejection is not cached, so the next call tries again. */
+export function memoizeAsync<Value, Key = void>(
+  load: (key: Key) => Promise<Value>,
+): (key: Key) => Promise<Value> {
+  const promises = new Map<Key, Promise<Value>>();
+  return (key) => {
+    let promise = promises.get(key);
+    if (!promise) {
+      promise = load(key);
+      promises.set(key, promise);
+      promise.catch(() => promises.delete(key));
+    }
+    return promise;
+  };
+}
