@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Picker } from '@/components/ui/Picker';
 import { Text } from '@/components/ui/Text';
+import { GAP, PANEL_PADDING } from '@/constants/theme';
 import { SPECIES } from '@/data/species';
 import { listDistinctions } from '@/domain/photo/listDistinctions';
 import {
@@ -72,7 +73,12 @@ export function CandidateList({
           </View>
           {!isLikely && compareButton}
         </PanelBody>
-        <Picker look="row" icon="map-marker-outline" {...originChoice} />
+        <View style={styles.origin}>
+          <Text variant="label" tone="soft" aria-hidden>
+            {originChoice.label}
+          </Text>
+          <Picker look="tag" icon="map-marker-outline" {...originChoice} />
+        </View>
       </Panel>
       {candidates.map((candidate) => (
         <CandidateCard
@@ -98,3 +104,14 @@ export function CandidateList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  origin: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: GAP,
+    paddingHorizontal: PANEL_PADDING,
+  },
+});

@@ -4,19 +4,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '@/constants/theme';
 
 interface CanvasControlsProps {
-  /** Reserves room, so that the photo does not shift under the finger as the content changes. */
-  minHeight?: number;
+  /** A fixed height keeps the photo from shifting under the finger when the content changes. */
+  height?: number;
   children: ReactNode;
 }
 
 /** The area under a `PhotoCanvas`. It scrolls when large text leaves it too little room. */
-export function CanvasControls({ minHeight, children }: CanvasControlsProps) {
+export function CanvasControls({ height, children }: CanvasControlsProps) {
   return (
     <ScrollView
       tabIndex={0}
       alwaysBounceVertical={false}
-      style={styles.controls}
-      contentContainerStyle={[styles.content, { minHeight }]}
+      style={[styles.controls, { height }]}
+      contentContainerStyle={styles.content}
     >
       {children}
     </ScrollView>

@@ -90,7 +90,7 @@ export function MeasureEditor({ photo, onConfirm, onChangePhoto }: MeasureEditor
         onMoveHandle={(index, point) => dispatch({ type: 'move', index, point })}
         renderOverlay={(projection) => <MarksOverlay marking={marking} projection={projection} />}
       />
-      <CanvasControls minHeight={150}>
+      <CanvasControls height={180}>
         {measurement?.isWithinLimits === false && (
           <Notice kind="error">{t('photo.measure.implausible')}</Notice>
         )}
