@@ -15,6 +15,7 @@ import { ongoingNotification } from './ongoingNotification';
 import { PdfViewer } from './PdfViewer';
 import { photos } from './photos';
 import { secureStore } from './secureStore';
+import { runModel } from './runModel';
 import { shareFile } from './shareFile';
 import { ShareReceiver } from './ShareReceiver';
 import { trackRecorder } from './trackRecorder';
@@ -41,6 +42,8 @@ export const nativePorts: Ports = {
   publishWidgetTimeline: Platform.OS === 'ios' ? publishIosTimeline : publishAndroidTimeline,
   registerBackgroundRefresh,
   secureStore,
+  // Inline requires defer this import, and so the native module, to the first call.
+  runModel: (name, input) => runModel(name, input),
   shareFile,
   async shareText(message) {
     await Share.share({ message });

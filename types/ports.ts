@@ -12,6 +12,7 @@ import type { Instant, Position } from './measures';
 import type { ApiTransport, WatchConnectivity } from './network';
 import type { Notifications, WatchRouteRequests } from './notifications';
 import type { PdfViewerProps } from './pdf';
+import type { RunModel } from './photoAnalysis';
 import type { Photos } from './photos';
 import type { TrackRecorder } from './trackRecorder';
 import type { PublishWidgetTimeline } from './widget';
@@ -72,6 +73,7 @@ export interface Ports {
   /** Asks the system to call `refresh` every 15 minutes while the app is not in the foreground. */
   registerBackgroundRefresh(refresh: () => Promise<void>): Promise<void>;
   secureStore: SecureStore;
+  runModel: RunModel;
   /** Opens the system's share sheet. */
   shareFile(file: OutgoingFile): Promise<void>;
   shareText(text: string): Promise<void>;

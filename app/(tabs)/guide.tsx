@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { GuideBrowser } from '@/components/guide/browse/GuideBrowser';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TextLink } from '@/components/ui/TextLink';
 
@@ -13,10 +14,18 @@ export default function GuideRoute() {
       scroll={false}
       title={t('common.tabs.guide')}
       action={
-        <TextLink
-          label={t('guide.glossary.title')}
-          onPress={() => router.push('/guide/glossary')}
-        />
+        <>
+          <IconButton
+            icon="image-search-outline"
+            tone="accent"
+            label={t('photo.identify.title')}
+            onPress={() => router.push('/photo/identify')}
+          />
+          <TextLink
+            label={t('guide.glossary.title')}
+            onPress={() => router.push('/guide/glossary')}
+          />
+        </>
       }
     >
       <GuideBrowser />

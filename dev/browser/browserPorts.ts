@@ -14,6 +14,7 @@ import { browserSystemPorts } from './browserSystemPorts';
 import { browserTrackRecorder } from './browserTrackRecorder';
 import { downloadFile } from './downloadFile';
 import { openBrowserDatabase } from './openBrowserDatabase';
+import { runBrowserModel } from './runBrowserModel';
 import { watchMediaQueries } from './watchMediaQueries';
 
 export const browserPorts: Ports = {
@@ -29,6 +30,7 @@ export const browserPorts: Ports = {
   PdfViewer: BrowserPdfViewer,
   photos: browserPhotos,
   secureStore: browserSecureStore,
+  runModel: runBrowserModel,
   shareFile: downloadFile,
   shareText: (text) =>
     downloadFile({
