@@ -80,5 +80,5 @@ export const carp: FishText = {
   handling:
     'Have a large net and a wet, padded [mat](term:unhooking-mat) ready before you cast. Fold the fins flat before lifting, watch the serrated spine, and kneel while you hold the fish.',
   rules:
-    'Most carp waters have their own rules on hooks, baits, mats and night fishing, and require release. In parts of North America it counts as invasive, and baiting an area may be illegal.',
+    'Most carp waters have their own rules on hooks, baits, mats and night fishing, and many require release, though some countries restrict it. In parts of North America it counts as invasive, and baiting an area may be illegal.',
 };

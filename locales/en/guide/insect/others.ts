@@ -94,7 +94,7 @@ export const OTHER_INSECT_TEXT = {
   },
   'water-boatman': {
     summary:
-      'A small bug that rows about the shallows and must keep surfacing for air. [Lake trout](fish:lake-trout) rely on it early and late in the year, when little is emerging.',
+      'A small bug that rows about the shallows and must keep surfacing for air. [Trout in lakes](fish:brown-trout) rely on it early and late in the year, when little is emerging.',
     fieldMarks: [
       'A boat-shaped body, finely barred brown above and cream below.',
       'Two long, fringed hind legs like oars.',
