@@ -25,6 +25,7 @@ export type AnalysisCatch = { localDate: LocalDate } & Pick<
   | 'depthM'
   | 'position'
   | 'caughtAt'
+  | 'isTimeUnknown'
   | 'timeZone'
   | 'conditions'
 >;

@@ -66,6 +66,8 @@ export interface TripFields {
   targetSpeciesId: FishId | null;
   start: Instant;
   end: Instant | null;
+  /** Set by an import that gave only dates. `start` and `end` then hold no real time of day. */
+  isTimeUnknown?: boolean;
   timeZone: string;
   conditions: ConditionsSnapshot | null;
   /** The score shown when the trip began. It is never recomputed. */
@@ -92,6 +94,8 @@ export interface CatchFields {
   photoKey: string | null;
   position: Position | null;
   caughtAt: Instant;
+  /** Set by an import that gave only a date. `caughtAt` then holds no real time of day. */
+  isTimeUnknown?: boolean;
   timeZone: string;
   conditions: ConditionsSnapshot | null;
   notes: string;

@@ -29,14 +29,16 @@ export function encodeWorkbook(
     rows,
     id: index + 1,
   }));
-  const relationshipType =
-    'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
+  const relationshipType = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const sheetElements = sheets.map(
     ({ name, id }) => `<sheet name="${name}" sheetId="${id}" r:id="rId${id}"/>`,
   );
   const relationships = sheets.map(
     ({ id }) =>
-      `<Relationship Id="rId${id}" Type="${relationshipType}" Target="worksheets/sheet${id}.xml"/>`,
+      `<Relationship Id="rId${id}" Type="${relationshipType}/worksheet" Target="worksheets/sheet${id}.xml"/>`,
+  );
+  relationships.push(
+    `<Relationship Id="rId0" Type="${relationshipType}/styles" Target="styles.xml"/>`,
   );
   const xmlByPath = {
     'xl/workbook.xml': `<workbook><sheets>${sheetElements.join('')}</sheets></workbook>`,
