@@ -27,6 +27,8 @@ export interface Settings {
   isPro: boolean;
   /** The clarity and ice that the user last reported, by spot id. */
   waterObservations: Record<string, StoredWaterObservation>;
+  /** The ids of the checked items of every shopping list. */
+  checkedShoppingItemIds: string[];
 }
 
 function deviceLanguage(): Language {
@@ -51,6 +53,7 @@ export const settingsStore = create<Settings>()(
       spotIds: { freshwater: null, marine: null },
       isPro: false,
       waterObservations: {},
+      checkedShoppingItemIds: [],
     }),
     {
       name: 'settings',
