@@ -13,11 +13,15 @@ import { useStored } from './useStored';
 
 const DEFAULT_CHANNELS: Channel[] = ['email'];
 
-async function countLiveRecords(db: Db): Promise<number> {
-  return sum(await Promise.all(RECORD_KINDS.map((kind) => queryLive(db, kind).fetchCount())));
+/** Returns 0 if the only record is one spot, as after onboarding. It is adopted without a question. */
+async function countLogRecords(db: Db): Promise<number> {
+  const counts = await Promise.all(RECORD_KINDS.map((kind) => queryLive(db, kind).fetchCount()));
+  const recordCount = sum(counts);
+  const isSingleSpot = recordCount === 1 && counts[RECORD_KINDS.indexOf('spots')] === 1;
+  return isSingleSpot ? 0 : recordCount;
 }
 
-/** The channels that the server offers, and how many local-only records an account could adopt. */
+/** The channels that the server offers, and how many local-only records to ask about adopting. */
 export function useSignInOptions() {
   const phone = usePhone();
   const { status } = useAccount();
@@ -25,6 +29,6 @@ export function useSignInOptions() {
     queryKey: ['signInChannels'],
     queryFn: () => listSignInChannels(phone),
   });
-  const recordCount = useStored(['liveRecordCount'], RECORD_KINDS, countLiveRecords) ?? 0;
+  const recordCount = useStored(['logRecordCount'], RECORD_KINDS, countLogRecords) ?? 0;
   return { channels, guestRecordCount: status === 'local-only' ? recordCount : 0 };
 }
