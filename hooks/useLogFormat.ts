@@ -43,10 +43,13 @@ export function useLogFormat() {
       ),
     formatPlace: ({ spotId, position }: CatchPlace) =>
       getSpotName(spotId) ?? (position ? writeCoordinates(position) : t('logbook.place.none')),
-    formatTripTimes: ({ start, end, timeZone }: TripFields) =>
-      end === null
-        ? t('session.trip.from', { time: format.time(start, timeZone) })
-        : dotted(format.timeSpan(start, end, timeZone), format.duration(end - start)),
+    formatTripTimes({ start, end, timeZone }: TripFields): string {
+      const startTime = format.time(start, timeZone);
+      if (end === null) return t('session.trip.from', { time: startTime });
+      // An imported trip of unknown length ends at its start.
+      if (end === start) return startTime;
+      return dotted(format.timeSpan(start, end, timeZone), format.duration(end - start));
+    },
     /** Returns `undefined` if the phone's clock shows the same time as `timeZone`. */
     formatForeignZone(at: Instant, timeZone: string): string | undefined {
       const minutes = offsetMinutes(at, timeZone);
