@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 
-import { forecastPlaceOf, readForecast } from '@/db/forecasts';
+import { forecastPlaceOf } from '@/db/forecasts';
 import { surveySite, type Site } from '@/domain/bite/site';
 import { isStale } from '@/domain/weather/isStale';
 import { outlookFor, type Outlook } from '@/services/outlookFor';
+import { FORECAST_TABLES, readSpotForecast } from '@/services/readSpotForecast';
 import type { Forecast } from '@/types/forecast';
 import type { Instant } from '@/types/measures';
 import type { Spot } from '@/types/records';
@@ -30,8 +31,8 @@ export function useSite(spot: Spot | null | undefined): SpotSite | undefined {
   const now = useNow();
   const forecast = useStored(
     ['forecast', spot?.id, spot && forecastPlaceOf(spot)],
-    ['forecasts'],
-    async (db) => (spot ? readForecast(db, spot) : null),
+    FORECAST_TABLES,
+    async (db) => (spot ? readSpotForecast(db, spot) : null),
   );
   const today = spot && localDateOf(now, spot.timeZone);
   const known = useMemo(

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -8,12 +9,15 @@ import { planDestination } from '@/domain/records/schemas';
 import { createPlan, updatePlan, type PlanDetails } from '@/services/plans';
 import { FISH_IDS, type FishId } from '@/types/guideIds';
 import type { Plan, PlanDestination } from '@/types/records';
+import { MODE_OF_WATER } from '@/types/water';
 import { countDaysBetween } from '@/utils/dateRange';
 import { addDays } from '@/utils/localTime';
 
 import { useAction } from './useAction';
+import { useDestination } from './useDestination';
 import { useDeviceDate } from './useDeviceDate';
 import { useFieldRules } from './useFieldRules';
+import { useSetting } from './useSettings';
 import { useTarget } from './useTarget';
 
 const DEFAULT_CHECKLIST = ['permit', 'season', 'methods', 'conditions'] as const;
@@ -70,6 +74,17 @@ export function usePlanForm({
       notes: saved?.notes ?? '',
     },
   });
+
+  // Until the user edits the species, a new plan has the target of its destination's mode.
+  const targets = useSetting('targets');
+  const { region, spot } = useDestination(useWatch({ control: form.control, name: 'destination' }));
+  const water = (region ?? spot)?.water;
+  const suggestedId = water && !saved && !defaultSpeciesId ? targets[MODE_OF_WATER[water]] : null;
+  useEffect(() => {
+    if (suggestedId && !form.getFieldState('speciesIds').isDirty) {
+      form.resetField('speciesIds', { defaultValue: [suggestedId] });
+    }
+  }, [form, suggestedId]);
 
   const save = useAction(async (phone, details: PlanDetails) => {
     if (saved) {

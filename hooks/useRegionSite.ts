@@ -1,12 +1,12 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { readRegionForecast } from '@/db/regionForecasts';
 import { surveySite } from '@/domain/bite/site';
 import { isStale } from '@/domain/weather/isStale';
-import { isSignedIn } from '@/services/phone';
+import { isSignedIn, type Phone } from '@/services/phone';
 import { refreshRegionForecast } from '@/services/refreshRegionForecast';
-import type { Region } from '@/types/region';
+import type { Region, RegionId } from '@/types/region';
 import { localDateOf } from '@/utils/localTime';
 import { MINUTE_MS } from '@/utils/time';
 
@@ -21,18 +21,23 @@ export interface SiteForecast extends Omit<SpotSite, 'spot'> {
   hasFailed: boolean;
 }
 
+/** Returns the query that keeps the cached forecast of `regionId` current while signed in. */
+export function createRegionRefreshQuery(phone: Phone, regionId: RegionId | undefined) {
+  return queryOptions({
+    queryKey: ['regionForecastRefresh', regionId],
+    queryFn:
+      regionId && isSignedIn(phone)
+        ? () => refreshRegionForecast(phone, regionId).then(() => null)
+        : skipToken,
+    refetchInterval: 5 * MINUTE_MS,
+  });
+}
+
 /** Reads the cache without waiting for a network. Returns `undefined` while reading. */
 export function useRegionSite(region: Region | null): SiteForecast | undefined {
   const phone = usePhone();
   const now = useNow();
-  const { isFetching, isError, isPaused } = useQuery({
-    queryKey: ['regionForecastRefresh', region?.id],
-    queryFn:
-      region && isSignedIn(phone)
-        ? () => refreshRegionForecast(phone, region.id).then(() => null)
-        : skipToken,
-    refetchInterval: 5 * MINUTE_MS,
-  });
+  const { isFetching, isError, isPaused } = useQuery(createRegionRefreshQuery(phone, region?.id));
   const forecast = useStored(
     ['regionForecast', region?.id],
     ['region_forecasts'],

@@ -1,16 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { listTripCatches } from '@/db/catches';
+import type { Db } from '@/db/openDb';
+import { findRecord } from '@/db/readRecords';
 import { findActiveTrip } from '@/db/trips';
 import { getIdleDeadline, startSession, type SessionOptions } from '@/services/log/sessions';
 import { settingsStore } from '@/store/settingsStore';
 import type { Catch, Trip } from '@/types/records';
+import { MODE_OF_WATER } from '@/types/water';
 
 import { getDeviceCalendar } from './getDeviceCalendar';
 import { useAction } from './useAction';
 import { useNow } from './useNow';
+import { chooseSpot } from './useSpots';
 import { useStored } from './useStored';
+import { chooseTarget, isSpeciesOfMode } from './useTarget';
 import { showToast } from './useToast';
 
 export interface Session {
@@ -41,13 +47,30 @@ export function useSession(): Session | null | undefined {
   );
 }
 
+/** Home, the widget and the forecast refresh follow the spot and target that are being fished. */
+async function showSessionOnHome(
+  db: Db,
+  { spotId, targetSpeciesId }: Pick<SessionOptions, 'spotId' | 'targetSpeciesId'>,
+): Promise<void> {
+  const spot = spotId ? await findRecord(db, 'spots', spotId) : null;
+  if (!spot) return;
+  chooseSpot(spot);
+  if (targetSpeciesId && isSpeciesOfMode(targetSpeciesId, MODE_OF_WATER[spot.water])) {
+    chooseTarget(targetSpeciesId);
+  }
+}
+
 /** Starts a session and opens its screen. If one is already running, opens that one. */
 export function useStartSession() {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   return useAction(async (phone, options: Omit<SessionOptions, 'timeZone'>) => {
     const { timeZone } = getDeviceCalendar();
     const { wasRunning } = await startSession(phone, { ...options, timeZone });
     if (wasRunning) showToast({ message: t('session.alreadyRunning') });
+    else await showSessionOnHome(phone.db, options);
+    // Otherwise the screen first renders the cached `null` as "no session".
+    await queryClient.resetQueries({ queryKey: ['stored', 'session'] });
     router.navigate('/session');
     if (settingsStore.getState().notifications.showsSessionOnLockScreen) {
       phone.lockScreen.requestPermission().catch(phone.crashes.record);

@@ -8,7 +8,7 @@ import { resolveTideStation, type TideStationSelection } from '@/domain/spots/re
 import { saveSpot } from '@/services/saveSpot';
 import type { Position } from '@/types/measures';
 import type { Spot } from '@/types/records';
-import { WATER_KINDS } from '@/types/water';
+import { WATER_KINDS, type WaterKind } from '@/types/water';
 
 import { useAction } from './useAction';
 import { useFieldRules } from './useFieldRules';
@@ -19,12 +19,20 @@ interface SpotFormOptions {
   saved?: Spot;
   /** What a new spot is called until the angler types over it. */
   name?: string;
+  /** The initial kind of water of a new spot. Defaults to lake or coast, by mode. */
+  defaultWater?: WaterKind;
   /** Whether a new spot becomes the one that Home shows. Defaults to `true`. */
   showOnHome?: boolean;
   onSaved: (spotId: string) => void;
 }
 
-export function useSpotForm({ saved, name = '', showOnHome = true, onSaved }: SpotFormOptions) {
+export function useSpotForm({
+  saved,
+  name = '',
+  defaultWater,
+  showOnHome = true,
+  onSaved,
+}: SpotFormOptions) {
   const { t } = useTranslation();
   const rules = useFieldRules();
   const mode = useSetting('mode');
@@ -46,7 +54,7 @@ export function useSpotForm({ saved, name = '', showOnHome = true, onSaved }: Sp
     resolver: zodResolver(schema),
     defaultValues: {
       name: saved?.name ?? name,
-      water: saved?.water ?? (mode === 'marine' ? 'coast' : 'lake'),
+      water: saved?.water ?? defaultWater ?? (mode === 'marine' ? 'coast' : 'lake'),
       tideStation: {
         choice: saved?.tideStation ?? { use: 'nearest' },
         chosenAt: saved ? { lat: saved.lat, lon: saved.lon } : null,

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { listSpotForecasts } from '@/db/listSpotForecasts';
 import { STEP_MS } from '@/domain/bite/site';
 import { rankSpots } from '@/domain/spots/rankSpots';
+import { FORECAST_TABLES, listSpotForecasts } from '@/services/readSpotForecast';
 
 import { useNow } from './useNow';
 import { useSetting } from './useSettings';
@@ -14,7 +14,11 @@ export function useSpotRanking() {
   const target = useTarget();
   const isPro = useSetting('isPro');
   const now = useNow(STEP_MS);
-  const spotForecasts = useStored(['spot-forecasts'], ['spots', 'forecasts'], listSpotForecasts);
+  const spotForecasts = useStored(
+    ['spot-forecasts'],
+    ['spots', ...FORECAST_TABLES],
+    listSpotForecasts,
+  );
   return useMemo(
     () => spotForecasts && rankSpots(spotForecasts, { target, now, isPro }),
     [spotForecasts, target, now, isPro],

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { REGIONS } from '@/data/regions';
 import type { Site } from '@/domain/bite/site';
 import type { Forecast } from '@/types/forecast';
 import { dotted } from '@/utils/dotted';
@@ -28,7 +29,9 @@ export function formatForecastStamp(
     time: format.time(fetchedAt, site.place.timeZone),
     date: format.date(fetchDate, 'short'),
   };
+  const region = forecast.fallbackRegionId && REGIONS[forecast.fallbackRegionId];
   return dotted(
+    region && t('forecast.stamp.region', { region: format.name(region) }),
     t(fetchDate === site.today ? 'forecast.stamp.updated' : 'forecast.stamp.updatedOn', values),
     isStale && t('forecast.stamp.stale'),
     sample && t('forecast.stamp.sample'),

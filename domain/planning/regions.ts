@@ -8,10 +8,10 @@ import type { Place } from '../water/waterTemperature';
 
 const REGION_RADIUS_M = 100_000;
 
-export function isInRegion(place: Place, region: Region): boolean {
+export function isInRegion(place: Place, region: Region, radiusM = REGION_RADIUS_M): boolean {
   return (
     MODE_OF_WATER[place.water] === MODE_OF_WATER[region.water] &&
-    getDistance(place, region) <= REGION_RADIUS_M
+    getDistance(place, region) <= radiusM
   );
 }
 

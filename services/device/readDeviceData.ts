@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import { SPECIES } from '@/data/species';
-import { readForecast } from '@/db/forecasts';
 import type { Db } from '@/db/openDb';
 import { listRecords } from '@/db/readRecords';
 import type { TableName } from '@/db/schema';
@@ -19,11 +18,12 @@ import { localDateOf } from '@/utils/localTime';
 import type { Format } from '../createFormat';
 import { getIdleDeadline } from '../log/sessions';
 import { outlookFor, type Outlook } from '../outlookFor';
+import { FORECAST_TABLES, readSpotForecast } from '../readSpotForecast';
 
 /** The tables that `readDeviceData` reads. */
 export const DEVICE_DATA_TABLES: readonly TableName[] = [
   'spots',
-  'forecasts',
+  ...FORECAST_TABLES,
   'trips',
   'catches',
   'session_confirmations',
@@ -75,7 +75,7 @@ export async function readCurrentSpots(db: Db, { mode, spotIds }: HomeSelection)
 
 async function scoreSpot(db: Db, spot: Spot, targetId: FishId, isPro: boolean) {
   const target = SPECIES[targetId];
-  const forecast = await readForecast(db, spot);
+  const forecast = await readSpotForecast(db, spot);
   const site = surveySite(spot, forecast, localDateOf(db.clock.now(), spot.timeZone));
   return { spot, target, forecast, site, ...outlookFor(site, target, isPro) };
 }

@@ -1,6 +1,5 @@
 import { SPECIES } from '@/data/species';
 import { listTripCatches, listUnassignedCatches } from '@/db/catches';
-import { readForecast } from '@/db/forecasts';
 import type { Db } from '@/db/openDb';
 import { findRecord } from '@/db/readRecords';
 import { shelf } from '@/db/shelf';
@@ -15,6 +14,7 @@ import type { Instant } from '@/types/measures';
 import type { Spot, Trip, TripFields } from '@/types/records';
 import { localDateOf } from '@/utils/localTime';
 
+import { readSpotForecast } from '../readSpotForecast';
 import { captureConditions } from './captureConditions';
 import type { LogContext } from './logContext';
 
@@ -41,7 +41,7 @@ interface StartedSession {
 async function predictScore(db: Db, spot: Spot, speciesId: FishId, at: Instant) {
   const model = modelAt(SPECIES[speciesId], spot);
   if (!model) return null;
-  const site = surveySite(spot, await readForecast(db, spot), localDateOf(at, spot.timeZone));
+  const site = surveySite(spot, await readSpotForecast(db, spot), localDateOf(at, spot.timeZone));
   return scoreAt(site, model, at);
 }
 
