@@ -48,7 +48,7 @@ export default function HomeRoute() {
           <MainActions />
           <SignInOffer />
           <WhenIdle>
-            <StartHere spotSite={outlook} target={outlook.target} />
+            <StartHere outlook={outlook} />
             <Greyed when={outlook.isStale}>
               {outlook.own && <DayStrip outlook={{ ...outlook, own: outlook.own }} />}
               {outlook.forecast?.weather && <SkyPanel known={outlook} />}

@@ -10,8 +10,8 @@ import type { StartPanelProps } from './StartPanel';
 // StartPanel imports the data of every fish, lure and rig, which must not delay Home's first frame.
 const StartPanel = lazy(async () => ({ default: (await import('./StartPanel')).StartPanel }));
 
-/** The starting depth, structure, lure or bait, and retrieve for `target` at `spotSite`. */
-export function StartHere({ spotSite, target }: StartPanelProps) {
+/** The starting depth, structure, lure or bait, and retrieve for the target and spot of `outlook`. */
+export function StartHere({ outlook }: StartPanelProps) {
   const { t } = useTranslation();
   const placeholder = (
     <Panel label={t('advice.title')}>
@@ -19,9 +19,9 @@ export function StartHere({ spotSite, target }: StartPanelProps) {
     </Panel>
   );
   return (
-    <Greyed when={spotSite.isStale}>
+    <Greyed when={outlook.isStale}>
       <Suspense fallback={placeholder}>
-        <StartPanel spotSite={spotSite} target={target} />
+        <StartPanel outlook={outlook} />
       </Suspense>
     </Greyed>
   );

@@ -16,20 +16,21 @@ import { GAP, PANEL_PADDING } from '@/constants/theme';
 import { FISH_GUIDES } from '@/data/guide/fish';
 import { getHeadlineKey } from '@/domain/advice/getHeadlineKey';
 import { useAdvice, useBoxAdvice } from '@/hooks/useAdvice';
+import { useClosedSeason } from '@/hooks/useClosedSeason';
 import { useFormat } from '@/hooks/useFormat';
-import type { SpotSite } from '@/hooks/useOutlook';
+import type { SpotOutlook } from '@/hooks/useOutlook';
 import type { Advice } from '@/types/advice';
-import type { Species } from '@/types/species';
 import { dotted } from '@/utils/dotted';
+import { localDateOf } from '@/utils/localTime';
 
 import { AdviceReasonsSheet } from './AdviceReasonsSheet';
+import { AdviceWindowCaption } from './AdviceWindowCaption';
 import { BestOwnedRow } from './BoxAdviceRows';
 import { formatLocation, formatOffering } from './formatAdvice';
 import { IceFreeToggle } from './WaterObservationInputs';
 
 export interface StartPanelProps {
-  spotSite: SpotSite;
-  target: Species;
+  outlook: SpotOutlook;
 }
 
 function StartSummary({ advice: { start, location } }: { advice: Advice }) {
@@ -61,17 +62,20 @@ function StartSummary({ advice: { start, location } }: { advice: Advice }) {
   );
 }
 
-export function StartPanel({ spotSite, target }: StartPanelProps) {
+export function StartPanel({ outlook }: StartPanelProps) {
   const { t } = useTranslation();
-  const advice = useAdvice(spotSite, target);
+  const { spot, target, now } = outlook;
+  const { advice, adviceWindow } = useAdvice(outlook);
+  const adviceDate = localDateOf(adviceWindow?.start ?? now, spot.timeZone);
+  const isClosed = useClosedSeason(spot, target.id, [adviceDate])?.season.scope === 'general';
   const bestOwned = useBoxAdvice(advice)?.best;
   const [isSheetOpen, setSheetOpen] = useState(false);
 
-  if (!advice) {
+  if (!advice || isClosed) {
     return (
       <Panel label={t('advice.title')}>
         <PanelBody>
-          <Text tone="soft">{t('advice.unknownHere')}</Text>
+          <Text tone="soft">{t(isClosed ? 'advice.closedSeason' : 'advice.unknownHere')}</Text>
         </PanelBody>
       </Panel>
     );
@@ -98,11 +102,12 @@ export function StartPanel({ spotSite, target }: StartPanelProps) {
               {t('advice.protected')}
             </Notice>
           )}
+          <AdviceWindowCaption adviceWindow={adviceWindow} timeZone={spot.timeZone} />
           <StartSummary advice={advice} />
           <Text variant="small" tone="soft">
             {t('advice.caveat')}
           </Text>
-          <IceFreeToggle spotSite={spotSite} conditions={advice.conditions} />
+          <IceFreeToggle spotSite={outlook} conditions={advice.conditions} />
         </PanelBody>
         <View style={styles.reasonRow}>
           <Text variant="small" style={styles.reason}>
@@ -114,7 +119,7 @@ export function StartPanel({ spotSite, target }: StartPanelProps) {
       </Panel>
       {isSheetOpen && (
         <AdviceReasonsSheet
-          spotSite={spotSite}
+          spotSite={outlook}
           advice={advice}
           onClose={() => setSheetOpen(false)}
         />

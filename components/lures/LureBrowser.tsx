@@ -138,7 +138,11 @@ export function LureBrowser() {
             onChange={(changes) => setFilter({ ...filter, ...changes })}
           />
           {filter.isRanked && lures.length > 0 && (
-            <RankingInputs spotSite={selected.spotSite} advice={advice} />
+            <RankingInputs
+              spotSite={selected.spotSite}
+              advice={advice}
+              adviceWindow={selected.adviceWindow}
+            />
           )}
         </View>
       }

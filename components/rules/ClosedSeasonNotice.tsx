@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { JURISDICTIONS } from '@/data/jurisdictions';
-import { findClosedSeason } from '@/domain/rules/closedSeasons';
 import type { Place } from '@/domain/water/waterTemperature';
+import { useClosedSeason } from '@/hooks/useClosedSeason';
 import { useFormat } from '@/hooks/useFormat';
-import { useJurisdiction } from '@/hooks/useJurisdiction';
-import type { Jurisdiction } from '@/types/jurisdiction';
 import type { LocalDate } from '@/types/measures';
 import type { Species } from '@/types/species';
 import { dotted } from '@/utils/dotted';
@@ -25,13 +22,9 @@ interface ClosedSeasonNoticeProps {
 export function ClosedSeasonNotice({ place, species, dates }: ClosedSeasonNoticeProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const findSeason = (jurisdiction: Jurisdiction) =>
-    findClosedSeason(jurisdiction, species.id, place.water, dates);
-  // The border data is loaded only if the result depends on the country.
-  const isClosedAnywhere = Object.values(JURISDICTIONS).some(findSeason);
-  const jurisdictionId = useJurisdiction(isClosedAnywhere ? place : null);
-  const season = jurisdictionId && findSeason(JURISDICTIONS[jurisdictionId]);
-  if (!season) return null;
+  const closure = useClosedSeason(place, species.id, dates);
+  if (!closure) return null;
+  const { season, jurisdictionId } = closure;
 
   const openRules = () =>
     router.push({

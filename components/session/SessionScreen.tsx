@@ -10,6 +10,7 @@ import { ConditionsPanel } from '@/components/forecast/ConditionsPanel';
 import { ForecastCredits } from '@/components/forecast/ForecastCredits';
 import { Greyed } from '@/components/forecast/Greyed';
 import { openTripForm } from '@/components/logbook/navigation';
+import { ClosedSeasonNotice } from '@/components/rules/ClosedSeasonNotice';
 import { TripCatches } from '@/components/trips/TripCatches';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -113,6 +114,7 @@ export function SessionScreen({ session }: { session: Session }) {
       )}
       {outlook && (
         <>
+          <ClosedSeasonNotice place={outlook.spot} species={target} dates={[outlook.site.today]} />
           <Cautions
             cautions={cautionsFor(
               outlook.site,
@@ -130,7 +132,7 @@ export function SessionScreen({ session }: { session: Session }) {
         </>
       )}
       <TripCatches catches={catches} />
-      {outlook && <StartHere spotSite={outlook} target={target} />}
+      {outlook && <StartHere outlook={outlook} />}
       <DriftPanel trip={trip} catches={catches} />
       {outlook && <ForecastCredits forecast={outlook.forecast} />}
       {isEnding && (
