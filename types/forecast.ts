@@ -1,4 +1,5 @@
 import type { Instant } from './measures';
+import type { RegionId } from './region';
 
 /** One value an hour. `null` is a missing reading. */
 export type Series = (number | null)[];
@@ -81,4 +82,6 @@ export interface Forecast {
   tide?: Tide;
   /** Why a marine place has no tide. */
   tideGap?: 'no-station' | 'too-small' | 'removed';
+  /** Set on the phone if the readings are those of a nearby region and not of the spot itself. */
+  fallbackRegionId?: RegionId;
 }

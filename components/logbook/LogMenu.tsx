@@ -33,7 +33,14 @@ export function LogMenu() {
             <Row
               icon="calendar-outline"
               title={t('session.form.planTitle')}
+              detail={t('logbook.menu.planDetail')}
               onPress={() => openRoute({ pathname: '/trip/new', params: { kind: 'planned' } })}
+            />
+            <Row
+              icon="bag-suitcase-outline"
+              title={t('planning.title')}
+              detail={t('planning.summary')}
+              onPress={() => openRoute('/plans')}
             />
           </Panel>
           <Panel>

@@ -22,6 +22,8 @@ const SAME_POSITION_M = 5;
 
 interface PinPickerProps {
   position: Position | null;
+  /** Where the map opens while `position` is `null`. Defaults to the newest spot. */
+  defaultCenter?: Position;
   onChange: (position: Position) => void;
 }
 
@@ -31,7 +33,9 @@ export function PinPicker(props: PinPickerProps) {
   const spots = useSpots();
   return (
     <View style={styles.field}>
-      <View style={styles.frame}>{spots && <PinMap newestSpot={spots.at(-1)} {...props} />}</View>
+      <View style={styles.frame}>
+        {spots && <PinMap {...props} defaultCenter={props.defaultCenter ?? spots.at(-1)} />}
+      </View>
       <Text variant="small" tone="soft">
         {t(props.position ? 'map.picker.moveHint' : 'map.picker.placeHint')}
       </Text>
@@ -39,15 +43,11 @@ export function PinPicker(props: PinPickerProps) {
   );
 }
 
-interface PinMapProps extends PinPickerProps {
-  newestSpot: Position | undefined;
-}
-
-function PinMap({ newestSpot, position, onChange }: PinMapProps) {
+function PinMap({ defaultCenter, position, onChange }: PinPickerProps) {
   const { t } = useTranslation();
   const camera = useMapCamera(() => {
     if (position) return { center: position, zoom: PIN_ZOOM };
-    return newestSpot ? { center: newestSpot, zoom: REGION_ZOOM } : getDefaultCameraTarget();
+    return defaultCenter ? { center: defaultCenter, zoom: REGION_ZOOM } : getDefaultCameraTarget();
   });
   const { zoom } = camera.viewport;
   const tiles = useMapTiles(camera.viewport);

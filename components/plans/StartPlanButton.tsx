@@ -47,7 +47,7 @@ export function StartPlanButton({ plan }: { plan: Plan }) {
       />
       {step && (
         <Sheet tall={step === 'pin'} title={label} onClose={() => setStep(null)}>
-          {step === 'pin' && <NewSpotForm onSaved={startSession} />}
+          {step === 'pin' && <NewSpotForm region={region ?? undefined} onSaved={startSession} />}
           {step === 'choose' && speciesIds.length > 1 && (
             <ChipChoice
               label={t('species.chooseTarget')}

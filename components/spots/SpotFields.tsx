@@ -12,7 +12,7 @@ import { WATER_KINDS } from '@/types/water';
 
 import { LocateButton } from './LocateButton';
 
-export function SpotFields({ form }: { form: SpotForm }) {
+export function SpotFields({ form, mapCenter }: { form: SpotForm; mapCenter?: Position }) {
   const { control, setValue } = form;
   const { t } = useTranslation();
   const { field: water } = useController({ control, name: 'water' });
@@ -21,7 +21,7 @@ export function SpotFields({ form }: { form: SpotForm }) {
     setValue('place', writeCoordinates(position), { shouldDirty: true, shouldValidate: true });
   return (
     <>
-      <PinPicker position={pinPosition} onChange={setPosition} />
+      <PinPicker position={pinPosition} defaultCenter={mapCenter} onChange={setPosition} />
       <LocateButton onFound={setPosition} />
       <FormField
         control={control}

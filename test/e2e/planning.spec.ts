@@ -91,11 +91,32 @@ test('Start turns a plan into a session at its spot', async ({ angler }) => {
   await angler.sees('Zander');
 });
 
-test('Home says that the target is usually closed in the country of the spot', async ({
+test('a sea trip planned in freshwater mode moves Home to a coast spot and cod', async ({
+  angler,
+}) => {
+  await angler.open('/plans/new', { at: AFTERNOON });
+  await angler.tap(/^Destination/);
+  await angler.type('Search regions or countries', 'lofoten');
+  await angler.tap('Lofoten', 'radio');
+  await angler.tap('Save plan');
+  await angler.tap('Start session');
+  await angler.tap('Pin a new spot');
+  await angler.type('Coordinates', '68.13, 14.2');
+  await angler.tap('Use this spot');
+  await angler.sees('Time fishing');
+
+  await angler.page.goto('/');
+
+  await expect(angler.role('button', 'Spot: Lofoten')).toBeVisible();
+  await expect(angler.role('group', 'General bite window')).toContainText('Cod');
+});
+
+test('Home gives a warning instead of advice for a target that is usually closed', async ({
   angler,
 }) => {
   await angler.open('/', { at: '2027-04-13T14:00+02:00' });
 
   await angler.sees('Pike · Netherlands');
   await angler.sees('Usually closed from about 1 Mar to 31 May.');
+  await expect(angler.role('group', 'Start here')).toContainText('there is no advice');
 });
