@@ -66,6 +66,13 @@ export interface QuestionOf<Kind extends QuestionKind> {
 }
 export type Question = { [Kind in QuestionKind]: QuestionOf<Kind> }[QuestionKind];
 
+/** The position that the user gave to a place that the file only names. */
+export interface PlacePin {
+  name: string;
+  position: Position;
+  water: WaterKind;
+}
+
 /** The user's corrections in the preview. */
 export interface ImportChoices {
   /** Answered questions. The last one with a given kind and subject applies. */
@@ -73,6 +80,7 @@ export interface ImportChoices {
   /** The last one for a given column applies. */
   columns: { sheetIndex: number; columnIndex: number; field: ColumnField }[];
   excludedSheetIndexes: number[];
+  pins: PlacePin[];
 }
 
 /** Problems that leave a row out of the import. */

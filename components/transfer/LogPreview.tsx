@@ -13,6 +13,7 @@ import { PreviewScreen } from './PreviewScreen';
 import { QuestionSection } from './QuestionSection';
 import { RecordSamples } from './RecordSamples';
 import { UnknownSpeciesRow } from './UnknownSpeciesRow';
+import { UnlocatedPlacesPanel } from './UnlocatedPlacesPanel';
 
 const isUnanswered = ({ answer }: Question) => answer === null;
 
@@ -29,7 +30,7 @@ const QUESTION_ORDER: QuestionKind[] = [
 
 export function LogPreview({ flow, log }: { flow: ImportFlow; log: OpenedLog }) {
   const { t } = useTranslation();
-  const { plan, questions, problems, sheets } = log.preview;
+  const { plan, questions, problems, sheets, unlocatedPlaces } = log.preview;
   const answerQuestion = (question: Question) =>
     flow.changeChoices(log, { answers: [...log.choices.answers, question] });
 
@@ -51,6 +52,13 @@ export function LogPreview({ flow, log }: { flow: ImportFlow; log: OpenedLog }) 
         visibleCount={12}
         renderItem={(question) => <QuestionSection question={question} onAnswer={answerQuestion} />}
       />
+      {!isEmptyPlan(plan) && (
+        <UnlocatedPlacesPanel
+          places={unlocatedPlaces}
+          pins={log.choices.pins}
+          onChange={(pins) => flow.changeChoices(log, { pins })}
+        />
+      )}
       <ListPanel
         label={t('transfer.import.problems')}
         items={problems}

@@ -9,11 +9,17 @@ import type { ImportContext } from './ImportContext';
 import { IMPORT_LIMITS } from './limits';
 import { buildRecords } from './records/buildRecords';
 import type { Entry } from './records/entries';
+import { listUnlocatedPlaces, type UnlocatedPlace } from './records/listUnlocatedPlaces';
 import { planImport, type ImportPlan } from './records/planImport';
 import type { Column } from './table/detectColumns';
 import { mapSheet, readSheet } from './table/readSheet';
 
-export const NO_CHOICES: ImportChoices = { answers: [], columns: [], excludedSheetIndexes: [] };
+export const NO_CHOICES: ImportChoices = {
+  answers: [],
+  columns: [],
+  excludedSheetIndexes: [],
+  pins: [],
+};
 
 export interface SheetPreview {
   name: string | null;
@@ -26,6 +32,8 @@ export interface ImportPreview {
   sheets: SheetPreview[];
   questions: Question[];
   problems: ImportProblem[];
+  /** Includes the places that the user has pinned since. */
+  unlocatedPlaces: UnlocatedPlace[];
   plan: ImportPlan;
 }
 
@@ -75,8 +83,12 @@ export async function previewImport(
     );
     entriesBySheet.push(await readSheet(sheet, context, matcher, report, reportSheetProgress));
   }
+  const unlocatedPlaces = listUnlocatedPlaces(entriesBySheet.flat(), context.existing.spots);
+  const pinEntries = choices.pins
+    .filter((pin) => unlocatedPlaces.some(({ name }) => name === pin.name))
+    .map((pin): Entry => ({ type: 'spot', recordId: null, ...pin }));
   const records = await buildRecords(
-    entriesBySheet,
+    [...entriesBySheet, pinEntries],
     context,
     report,
     scaleProgress(reportProgress, 0.6, 0.9),
@@ -86,6 +98,7 @@ export async function previewImport(
     sheets: sheets.map(({ name, columns, isExcluded }) => ({ name, columns, isExcluded })),
     questions: report.listQuestions(),
     problems: report.problems,
+    unlocatedPlaces,
     plan: await planImport(records, context.existing, scaleProgress(reportProgress, 0.9, 1)),
   };
 }

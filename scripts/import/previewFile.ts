@@ -22,6 +22,7 @@ const EMPTY_PREVIEW: ImportPreview = {
   sheets: [],
   questions: [],
   problems: [],
+  unlocatedPlaces: [],
   plan: { spots: [], trips: [], catches: [], updates: [], duplicateCount: 0 },
 };
 

@@ -62,6 +62,7 @@ export function createEntryReader(
 ) {
   const readTackle = createTackleReader(context);
   let previousDate: { text: string; date: ParsedDate } | null = null;
+  let previousPlace: LogEntry['place'] = null;
 
   function isDateRepeated(row: RowReader, dateText: string): boolean {
     if (dateText !== '') return DITTO_MARK.test(dateText);
@@ -87,6 +88,14 @@ export function createEntryReader(
     if (date.dayMs > context.now + DAY_MS) return 'future-date';
     previousDate = { text, date };
     return previousDate;
+  }
+
+  /** A ditto mark repeats the place above, as does a row with neither a date nor a place. */
+  function resolvePlace(row: RowReader): LogEntry['place'] {
+    const place = readPlace(row);
+    const isRepeated = place ? DITTO_MARK.test(place.name) : getDateText(row) === '';
+    if (!isRepeated) previousPlace = place;
+    return previousPlace;
   }
 
   /** A row that says nothing of fish is a blank if it describes a session. Otherwise the user decides. */
@@ -164,7 +173,7 @@ export function createEntryReader(
       ].join('|'),
       times,
       position,
-      place: readPlace(row),
+      place: resolvePlace(row),
       water: findWater(row.getText('water')),
       targetSpeciesId:
         recordType === 'trip'
