@@ -3,16 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SignInOffer } from '@/components/account/SignInOffer';
 import { AccountBenefits } from '@/components/onboarding/AccountBenefits';
+import { finishOnboarding } from '@/components/onboarding/finishOnboarding';
 import { StepPage } from '@/components/onboarding/StepPage';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useAccount } from '@/hooks/useAccount';
-import { changeSettings } from '@/hooks/useSettings';
-
-function finishOnboarding(): void {
-  changeSettings({ onboarded: true });
-  if (router.canDismiss()) router.dismissAll();
-  router.replace('/');
-}
 
 function finishWithSignIn(): void {
   finishOnboarding();

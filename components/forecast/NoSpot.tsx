@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Loading } from '@/components/ui/Loading';
 import { Panel } from '@/components/ui/Panel';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useSetting } from '@/hooks/useSettings';
 
 export function NoSpot() {
   const { t } = useTranslation();
   const mode = useSetting('mode');
+  const isFirstSync = useIsFirstSync();
+  if (isFirstSync) return <Loading />;
   return (
     <Panel>
       <EmptyState

@@ -11,6 +11,8 @@ import { Panel } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 
+import { ExistingAccountButton } from './ExistingAccountButton';
+
 export function Welcome() {
   const { t } = useTranslation();
   const startButton = (
@@ -30,6 +32,7 @@ export function Welcome() {
       <Text variant="small" tone="soft" align="center">
         {t('onboarding.welcome.noGuarantee')}
       </Text>
+      <ExistingAccountButton />
     </Screen>
   );
 }

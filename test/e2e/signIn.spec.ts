@@ -1,6 +1,8 @@
 import { latestCode } from '@/dev/readMailbox';
+import { MINUTE_MS } from '@/utils/time';
 
 import { answerCode, askForCode } from '../support/api';
+import { aCatch, aSpot, put } from '../support/factories';
 import { expect, test } from './support/fixtures';
 import { DEFAULT_ADDRESS } from './support/startTestBackend';
 
@@ -67,7 +69,7 @@ test('each failure on the way to a session says what to do next', async ({ angle
 });
 
 test('a sign-in by text message can leave the local-only log out', async ({ angler, backend }) => {
-  await angler.open('/');
+  await angler.open('/', { records: [put('spots', aSpot()), put('catches', aCatch())] });
   await angler.tap('Sign in');
   await angler.tap('Text message', 'tab');
   await angler.tap('Bring my log along', 'checkbox');
@@ -86,6 +88,26 @@ test("the account's settings replace the onboarding choices", async ({ angler, b
   await backend.signIn(angler);
 
   await angler.sees('Marine');
+});
+
+test('a second phone signs in from the first screen and skips onboarding', async ({
+  angler,
+  secondAngler,
+  backend,
+}) => {
+  await angler.open('/');
+  await backend.signIn(angler);
+  await expect.poll(() => backend.listRecords('spots')).toHaveLength(1);
+
+  // The server rate-limits the codes for one address.
+  const at = Date.now() + 5 * MINUTE_MS;
+  await secondAngler.open('/', { at, settings: { onboarded: false }, records: [] });
+  await backend.matchClock(secondAngler);
+  await secondAngler.tap('I already have an account');
+  await requestCode(secondAngler);
+  await enterLatestCode(secondAngler, backend);
+
+  await expect(secondAngler.role('button', 'Spot: Reed Bay')).toBeVisible();
 });
 
 test('a local-only user makes no API request', async ({ angler, page }) => {
