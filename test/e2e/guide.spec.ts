@@ -63,6 +63,17 @@ test('a setup is shared as a shopping list', async ({ angler, page }) => {
   );
 });
 
+test('a checked shopping list item stays checked after a restart', async ({ angler, page }) => {
+  await angler.open('/guide/fish/perch?view=catch');
+  await angler.tap('Shopping list');
+  await angler.tap('Spinning reel', 'checkbox');
+
+  await page.reload();
+  await angler.tap('Shopping list');
+
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(/^Spinning reel/);
+});
+
 test('a term opens as a sheet that closes back to the same view', async ({ angler }) => {
   await angler.open('/guide/fish/pike?view=catch');
 

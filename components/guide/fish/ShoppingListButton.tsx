@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SPECIES } from '@/data/species';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
+import { useShoppingItem } from '@/hooks/useShoppingItem';
 import type { FishGuide } from '@/types/fishGuide';
 import type { Setup } from '@/types/tackle';
 
@@ -56,10 +57,15 @@ function ShoppingListSheet({ guide, setup, onClose }: ShoppingListProps & { onCl
         />
       }
     >
-      {sections.map(({ title, items }) => (
+      {sections.map(({ title, items }, sectionIndex) => (
         <Panel key={title} label={title}>
           {items.map(({ name, detail }, index) => (
-            <ChecklistRow key={index} title={name} detail={detail} />
+            <ChecklistRow
+              key={index}
+              itemId={[guide.id, setup.method, sectionIndex, index].join('/')}
+              title={name}
+              detail={detail}
+            />
           ))}
         </Panel>
       ))}
@@ -67,14 +73,7 @@ function ShoppingListSheet({ guide, setup, onClose }: ShoppingListProps & { onCl
   );
 }
 
-function ChecklistRow(props: { title: string; detail?: string }) {
-  const [isChecked, setChecked] = useState(false);
-  return (
-    <ChoiceRow
-      {...props}
-      role="checkbox"
-      chosen={isChecked}
-      onPress={() => setChecked(!isChecked)}
-    />
-  );
+function ChecklistRow({ itemId, ...props }: { itemId: string; title: string; detail?: string }) {
+  const { isChecked, toggleChecked } = useShoppingItem(itemId);
+  return <ChoiceRow {...props} role="checkbox" chosen={isChecked} onPress={toggleChecked} />;
 }
