@@ -62,6 +62,11 @@ export async function createServer(context: Context): Promise<FastifyInstance> {
     for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes, { context });
   });
   scheduleHousekeeping(app, context);
+  // `close` ends only the connections that are idle at that instant. A busy one would stay open
+  // after its response, and delay the shutdown by the whole keep-alive timeout of 72 s.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
   await app.ready();
   return app;

@@ -19,5 +19,10 @@ export async function anotherServer(backend, changes = {}) {
     await server.close();
     await db.destroy();
   });
-  return { ...backend, context, apiUrl: await server.listen({ host: '127.0.0.1', port: 0 }) };
+  return {
+    ...backend,
+    context,
+    server,
+    apiUrl: await server.listen({ host: '127.0.0.1', port: 0 }),
+  };
 }

@@ -69,6 +69,21 @@ describe('two servers on one database', () => {
   });
 });
 
+it('answers a request that is running at shutdown, and then closes its connection', async () => {
+  let shutdown;
+  async function sendDuringShutdown() {
+    shutdown = other.server.close();
+    await expect.poll(() => other.server.server.listening).toBe(false);
+  }
+  const other = await anotherServer(backend, { mailer: { send: sendDuringShutdown } });
+  const request = { channel: 'email', address: anAddress(), language: 'en' };
+
+  const { status } = await callerOf(other.apiUrl).call('POST', '/auth/code', request);
+
+  expect(status).toBe(200);
+  await expect(shutdown).resolves.toBeUndefined();
+});
+
 describe('health', () => {
   const healthOf = ({ apiUrl }) => callerOf(apiUrl).call('GET', '/health');
 
