@@ -46,8 +46,8 @@ export async function parseImportFile(
   const bytes = await readRange(0, IMPORT_LIMITS.fileBytes);
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === ZIP_SIGNATURE) {
-    const { parseWorkbook } = await import('./parseWorkbook');
-    return createTableSource(await parseWorkbook(bytes));
+    const { parseWorkbook } = await import('./xlsx/parseWorkbook');
+    return createTableSource(await parseWorkbook(bytes, reportProgress));
   }
   if (UNSUPPORTED_SIGNATURES.some((start) => signature.startsWith(start))) {
     throw new FileRefusedError('unsupported');
