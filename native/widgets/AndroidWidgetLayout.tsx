@@ -4,7 +4,6 @@ import { FlexWidget, TextWidget, type ColorProp } from 'react-native-android-wid
 import { createDeepLink } from '@/constants/links';
 import { FONTS } from '@/constants/theme';
 import type { WidgetEntry, WidgetForecast, WidgetMessage } from '@/types/widget';
-import { dotted } from '@/utils/dotted';
 
 import { getWidgetColors, listBandBars, type WidgetColors, type WidgetTheme } from './widgetColors';
 
@@ -36,7 +35,8 @@ function Line({ text, color, size = 12, weight = 'regular', maxLines = 1 }: Line
 }
 
 interface ForecastProps {
-  content: WidgetForecast;
+  /** The library serves the drawn image through a content provider that any app can read. */
+  content: Omit<WidgetForecast, 'spotName'>;
   colors: WidgetColors;
 }
 
@@ -110,7 +110,7 @@ function SmallForecast({ content, colors, height }: ForecastProps & { height: nu
   const axisLabels = height >= MIN_AXIS_HEIGHT_DP.small ? halfLabels : [];
   return (
     <FlexWidget style={FULL_SIZE}>
-      <Line text={content.spotName} color={colors.text} size={13} weight="semibold" />
+      <Line text={content.speciesName} color={colors.text} size={13} weight="semibold" />
       <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: 6 }}>
         <Line text={String(content.score)} color={colors.text} size={26} weight="bold" />
         <BandMark content={content} colors={colors} />
@@ -124,13 +124,12 @@ function SmallForecast({ content, colors, height }: ForecastProps & { height: nu
 }
 
 function MediumForecast({ content, colors, height }: ForecastProps & { height: number }) {
-  const title = dotted(content.spotName, content.speciesName);
   const axisLabels = height >= MIN_AXIS_HEIGHT_DP.medium ? content.axisLabels : [];
   return (
     <FlexWidget style={FULL_SIZE}>
       <FlexWidget style={{ ...FULL_WIDTH, flexDirection: 'row', alignItems: 'center' }}>
         <FlexWidget style={{ width: 0, flex: 1, paddingRight: 8 }}>
-          <Line text={title} color={colors.text} size={13} weight="semibold" />
+          <Line text={content.speciesName} color={colors.text} size={13} weight="semibold" />
         </FlexWidget>
         <Line text={content.statusText} color={colors.status} />
       </FlexWidget>
