@@ -1,7 +1,7 @@
 import { appSchema, tableSchema, type ColumnSchema } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-import type { ConditionsSnapshot, RecordFields, RecordKind } from '@/types/records';
+import type { RecordFields, RecordKind } from '@/types/records';
 import { foldText } from '@/utils/foldText';
 import { localDateOf } from '@/utils/localTime';
 
@@ -11,7 +11,11 @@ interface LookupColumn<Fields> extends Pick<ColumnSchema, 'name' | 'type' | 'isI
   from(fields: Fields): Cell;
 }
 
-function isWeatherMissing(conditions: ConditionsSnapshot | null): boolean {
+function isWeatherNeeded({
+  conditions,
+  isTimeUnknown,
+}: RecordFields['catches' | 'trips']): boolean {
+  if (isTimeUnknown) return false;
   return (
     !conditions || [conditions.airTempC, conditions.pressureHpa, conditions.windMs].includes(null)
   );
@@ -33,8 +37,8 @@ const LOOKUP_COLUMNS: { [Kind in RecordKind]: LookupColumn<RecordFields[Kind]>[]
     {
       name: 'needs_weather',
       type: 'number',
-      from: ({ state, spotId, conditions }) =>
-        Number(state === 'ended' && spotId !== null && isWeatherMissing(conditions)),
+      from: (trip) =>
+        Number(trip.state === 'ended' && trip.spotId !== null && isWeatherNeeded(trip)),
     },
   ],
   catches: [
@@ -62,8 +66,8 @@ const LOOKUP_COLUMNS: { [Kind in RecordKind]: LookupColumn<RecordFields[Kind]>[]
     {
       name: 'needs_weather',
       type: 'number',
-      from: ({ spotId, position, conditions }) =>
-        Number((spotId !== null || position !== null) && isWeatherMissing(conditions)),
+      from: (fish) =>
+        Number((fish.spotId !== null || fish.position !== null) && isWeatherNeeded(fish)),
     },
   ],
   lures: [],

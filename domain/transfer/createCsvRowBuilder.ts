@@ -97,6 +97,7 @@ export function createCsvRowBuilder(options: CsvOptions, catalog: Catalog, spots
       return listCells({
         recordType: RECORD_TYPE_NAMES.catch[language],
         ...formatTimes(fish.caughtAt, fish.timeZone),
+        ...(fish.isTimeUnknown && { time: '' }),
         ...formatSpecies(fish.speciesId, fish.speciesName),
         ...formatSpotLink(fish.spotId),
         ...formatPosition(fish.position),
@@ -123,6 +124,7 @@ export function createCsvRowBuilder(options: CsvOptions, catalog: Catalog, spots
         ...formatSpotLink(trip.spotId),
         endDate,
         endTime,
+        ...(trip.isTimeUnknown && { time: '', endTime: '' }),
         notes: escapeFormula(trip.notes),
         recordId: trip.id,
       });

@@ -1,3 +1,4 @@
+import type { Instant } from '@/types/measures';
 import type { CatchFields, TripFields } from '@/types/records';
 import { forEachWithProgress, scaleProgress, type ReportProgress } from '@/utils/progress';
 
@@ -13,6 +14,7 @@ export interface ImportedCatch {
   /** Both species fields are `null` while the question for a missing species is unanswered. */
   fields: CatchFields;
   origin: CatchOrigin;
+  /** Whether the row states a time of the catch or a start of the session. */
   hasTime: boolean;
   isExported: boolean;
 }
@@ -41,6 +43,24 @@ function isDiary(entries: Entry[]): boolean {
       !entry.exportedIds &&
       (entry.type === 'trip' || entry.times.start !== null),
   );
+}
+
+function listStatedTimes({ times, fish }: LogEntry): Instant[] {
+  const catchTimes = fish
+    .filter(({ hasCatchTime }) => hasCatchTime)
+    .map(({ caughtAt }) => caughtAt);
+  if (!times.hasTime) return catchTimes;
+  const start = times.start ?? times.caughtAt;
+  return [start, Math.max(start, times.end ?? times.caughtAt), ...catchTimes];
+}
+
+/** Widens `trip` to include `statedTimes`. The first stated times replace its placeholders. */
+function extendTrip(trip: ImportedTrip['fields'], statedTimes: Instant[]): void {
+  if (statedTimes.length === 0) return;
+  const times = trip.isTimeUnknown ? statedTimes : [trip.start, trip.end, ...statedTimes];
+  trip.start = Math.min(...times);
+  trip.end = Math.max(...times);
+  delete trip.isTimeUnknown;
 }
 
 export async function buildRecords(
@@ -80,6 +100,7 @@ export async function buildRecords(
         targetSpeciesId: entry.targetSpeciesId,
         start,
         end,
+        isTimeUnknown: true,
         timeZone: times.timeZone,
         conditions: null,
         predictedScore: null,
@@ -89,12 +110,7 @@ export async function buildRecords(
       },
     };
     tripsByKey.set(key, trip);
-    trip.fields.start = Math.min(
-      trip.fields.start,
-      start,
-      ...entry.fish.map((fish) => fish.caughtAt),
-    );
-    trip.fields.end = Math.max(trip.fields.end, end, ...entry.fish.map((fish) => fish.caughtAt));
+    extendTrip(trip.fields, listStatedTimes(entry));
     if (entry.type === 'trip') trip.fields.notes = joinNotes(trip.fields.notes, notes);
     return trip.id;
   }
@@ -105,7 +121,7 @@ export async function buildRecords(
     const notes = joinNotes(entry.notes, spotId ? '' : (entry.place?.detail ?? ''));
     const hasTrip = entry.type === 'trip' || (isInDiary && !exportedIds);
     const tripId = hasTrip ? addToTrip(entry, spotId, notes) : (exportedIds?.tripId ?? null);
-    for (const { origin, ...fish } of entry.fish) {
+    for (const { origin, hasCatchTime, ...fish } of entry.fish) {
       catches.push({
         id: chooseId(entry, 'catch'),
         origin,
@@ -115,6 +131,7 @@ export async function buildRecords(
           tripId,
           spotId,
           ...fish,
+          ...(!hasCatchTime && { isTimeUnknown: true }),
           ...entry.measures,
           ...entry.method,
           photoKey: null,

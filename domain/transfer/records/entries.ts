@@ -14,6 +14,7 @@ export interface FishEntry extends Pick<
   'speciesId' | 'speciesName' | 'count' | 'caughtAt'
 > {
   origin: CatchOrigin;
+  hasCatchTime: boolean;
 }
 
 export interface SpotEntry {

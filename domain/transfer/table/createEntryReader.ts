@@ -118,6 +118,7 @@ export function createEntryReader(
         caughtAt && caughtAt.timeMs !== null
           ? convertWallClock(caughtAt.dayMs + caughtAt.timeMs, times.timeZone)
           : times.caughtAt,
+      hasCatchTime: (caughtAt !== null && caughtAt.timeMs !== null) || times.hasCatchTime,
     }));
   }
 
@@ -146,7 +147,8 @@ export function createEntryReader(
       if (speciesId === 'skip') return 'no-species';
       species = { speciesId, speciesName: null };
     }
-    return [{ ...species, count: count ?? 1, origin: 'row', caughtAt: times.caughtAt }];
+    const { caughtAt, hasCatchTime } = times;
+    return [{ ...species, count: count ?? 1, origin: 'row', caughtAt, hasCatchTime }];
   }
 
   return function readEntry(row: RowReader): Entry | RowProblemCode {

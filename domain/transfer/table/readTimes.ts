@@ -9,7 +9,7 @@ import { convertDayFraction, parseTime, splitTimeRange } from '../cells/parseTim
 import type { Column } from './detectColumns';
 import type { RowReader } from './RowReader';
 
-/** A record always has a time, so a row without one is put at local noon. */
+/** The sort key of a row without a time. Its records are marked with `isTimeUnknown`. */
 const DEFAULT_TIME_MS = 12 * HOUR_MS;
 const OFFSET_STEP_MINUTES = 15;
 
@@ -18,7 +18,10 @@ export interface RowTimes {
   /** Midnight UTC of the row's calendar day. */
   dayMs: number;
   caughtAt: Instant;
+  /** Whether the row states a time of the catch or a start of the session. */
   hasTime: boolean;
+  /** Whether `caughtAt` is the stated time of the catch, and not the start of its session. */
+  hasCatchTime: boolean;
   /** The bounds of the session, where the row states them. */
   start: Instant | null;
   end: Instant | null;
@@ -104,7 +107,7 @@ export function readTimes(row: RowReader, date: ParsedDate, defaultZone: string)
   const endDate = row.parseField('endDate', (text) => parseRowDate(row, text));
   const [endMs = rangeEndMs ?? endDate?.timeMs ?? undefined] = readClock('endTime');
   const hasEnd = endMs !== undefined || endDate !== null;
-  const startMs = statedStartMs ?? (hasEnd ? (timeMs ?? DEFAULT_TIME_MS) : undefined);
+  const startMs = statedStartMs ?? (hasEnd ? (timeMs ?? endMs ?? DEFAULT_TIME_MS) : undefined);
 
   // In a session across midnight, a time before its start is on the next day.
   const isOvernight = startMs !== undefined && endMs !== undefined && endMs < startMs;
@@ -128,6 +131,7 @@ export function readTimes(row: RowReader, date: ParsedDate, defaultZone: string)
     dayMs: date.dayMs,
     caughtAt,
     hasTime: timeMs !== undefined || statedStartMs !== undefined,
+    hasCatchTime: timeMs !== undefined && (statedStartMs !== undefined || !hasEnd),
     start: startMs === undefined ? null : convertToInstant(date.dayMs + startMs),
     end: hasEnd ? convertToInstant(endWallMs) : null,
   };
