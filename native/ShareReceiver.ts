@@ -6,12 +6,18 @@ import { Platform } from 'react-native';
 
 import type { ExternalFile, ShareReceiverProps } from '@/types/files';
 
+import { INCOMING_DIRECTORY_NAME } from './temporaryFiles';
+
 /** The payload of the module's `onChange` event on Android, which the library types as a string. */
 interface AndroidShare {
   files?: { contentUri: string; fileName?: string | null; mimeType?: string | null }[];
 }
 
-const createCacheFile = (extension = '') => new File(Paths.cache, randomUUID() + extension);
+function createCacheFile(extension = ''): File {
+  const file = new File(Paths.cache, INCOMING_DIRECTORY_NAME, randomUUID() + extension);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
 
 /** The share extension leaves its copy in the app group's directory, which iOS never purges. */
 async function moveSharedFile(shared: ShareIntentFile): Promise<ExternalFile> {

@@ -2,6 +2,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '@/types/files';
 
+import { deleteTemporaryFiles } from './temporaryFiles';
+
 export const fileStore: FileStore = {
   async findUri(path) {
     const file = new File(Paths.document, path);
@@ -50,4 +52,6 @@ export const fileStore: FileStore = {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) directory.delete();
   },
+
+  deleteTemporaryFiles,
 };

@@ -3,9 +3,11 @@ import { shareAsync } from 'expo-sharing';
 
 import type { OutgoingFile } from '@/types/files';
 
+import { OUTGOING_DIRECTORY_NAME } from './temporaryFiles';
+
 export async function shareFile({ name, mimeType, chunks }: OutgoingFile): Promise<void> {
   // The receiving app may read after shareAsync resolves, so the file stays until the next share.
-  const directory = new Directory(Paths.cache, 'outgoing');
+  const directory = new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME);
   if (directory.exists) directory.delete();
 
   const file = new File(directory, name);

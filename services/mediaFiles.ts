@@ -1,3 +1,4 @@
+import { releasedMediaTable } from '@/db/sync/localTables';
 import { storedMediaSchema } from '@/domain/api/media';
 import { MINUTE_MS } from '@/utils/time';
 
@@ -18,9 +19,13 @@ export function getMediaPath({ db }: Pick<Phone, 'db'>, mediaKey: string): strin
   return `${getMediaDirectory(db.name)}/${mediaKey}`;
 }
 
-/** Stores `bytes` unchanged. Returns a new key for a record's `photoKey` or `fileKey`. */
+/**
+ * Stores `bytes` unchanged, and returns a new key for a record's `photoKey` or `fileKey`. The file
+ * expires unless a record or a draft names it.
+ */
 export async function saveMedia(phone: Phone, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
   const mediaKey = phone.newId();
+  await releasedMediaTable.write(phone.db, mediaKey, phone.clock.now());
   await phone.files.writeBytes(getMediaPath(phone, mediaKey), bytes);
   return mediaKey;
 }

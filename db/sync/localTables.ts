@@ -24,11 +24,13 @@ export interface UploadJob {
 
 /** Keys: `clockOffsetMs` and `lastSyncAt`. */
 export const syncStateTable = shelf<number>('sync_state');
+/** Key: `epoch`. */
+export const syncEpochTable = shelf<string>('sync_state');
 /** Keyed by `editId`, so that the next edit of a refused record is pushed again. */
 export const refusalsTable = shelf<RecordRefusal>('refusals');
 /** Keyed by `getUploadJobId`. */
 export const uploadJobsTable = shelf<UploadJob>('upload_jobs');
-/** Maps a media key to the last time at which a record stopped naming it. */
+/** Maps a media key to the time at which it was stored, or a record last stopped naming it. */
 export const releasedMediaTable = shelf<Instant>('released_media');
 
 export function getUploadJobId({ recordId, mediaKey }: UploadJob): string {

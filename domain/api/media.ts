@@ -21,3 +21,6 @@ export const storedMediaSchema = mediaPathSchema.extend({
   bytes: z.int(),
 });
 export type StoredMedia = z.infer<typeof storedMediaSchema>;
+
+/** The reply of `GET /media`. */
+export const mediaListSchema = z.object({ keys: z.array(lowerCaseUuid) });

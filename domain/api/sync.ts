@@ -70,6 +70,7 @@ export const pullReplySchema = z.object({
   records: z.array(syncRecordSchema),
   cursor: z.int().min(FIRST_CURSOR),
   hasMore: z.boolean(),
+  epoch: z.string().describe('Changes when the server may have lost data, as after a restore.'),
   serverTime: stamp,
 });
 export type PullReply = z.infer<typeof pullReplySchema>;

@@ -55,6 +55,7 @@ export interface Tables {
   };
   media_holds: { account_id: string; record_id: string; key: string; released_at: Instant | null };
   media_purges: { account_id: string };
+  sync_epoch: { is_singleton: Generated<boolean>; nonce: Generated<string> };
   upstream_cache: {
     key: string;
     value: Json<unknown>;

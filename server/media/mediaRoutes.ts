@@ -2,7 +2,12 @@ import { open } from 'node:fs/promises';
 
 import { z } from 'zod';
 
-import { MEDIA_TYPES, mediaPathSchema, storedMediaSchema } from '@/domain/api/media';
+import {
+  MEDIA_TYPES,
+  mediaListSchema,
+  mediaPathSchema,
+  storedMediaSchema,
+} from '@/domain/api/media';
 
 import type { Routes } from '../context';
 import { ApiError } from '../http/ApiError';
@@ -38,9 +43,20 @@ export const mediaRoutes: Routes = async (app, { context }) => {
   );
 
   app.get(
+    '/media',
+    { schema: { summary: "The keys of the account's files", response: { 200: mediaListSchema } } },
+    async ({ session: { accountId } }) => {
+      await rates.spend('mediaListsPerAccount', accountId);
+      const query = db.selectFrom('media').select('key').where('account_id', '=', accountId);
+      return { keys: (await query.execute()).map(({ key }) => key) };
+    },
+  );
+
+  app.get(
     '/media/:key',
     { schema: { summary: 'Fetch a file', params: mediaPathSchema, response: { 200: FILE_REPLY } } },
     async ({ session: { accountId }, params: { key } }, reply) => {
+      await rates.spend('downloadsPerAccount', accountId);
       const media = await db
         .selectFrom('media')
         .select(['type', 'bytes'])

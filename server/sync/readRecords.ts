@@ -48,6 +48,7 @@ export async function pullPage(
   { db, clock }: Context,
   session: Session,
   since: number,
+  databaseEpoch: string,
 ): Promise<string> {
   const page =
     since < session.lastChangedAt
@@ -61,6 +62,7 @@ export async function pullPage(
     cursor: page?.last?.changed_at ?? Math.max(since, FIRST_CURSOR),
     hasMore: page?.hasMore ?? false,
     serverTime: clock.now(),
+    epoch: `${databaseEpoch}.${session.accountId}`,
   };
   return `{${jsonMembers(head)},"records":[${page?.json ?? ''}]}`;
 }

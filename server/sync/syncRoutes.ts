@@ -8,10 +8,13 @@ import {
 
 import type { Routes } from '../context';
 import { sendJson } from '../http/json';
+import { createEpochReader } from './createEpochReader';
 import { pushRecords } from './pushRecords';
 import { pullPage } from './readRecords';
 
 export const syncRoutes: Routes = async (app, { context }) => {
+  const readEpoch = createEpochReader(context.db);
+
   app.post(
     '/sync',
     {
@@ -39,6 +42,6 @@ export const syncRoutes: Routes = async (app, { context }) => {
       },
     },
     async ({ session, query }, reply) =>
-      sendJson(reply, await pullPage(context, session, query.since)),
+      sendJson(reply, await pullPage(context, session, query.since, await readEpoch())),
   );
 };

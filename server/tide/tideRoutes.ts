@@ -4,7 +4,7 @@ import { position } from '@/domain/records/schemas';
 import type { Routes } from '../context';
 import { stationsNear } from './stations';
 
-export const tideRoutes: Routes = async (app) => {
+export const tideRoutes: Routes = async (app, { context }) => {
   app.post(
     '/tide-stations/near',
     {
@@ -14,6 +14,9 @@ export const tideRoutes: Routes = async (app) => {
         response: { 200: tideStationsReplySchema },
       },
     },
-    async ({ body }) => ({ stations: await stationsNear(body) }),
+    async ({ session, body }) => {
+      await context.rates.spend('stationSearchesPerAccount', session.accountId);
+      return { stations: await stationsNear(body) };
+    },
   );
 };

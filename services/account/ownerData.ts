@@ -17,4 +17,5 @@ export async function copyOwnerData(files: FileStore, source: Db, target: Db): P
 export async function eraseOwnerData(files: FileStore, db: Db): Promise<void> {
   await files.deleteDirectory(getMediaDirectory(db.name));
   await eraseDatabase(db);
+  await files.deleteTemporaryFiles();
 }

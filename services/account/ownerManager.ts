@@ -22,6 +22,18 @@ export function getCurrentDatabaseName(state: AccountState): string {
   return accountDatabaseName ?? state.guestDatabaseName;
 }
 
+/**
+ * A server restore can drop an account, whose address then gets a new id at the next sign-in.
+ * Returns the database names with the current database moved to that id.
+ */
+function reassignDatabase(state: AccountState, account: StoredAccount): Record<string, string> {
+  const { account: previous, token, isAccountDeleted, databaseNamesByAccountId } = state;
+  const isSessionLost = token === null && !isAccountDeleted;
+  if (!isSessionLost || previous?.address !== account.address) return databaseNamesByAccountId;
+  const { [previous.id]: _previousName, ...otherNames } = databaseNamesByAccountId;
+  return { ...otherNames, [account.id]: getCurrentDatabaseName(state) };
+}
+
 export type OwnerManager = ReturnType<typeof createOwnerManager>;
 
 /** Keeps one database and media directory per owner, and pairs the current one with its token. */
@@ -104,7 +116,8 @@ export function createOwnerManager(ports: Ports, { getState, saveState }: Accoun
       { account, token }: { account: StoredAccount; token: string },
       { adoptGuestData }: { adoptGuestData: boolean },
     ): Promise<void> {
-      const { guestDatabaseName, databaseNamesByAccountId } = getState();
+      const { guestDatabaseName } = getState();
+      const databaseNamesByAccountId = reassignDatabase(getState(), account);
       const existingName = databaseNamesByAccountId[account.id];
       if (adoptGuestData && existingName) {
         await copyOwnerData(files, getDb(guestDatabaseName), getDb(existingName));

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@/utils/time';
 
 import { pushRecords, type RecordSyncContext } from './pushRecords';
 import { serializePerDatabase } from './serializePerDatabase';
+import { EpochChangedError, switchEpoch, verifyEpoch } from './serverEpoch';
 
 const PULL_TIMEOUT_MS = MINUTE_MS;
 
@@ -16,13 +17,16 @@ async function synchronizeAllPages(
   { api, db }: RecordSyncContext,
   push?: SyncEndpoints['pushRecords'],
 ) {
-  const pullPage = (since: number) =>
-    api.request({
+  async function pullPage(since: number) {
+    const reply = await api.request({
       path: '/sync',
       query: { since },
       reply: pullReplySchema,
       timeoutMs: PULL_TIMEOUT_MS,
     });
+    await verifyEpoch(db, reply.epoch);
+    return reply;
+  }
   let hasMore = true;
   while (hasMore) ({ hasMore } = await synchronizePage(db, { pullPage, pushRecords: push }));
 }
@@ -44,14 +48,24 @@ async function pullAndPushInBulk(context: RecordSyncContext): Promise<void> {
   await synchronizeAllPages(context);
 }
 
+async function exchangeRecords(context: RecordSyncContext): Promise<void> {
+  const pushableCount = await countPushableRecords(context.db);
+  if (pushableCount === 0) await synchronizeAllPages(context);
+  else if (pushableCount < BULK_PUSH_THRESHOLD) await pullAndPush(context);
+  else await pullAndPushInBulk(context);
+}
+
 /**
  * Pulls every page, then pushes every pending record. Rejects with `ApiRequestError` if the server
  * is unavailable, and the next call resumes from the last applied page.
  */
 export const syncRecords = serializePerDatabase(async (context: RecordSyncContext) => {
-  const pushableCount = await countPushableRecords(context.db);
-  if (pushableCount === 0) await synchronizeAllPages(context);
-  else if (pushableCount < BULK_PUSH_THRESHOLD) await pullAndPush(context);
-  else await pullAndPushInBulk(context);
+  try {
+    await exchangeRecords(context);
+  } catch (error) {
+    if (!(error instanceof EpochChangedError)) throw error;
+    await switchEpoch(context, error.epoch);
+    await exchangeRecords(context);
+  }
   await syncStateTable.write(context.db, 'lastSyncAt', context.db.clock.now());
 });

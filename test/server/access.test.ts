@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { beforeAll, expect, it } from 'vitest';
 
 import { latestCode, readMailbox } from '@/dev/readMailbox';
@@ -36,6 +38,7 @@ beforeAll(async () => {
       body: { records: [{ ...deleted(spot), userId: owner.account.id }] },
       status: 200,
     },
+    'GET /media': { status: 200 },
     'GET /media/{key}': { path: `/media/${key}`, status: 404 },
     'PUT /media/{key}': { path: `/media/${key}`, body: aPdf(), status: 200 },
     'POST /past-weather': { body: { ...aSpot(), date: '2026-05-16' }, status: 200 },
@@ -100,4 +103,9 @@ it("omits another account's spot from a forecast batch", async () => {
   const otherAccount = await signIn(backend);
   const { json } = await otherAccount.call('POST', '/forecast/batch', { spotIds: [spot.id] });
   expect(json).toEqual({ forecasts: {} });
+});
+
+it('lists every route in docs/server.md', () => {
+  const manual = readFileSync(new URL('../../docs/server.md', import.meta.url), 'utf8');
+  for (const route of [...OPEN, ...Object.keys(attempts)]) expect(manual).toContain(`\`${route}\``);
 });

@@ -31,6 +31,7 @@ describe('two phones', () => {
       records: [],
       cursor: 1,
       hasMore: false,
+      epoch: expect.any(String),
       serverTime: START,
     });
 

@@ -150,6 +150,14 @@ describe.each(SERVER_TYPES)('accounts against the %s server', (serverType) => {
       expect(first.secrets.size).toBe(0);
     });
 
+    it('erases the cached copies of picked and exported files', async () => {
+      const { first } = await createSyncedPair();
+      const { files } = first.getPhone();
+      await files.writeBytes('picked/licence.pdf', aPdf());
+      await first.owners.signOut({ keepData: false });
+      expect(await files.listFileNames('picked')).toEqual([]);
+    });
+
     it('revokes the token on the server', async () => {
       const { first } = await createSyncedPair();
       const api = createApiClient(server.transport, first.repository.getState());

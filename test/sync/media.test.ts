@@ -137,9 +137,11 @@ describe.each(SERVER_TYPES)('media against the %s server', (serverType) => {
       expect(await isOnDevice(first, photoKey)).toBe(true);
     });
 
-    it('keeps a file that no record has named yet', async () => {
+    it('keeps a file that the database has no entry for', async () => {
       const device = addDevice();
-      const photoKey = await saveMedia(device.getPhone(), FILE_BYTES);
+      const phone = device.getPhone();
+      const photoKey = phone.newId();
+      await phone.files.writeBytes(getMediaPath(phone, photoKey), FILE_BYTES);
       server.advanceTime(31 * DAY_MS);
       await deleteReleasedMedia(device.getPhone());
       expect(await isOnDevice(device, photoKey)).toBe(true);

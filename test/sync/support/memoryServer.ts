@@ -31,6 +31,7 @@ function pullRecords(account, since, now) {
     records: page.map((row) => row.record),
     cursor: page.at(-1)?.cursor ?? since,
     hasMore: page.length < changedRows.length,
+    epoch: account.profile.id,
     serverTime: now,
   });
 }

@@ -2,6 +2,7 @@ import { latestCode } from '@/dev/readMailbox';
 import { startBackend } from '@/dev/server/startBackend';
 
 import { START } from '../../support/api';
+import { backUpDatabase } from './backUpDatabase';
 import { createMemoryServer } from './memoryServer';
 
 export const SERVER_TYPES = ['memory', 'postgres'];
@@ -25,6 +26,10 @@ export async function startSyncServer(serverType) {
       fetch(backend.apiUrl + path, { ...init, headers: { ...init.headers, connection: 'close' } }),
     readCode: (address) => latestCode(backend.mailboxUrl, address),
     restart: backend.restartServer,
+    async backUpDatabase() {
+      const restoreRows = await backUpDatabase(backend.context.db);
+      return () => restoreRows().then(backend.restartServer);
+    },
     stop: backend.stop,
   };
 }
