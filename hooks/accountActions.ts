@@ -14,6 +14,8 @@ import { ApiRequestError } from '@/services/api/ApiRequestError';
 import { stopDrift } from '@/services/log/drift';
 import type { Phone } from '@/services/phone';
 import { readSyncBacklog } from '@/services/sync/syncBacklog';
+import { accountStore } from '@/store/accountStore';
+import { deliveryStore } from '@/store/deliveryStore';
 import { settingsStore } from '@/store/settingsStore';
 
 import { getOwnerManager } from './useOwnerData';
@@ -51,6 +53,9 @@ export async function signInWithCode(
   const body = { ...answer, settings: { language, mode } };
   const session = await createSession(createAnonymousClient(phone), body);
   settingsStore.setState(session.account.settings);
+  // A running drift track belongs to a trip in the database that is about to close.
+  const isSameAccount = session.account.id === accountStore.getState().account?.id;
+  if (!adoptGuestData && !isSameAccount) await stopDrift(phone);
   await getOwnerManager(phone).signIn(session, { adoptGuestData });
 }
 
@@ -77,7 +82,9 @@ export async function shareAccountExport(phone: Phone): Promise<void> {
 
 /** Keeps `isPro`, which belongs to the store account, and the language, to keep the app readable. */
 export async function wipeDevice(phone: Phone): Promise<void> {
+  await stopDrift(phone);
   await getOwnerManager(phone).wipeDevice();
+  deliveryStore.setState(deliveryStore.getInitialState());
   const { isPro, language } = settingsStore.getState();
   settingsStore.setState({ ...settingsStore.getInitialState(), isPro, language });
 }

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { isNearInTime, type CatchContext } from '@/domain/log/catchDraft';
 import { createPositionPlace, NO_PLACE } from '@/domain/log/catchPlace';
 import type { PhotoMetadata } from '@/domain/log/photoMetadata';
-import { saveDraftPhoto } from '@/services/log/catchDrafts';
 import { readPhotoMetadata } from '@/services/log/readPhotoMetadata';
+import { savePhoto } from '@/services/mediaFiles';
 import type { PickedPhoto } from '@/types/photos';
 
 import type { CatchFormApi } from './useCatchForm';
@@ -21,7 +21,7 @@ export function useCatchPhoto(form: CatchFormApi, context: CatchContext, isLive:
 
   async function attachPhoto(photo: PickedPhoto): Promise<void> {
     const metadata = await readPhotoMetadata(phone.files, photo, context.timeZone);
-    form.setValue('photoKey', await saveDraftPhoto(phone, photo.uri), AS_EDIT);
+    form.setValue('photoKey', await savePhoto(phone, photo.uri), AS_EDIT);
     const matchesCatchTime = metadata.takenAt !== null && isNearInTime(metadata.takenAt, context);
     // An older photo may be from anywhere, so the default place no longer applies.
     const isDefaultPlaceInvalid = isLive && !matchesCatchTime && !form.getValues('place');

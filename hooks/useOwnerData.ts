@@ -11,6 +11,7 @@ import type { Phone } from '@/services/phone';
 import { accountRepository, accountStore } from '@/store/accountStore';
 import { catchFormStore } from '@/store/catchFormStore';
 import { settingsStore } from '@/store/settingsStore';
+import { sharedFileStore } from '@/store/sharedFileStore';
 import type { Ports } from '@/types/ports';
 
 import { createQueryClient, invalidateOnWrites } from './createQueryClient';
@@ -42,6 +43,7 @@ function clearOwnerState(): void {
   const { spotIds, waterObservations } = settingsStore.getInitialState();
   settingsStore.setState({ spotIds, waterObservations });
   catchFormStore.setState(catchFormStore.getInitialState());
+  sharedFileStore.setState({}, true);
   showToast(null);
 }
 

@@ -14,6 +14,8 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
   /** Deletes recursively. Does nothing if `directory` does not exist. */
   deleteDirectory(directory: string): Promise<void>;
+  /** Deletes the cached copies of picked, received and exported files. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 /** A temporary copy of a file that the user picked, or shared from another app. */

@@ -51,4 +51,7 @@ export const browserFileStore: FileStore = {
   async deleteDirectory(directory) {
     for (const path of await listDescendants(directory)) await deleteFile(`${directory}/${path}`);
   },
+
+  // The browser keeps no copies of picked or downloaded files.
+  deleteTemporaryFiles: async () => undefined,
 };

@@ -5,7 +5,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { FileStore } from '@/types/files';
 
-/** A file store under `rootDirectory`, for tests and scripts. */
+/** A file store under `rootDirectory`, for tests and scripts. Temporary files are in `picked`. */
 export function createNodeFileStore(rootDirectory: string): FileStore {
   const resolvePath = (path: string) => join(rootDirectory, path);
   return {
@@ -32,5 +32,6 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
 
     deleteFile: (path) => rm(resolvePath(path), { force: true }),
     deleteDirectory: (directory) => rm(resolvePath(directory), { recursive: true, force: true }),
+    deleteTemporaryFiles: () => rm(resolvePath('picked'), { recursive: true, force: true }),
   };
 }

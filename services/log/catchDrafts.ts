@@ -2,7 +2,6 @@ import { listTripCatches } from '@/db/catches';
 import type { Db } from '@/db/openDb';
 import { findRecord } from '@/db/readRecords';
 import { shelf } from '@/db/shelf';
-import { releasedMediaTable } from '@/db/sync/localTables';
 import { findTrip } from '@/db/trips';
 import { createFormValues, MEASURE_QUANTITIES, type CatchDraft } from '@/domain/log/catchDraft';
 import { createSpotPlace } from '@/domain/log/catchPlace';
@@ -13,7 +12,6 @@ import type { UnitSystem } from '@/types/measures';
 import type { LureUse } from '@/types/records';
 import { keysOf } from '@/utils/keysOf';
 
-import { savePhoto } from '../mediaFiles';
 import type { Phone } from '../phone';
 import { findTripForCatch } from './catches';
 
@@ -22,13 +20,6 @@ const drafts = shelf<CatchDraft>('drafts');
 
 export const saveCatchDraft = (db: Db, draft: CatchDraft) => drafts.write(db, DRAFT_KEY, draft);
 export const deleteCatchDraft = (db: Db) => drafts.remove(db, DRAFT_KEY);
-
-/** Stores a photo and returns its key. The file expires unless a saved record references it. */
-export async function saveDraftPhoto(phone: Phone, uri: string): Promise<string> {
-  const photoKey = await savePhoto(phone, uri);
-  await releasedMediaTable.write(phone.db, photoKey, phone.clock.now());
-  return photoKey;
-}
 
 /** Initial values requested by the link that opened the form. */
 export interface CatchPreset {
