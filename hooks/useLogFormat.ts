@@ -43,7 +43,8 @@ export function useLogFormat() {
       ),
     formatPlace: ({ spotId, position }: CatchPlace) =>
       getSpotName(spotId) ?? (position ? writeCoordinates(position) : t('logbook.place.none')),
-    formatTripTimes({ start, end, timeZone }: TripFields): string {
+    formatTripTimes({ start, end, timeZone, isTimeUnknown }: TripFields): string {
+      if (isTimeUnknown) return t('logbook.timeUnknown');
       const startTime = format.time(start, timeZone);
       if (end === null) return t('session.trip.from', { time: startTime });
       // An imported trip of unknown length ends at its start.

@@ -33,7 +33,10 @@ export function CatchFacts({ record, trip }: Pick<StoredCatch, 'record' | 'trip'
       />
       <FactRow
         label={t('logbook.field.time')}
-        value={dotted(format.dateAt(caughtAt, timeZone, 'full'), format.time(caughtAt, timeZone))}
+        value={dotted(
+          format.dateAt(caughtAt, timeZone, 'full'),
+          record.isTimeUnknown ? t('logbook.timeUnknown') : format.time(caughtAt, timeZone),
+        )}
         note={formatForeignZone(caughtAt, timeZone)}
       />
       <FactRow label={t('logbook.place.label')} value={formatPlace(record)} />

@@ -42,9 +42,17 @@ interface CatchFieldsProps {
   photo: CatchPhotoApi;
   tripId: string | null;
   isNew: boolean;
+  isTimeUnknown: boolean;
 }
 
-export function CatchFields({ control, context, photo, tripId, isNew }: CatchFieldsProps) {
+export function CatchFields({
+  control,
+  context,
+  photo,
+  tripId,
+  isNew,
+  isTimeUnknown,
+}: CatchFieldsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -106,11 +114,12 @@ export function CatchFields({ control, context, photo, tripId, isNew }: CatchFie
         dateLabel={t('logbook.field.date')}
         timeLabel={t('logbook.field.time')}
         value={toWallTime(caughtAt, timeZone)}
+        isTimeUnknown={isTimeUnknown}
         error={isInFuture ? t('logbook.form.futureTime') : undefined}
         onChange={wallTime.onChange}
       />
       {tripId && wallTime.value && <OutsideTripNotice tripId={tripId} caughtAt={caughtAt} />}
-      {capturesConditions && (
+      {capturesConditions && !isTimeUnknown && (
         <ConditionPills context={context} speciesId={species.value.speciesId} />
       )}
       <FieldRow>

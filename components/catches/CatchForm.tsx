@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
 import { hasPlace } from '@/domain/log/catchPlace';
+import { isCatchTimeUnknown } from '@/domain/log/unknownTime';
 import { useAction } from '@/hooks/useAction';
 import { useCatchForm, type CatchFormOptions } from '@/hooks/useCatchForm';
 import { useCatchFormPatch } from '@/hooks/useCatchFormPatch';
@@ -30,6 +31,7 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
   const { formatPlace } = useLogFormat();
   const { saved, isLive, isRestored = false } = options;
   const { form, context, result, isSaving, submitForm, discardDraft } = useCatchForm(options);
+  const isTimeUnknown = saved !== undefined && isCatchTimeUnknown(saved, context);
   const photo = useCatchPhoto(form, context, isLive);
   const attachPhoto = useAction((_phone, picked: PickedPhoto) => photo.attachPhoto(picked));
 
@@ -44,7 +46,10 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
   // The place field is below the fold on a small phone, and a two-tap save never scrolls to it.
   const subtitle = (
     <Text variant="small" tone="soft" numberOfLines={1}>
-      {dotted(formatPlace(context), format.time(context.caughtAt, context.timeZone))}
+      {dotted(
+        formatPlace(context),
+        !isTimeUnknown && format.time(context.caughtAt, context.timeZone),
+      )}
     </Text>
   );
   const footer = (
@@ -83,6 +88,7 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
           photo={photo}
           tripId={options.draft.tripId}
           isNew={!saved}
+          isTimeUnknown={isTimeUnknown}
         />
       </View>
       <UnsavedGuard

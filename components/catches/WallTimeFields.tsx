@@ -11,6 +11,7 @@ interface WallTimeFieldsProps {
   dateLabel: string;
   timeLabel: string;
   value: WallTime;
+  isTimeUnknown?: boolean;
   allowsFuture?: boolean;
   error?: string;
   onChange: (value: WallTime) => void;
@@ -21,6 +22,7 @@ export function WallTimeFields({
   dateLabel,
   timeLabel,
   value,
+  isTimeUnknown,
   allowsFuture,
   error,
   onChange,
@@ -40,6 +42,7 @@ export function WallTimeFields({
         <TimeField
           label={timeLabel}
           value={value.time}
+          isUnknown={isTimeUnknown}
           onChange={(time) => onChange({ ...value, time })}
         />
       </FieldRow>

@@ -32,7 +32,7 @@ export function CatchRow({ record }: { record: Catch }) {
         </Text>
       }
       detail={dotted(
-        format.time(caughtAt, timeZone),
+        !record.isTimeUnknown && format.time(caughtAt, timeZone),
         getSpotName(spotId),
         lure && lureWords.name(lure),
       )}

@@ -14,7 +14,10 @@ export function isEmptyPlan({ catches, trips, spots, updates }: ImportPlan): boo
 export function PlanSummary({ plan }: { plan: ImportPlan }) {
   const { t } = useTranslation();
   const { catches, trips, spots, updates, duplicateCount } = plan;
-  const untimedCount = useMemo(() => catches.filter(({ hasTime }) => !hasTime).length, [catches]);
+  const untimedCount = useMemo(
+    () => catches.filter(({ fields }) => fields.isTimeUnknown).length,
+    [catches],
+  );
   const notes = isEmptyPlan(plan)
     ? [t(duplicateCount > 0 ? 'transfer.import.nothingNew' : 'transfer.import.nothingFound')]
     : [

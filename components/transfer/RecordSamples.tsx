@@ -24,7 +24,7 @@ export function RecordSamples({ plan }: { plan: ImportPlan }) {
   const findSpotName = (spotId: string | null) =>
     getSpotName(spotId) ?? plan.spots.find(({ id }) => id === spotId)?.name;
 
-  const renderCatch = ({ fields, hasTime }: ImportedCatch) => (
+  const renderCatch = ({ fields }: ImportedCatch) => (
     <Row
       leading={<CatchThumb speciesId={fields.speciesId} />}
       title={
@@ -42,7 +42,7 @@ export function RecordSamples({ plan }: { plan: ImportPlan }) {
           <Text variant="small" tone="soft">
             {dotted(
               format.dateAt(fields.caughtAt, fields.timeZone, 'withYear'),
-              hasTime && format.time(fields.caughtAt, fields.timeZone),
+              !fields.isTimeUnknown && format.time(fields.caughtAt, fields.timeZone),
               findSpotName(fields.spotId),
               fields.lure && lureWords.name(fields.lure),
             )}

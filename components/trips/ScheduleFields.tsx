@@ -6,6 +6,7 @@ import { resolveEndDate, setScheduleStart, type TripSchedule } from '@/domain/lo
 interface ScheduleFieldsProps {
   value: TripSchedule;
   timeZone: string;
+  isTimeUnknown: boolean;
   allowsFuture: boolean;
   error?: string;
   onChange: (schedule: TripSchedule) => void;
@@ -14,6 +15,7 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({
   value,
   timeZone,
+  isTimeUnknown,
   allowsFuture,
   error,
   onChange,
@@ -26,6 +28,7 @@ export function ScheduleFields({
         dateLabel={t('session.form.startDate')}
         timeLabel={t('session.form.startTime')}
         value={{ ...start, timeZone }}
+        isTimeUnknown={isTimeUnknown}
         allowsFuture={allowsFuture}
         error={end ? undefined : error}
         onChange={(newStart) => onChange(setScheduleStart(value, newStart))}
@@ -35,6 +38,7 @@ export function ScheduleFields({
           dateLabel={t('session.form.endDate')}
           timeLabel={t('session.form.endTime')}
           value={{ ...resolveEndDate(start, end), timeZone }}
+          isTimeUnknown={isTimeUnknown}
           error={error}
           // A new time keeps the entered date, so that the roll-over past midnight is re-evaluated.
           onChange={({ date, time }) =>

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
+import { isTripTimeUnknown } from '@/domain/log/unknownTime';
 import { useFormat } from '@/hooks/useFormat';
 import { useLogFormat } from '@/hooks/useLogFormat';
 import { useSpots } from '@/hooks/useSpots';
@@ -37,6 +38,8 @@ export function TripForm({ title, onSaved, ...options }: TripFormProps) {
   const { field: schedule } = useController({ control, name: 'schedule' });
   const { field: luresFished } = useController({ control, name: 'luresFished' });
   const { state } = options.initial;
+  const { saved } = options;
+  const isTimeUnknown = saved !== undefined && isTripTimeUnknown(saved, { ...times, timeZone });
 
   // Navigation waits for the render that disables the guard.
   useEffect(() => {
@@ -71,11 +74,12 @@ export function TripForm({ title, onSaved, ...options }: TripFormProps) {
         <ScheduleFields
           value={schedule.value}
           timeZone={timeZone}
+          isTimeUnknown={isTimeUnknown}
           allowsFuture={state === 'planned'}
           error={timeError}
           onChange={schedule.onChange}
         />
-        {times.end !== null && !timeError && (
+        {times.end !== null && !timeError && !isTimeUnknown && (
           <Text variant="small" tone="soft">
             {t('session.form.duration', { duration: format.duration(times.end - times.start) })}
           </Text>

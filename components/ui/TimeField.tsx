@@ -24,11 +24,13 @@ interface TimeFieldProps {
   label: string;
   /** Wall-clock time as HH:mm. `instantAt` combines it with a date and a zone. */
   value: string;
+  /** Hides `value`, which is then only the picker's starting point. */
+  isUnknown?: boolean;
   onChange: (time: string) => void;
   error?: string;
 }
 
-export function TimeField({ label, value, onChange, error }: TimeFieldProps) {
+export function TimeField({ label, value, isUnknown, onChange, error }: TimeFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
@@ -44,7 +46,7 @@ export function TimeField({ label, value, onChange, error }: TimeFieldProps) {
     <>
       <FieldButton
         label={label}
-        value={formattedTime}
+        value={isUnknown ? t('logbook.notRecorded') : formattedTime}
         error={error}
         onPress={() => setOpen(true)}
       />

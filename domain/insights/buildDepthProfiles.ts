@@ -75,8 +75,9 @@ function buildProfile(
 }
 
 /**
- * Returns a profile for each season with a catch of `species` that has a depth and a place, in the
- * kind of water with most such catches. Without any, returns the band alone for `defaultReference`.
+ * Returns a profile for each season with a catch of `species` that has a depth, time and place, in
+ * the kind of water with most such catches. Without any, returns the band alone for
+ * `defaultReference`.
  */
 export async function buildDepthProfiles(
   { catches, spots }: Pick<AnalysisLog, 'catches' | 'spots'>,
@@ -90,7 +91,7 @@ export async function buildDepthProfiles(
     const { speciesId, spotId, depthM, caughtAt, timeZone, localDate: date } = record;
     const spot = spotId === null ? undefined : spotsById.get(spotId);
     const position = record.position ?? spot;
-    if (speciesId !== species.id || depthM === null || !position) return;
+    if (speciesId !== species.id || depthM === null || !position || record.isTimeUnknown) return;
     const water = spot?.water ?? species.waters[0];
     const season = seasonOf(date, position.lat);
     const place = { lat: position.lat, lon: position.lon, timeZone };

@@ -12,7 +12,7 @@ export interface ResolvedTrip extends Trip {
 
 export type TripTimes = Pick<TripFields, 'start' | 'end'>;
 export type TripTimeError = 'end-before-start' | 'in-future' | 'catch-outside';
-type CatchTime = Pick<CatchFields, 'caughtAt'>;
+type CatchTime = Pick<CatchFields, 'caughtAt' | 'isTimeUnknown'>;
 
 const floorToMinute = (at: Instant) => Math.floor(at / MINUTE_MS) * MINUTE_MS;
 
@@ -42,5 +42,8 @@ export function findTripTimeError(
 ): TripTimeError | null {
   if (trip.end !== null && trip.end <= trip.start) return 'end-before-start';
   if ((trip.end ?? trip.start) > now) return 'in-future';
-  return catches.every(({ caughtAt }) => isDuringTrip(trip, caughtAt)) ? null : 'catch-outside';
+  const timedCatches = catches.filter(({ isTimeUnknown }) => !isTimeUnknown);
+  return timedCatches.every(({ caughtAt }) => isDuringTrip(trip, caughtAt))
+    ? null
+    : 'catch-outside';
 }

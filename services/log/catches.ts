@@ -5,6 +5,7 @@ import { findTrip, findTripAt } from '@/db/trips';
 import { writeRecords } from '@/db/writeRecords';
 import { getCupTier } from '@/domain/awards/cups';
 import { isDuringTrip } from '@/domain/log/tripRules';
+import { isCatchTimeUnknown, isOnTripDate } from '@/domain/log/unknownTime';
 import type { Instant } from '@/types/measures';
 import type { Catch, CatchFields, Trip } from '@/types/records';
 import { CUP_TIERS, type CupTier } from '@/types/species';
@@ -65,6 +66,7 @@ export async function findTripForCatch(
   preferredTripId: string | null,
 ): Promise<Trip | null> {
   const preferredTrip = preferredTripId ? await findTrip(db, preferredTripId) : null;
+  if (preferredTrip?.isTimeUnknown && isOnTripDate(preferredTrip, caughtAt)) return preferredTrip;
   const trip =
     preferredTrip && isDuringTrip(preferredTrip, caughtAt)
       ? preferredTrip
@@ -103,7 +105,9 @@ export async function editCatch(
   }
   // The conditions of a catch at a spot are the spot's, wherever its pin is.
   const hasNewPlace = 'spotId' in edit || ('position' in edit && !edited.spotId);
-  if ('caughtAt' in edit || hasNewPlace) {
+  const isTimeUnknown = isCatchTimeUnknown(saved, edited);
+  if (saved.isTimeUnknown) derivedFields.isTimeUnknown = isTimeUnknown;
+  if (!isTimeUnknown && ('caughtAt' in edit || hasNewPlace)) {
     derivedFields.conditions = await captureConditions(db, edited, edited.caughtAt);
   }
   await writeRecords(db, [{ kind: 'catches', id: saved.id, edit: { ...edit, ...derivedFields } }]);

@@ -3,6 +3,7 @@ import type { Db } from '@/db/openDb';
 import { findRecord } from '@/db/readRecords';
 import { writeRecords, type Change } from '@/db/writeRecords';
 import { createSpotPlace } from '@/domain/log/catchPlace';
+import { isTripTimeUnknown } from '@/domain/log/unknownTime';
 import type { Trip, TripFields } from '@/types/records';
 import { HOUR_MS } from '@/utils/time';
 
@@ -38,8 +39,8 @@ async function prepareCatchMoves(db: Db, trip: Trip, spotId: string): Promise<Ch
     ({ position }) => position?.lat === oldSpot.lat && position.lon === oldSpot.lon,
   );
   return Promise.all(
-    catchesAtOldSpot.map(async ({ id, caughtAt }): Promise<Change> => {
-      const conditions = await captureConditions(db, location, caughtAt);
+    catchesAtOldSpot.map(async ({ id, caughtAt, isTimeUnknown }): Promise<Change> => {
+      const conditions = isTimeUnknown ? null : await captureConditions(db, location, caughtAt);
       return { kind: 'catches', id, edit: { ...location, conditions } };
     }),
   );
@@ -62,7 +63,9 @@ export async function editTrip(
   const edited = { ...saved, ...edit };
   const isStarted = edited.state !== 'planned';
   const derivedFields: Partial<TripFields> = {};
-  if (isStarted && ('start' in edit || 'spotId' in edit)) {
+  const isTimeUnknown = isTripTimeUnknown(saved, edited);
+  if (saved.isTimeUnknown) derivedFields.isTimeUnknown = isTimeUnknown;
+  if (isStarted && !isTimeUnknown && ('start' in edit || 'spotId' in edit)) {
     derivedFields.conditions = await captureConditions(db, edited, edited.start);
   }
   if (!isPredictionValid(saved, edited)) derivedFields.predictedScore = null;
