@@ -68,6 +68,7 @@ export async function previewFile(filePath: string) {
       scientificName: fields.speciesId && CATALOG.species[fields.speciesId].scientificNames[0],
       speciesName: fields.speciesName,
       localTime: formatLocalTime(fields.caughtAt, fields.timeZone),
+      isTimeUnknown: fields.isTimeUnknown,
       timeZone: fields.timeZone,
       lengthCm: fields.lengthCm,
       weightKg: fields.weightKg,
@@ -81,6 +82,7 @@ export async function previewFile(filePath: string) {
     trips: plan.trips.map(({ id, fields }) => ({
       localStart: formatLocalTime(fields.start, fields.timeZone),
       localEnd: formatLocalTime(fields.end, fields.timeZone),
+      isTimeUnknown: fields.isTimeUnknown,
       hours: (fields.end - fields.start) / HOUR_MS,
       fishCount: fishCountsByTripId.get(id) ?? 0,
     })),
