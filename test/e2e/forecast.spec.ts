@@ -99,7 +99,7 @@ test('a species without a local model has no regional score @acceptance-12', asy
   await expect(angler.role('heading', /^Score \d+ of 100$/)).toBeVisible();
 
   await angler.tap('Species: Pike');
-  await angler.type('Search fish', 'muskie');
+  await angler.searchList('Search fish', 'muskie');
   await angler.tap('Muskie', 'radio');
 
   await angler.sees('No local forecast for this species here.');

@@ -21,7 +21,7 @@ test('scrolling loads later pages', async ({ angler }) => {
 
 test('search finds a catch beyond the first page', async ({ angler }) => {
   await angler.open('/log', { records: createLongLog() });
-  await angler.type('Search your catches', 'tenc');
+  await angler.searchList('Search your catches', 'tenc');
   await expect(angler.page.getByRole('button', { name: /^(Pike|Tench)/ })).toHaveText([/^Tench/]);
 });
 

@@ -21,7 +21,7 @@ test('a plan made and edited offline survives a restart and then syncs @acceptan
   await angler.tap('Trip planner');
   await angler.tap('Plan a trip');
   await angler.tap(/^Destination/);
-  await angler.type('Search regions or countries', 'vanern');
+  await angler.searchList('Search regions or countries', 'vanern');
   await angler.tap('Lake Vänern', 'radio');
   await angler.tap('Save plan');
   await angler.tap('Edit plan');
@@ -96,7 +96,7 @@ test('a sea trip planned in freshwater mode moves Home to a coast spot and cod',
 }) => {
   await angler.open('/plans/new', { at: AFTERNOON });
   await angler.tap(/^Destination/);
-  await angler.type('Search regions or countries', 'lofoten');
+  await angler.searchList('Search regions or countries', 'lofoten');
   await angler.tap('Lofoten', 'radio');
   await angler.tap('Save plan');
   await angler.tap('Start session');

@@ -22,6 +22,18 @@ export function anglerAt(page) {
     type: (label, text) => angler.role('textbox', label).fill(text),
     sees: (text) => expect(angler.text(text)).toBeVisible(),
 
+    /**
+     * Types into the search field of a list. react-native-web delivers `onLayout` from a timer, and
+     * FlashList throws if the row was filtered out meanwhile, so pending layout events run first.
+     */
+    async searchList(label, query) {
+      await angler.role('textbox', label).click();
+      await page.evaluate(
+        () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
+      );
+      await angler.type(label, query);
+    },
+
     async devControl(label) {
       const button = page.locator('#dev-controls').getByText(label, { exact: true });
       await button.dispatchEvent('click');
