@@ -1,0 +1,19 @@
+import { remembered } from '@/utils/remembered';
+
+import { timeZoneAt } from '../../sky/timeZoneAt';
+import type { ImportContext } from '../ImportContext';
+import { createLookupKey } from '../vocabulary';
+
+/** Returns a function from a place name to the time zone of its spot or pin, or else the phone's. */
+export function createTimeZoneLookup({ existing, pins = [], timeZone }: ImportContext) {
+  const getKey = (name: string) => createLookupKey(name) || name;
+  const places = [
+    ...existing.spots,
+    ...pins.map(({ name, position }) => ({ name, timeZone: timeZoneAt(position) })),
+  ];
+  // Reversed, so that the first of several spots with one name wins, as in the spot registry.
+  const timeZonesByKey = new Map(
+    places.reverse().map((place) => [getKey(place.name), place.timeZone]),
+  );
+  return remembered((placeName: string) => timeZonesByKey.get(getKey(placeName)) ?? timeZone);
+}
