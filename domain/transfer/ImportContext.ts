@@ -4,6 +4,7 @@ import type { Instant, UnitSystem } from '@/types/measures';
 import type { BoxLure, Catch, Spot, Trip } from '@/types/records';
 import type { Retrieve } from '@/types/retrieve';
 import type { Species } from '@/types/species';
+import type { PlacePin } from '@/types/transfer';
 import type { WaterMode } from '@/types/water';
 
 export interface ExistingRecords {
@@ -30,4 +31,6 @@ export interface Catalog {
 export interface ImportContext extends ImportDefaults {
   catalog: Catalog;
   existing: ExistingRecords;
+  /** The places that the user has pinned in the preview. */
+  pins?: PlacePin[];
 }

@@ -73,6 +73,7 @@ export async function previewImport(
   }
 
   const entriesBySheet = source.format === 'gpx' ? [readWaypoints(source, report)] : [];
+  const sheetContext = { ...context, pins: choices.pins };
   const reportReadProgress = scaleProgress(reportProgress, 0, 0.6);
   for (const [index, sheet] of sheets.entries()) {
     if (sheet.isExcluded) continue;
@@ -81,7 +82,7 @@ export async function previewImport(
       index / sheets.length,
       (index + 1) / sheets.length,
     );
-    entriesBySheet.push(await readSheet(sheet, context, matcher, report, reportSheetProgress));
+    entriesBySheet.push(await readSheet(sheet, sheetContext, matcher, report, reportSheetProgress));
   }
   const unlocatedPlaces = listUnlocatedPlaces(entriesBySheet.flat(), context.existing.spots);
   const pinEntries = choices.pins

@@ -4,7 +4,7 @@ import { writeRecords } from '@/db/writeRecords';
 
 import { createTestPhone } from '../support/createTestPhone';
 import { aSpot, put } from '../support/factories';
-import { openContent, previewContent } from './support';
+import { importContent, openContent, previewContent } from './support';
 
 const DIARY = [
   'Date,Venue,Fish',
@@ -43,6 +43,22 @@ it('makes a pinned place the spot of its trips and catches', async () => {
   expect(spots).toMatchObject([PIN.position]);
   expect(trips.map(({ spotId }) => spotId)).toEqual([null, spots[0].id, spots[0].id]);
   expect(catches.map(({ spotId }) => spotId)).toEqual([null, spots[0].id]);
+});
+
+it('reads the times at a pinned place in the time zone of the pin', async () => {
+  const content = ['Date,Time,Venue,Fish', '2024-05-15,07:30,Grafham,Pike'];
+  const { catches } = await previewContent(content, { pins: [{ ...PIN, name: 'Grafham' }] });
+  expect(catches).toMatchObject([{ timeZone: 'Europe/London', localTime: '2024-05-15T07:30' }]);
+});
+
+it('adds no catch or trip again after its place is saved as a spot in another time zone', async () => {
+  const phone = createTestPhone();
+  await importContent(phone, DIARY);
+  await writeRecords(phone.db, [
+    put('spots', aSpot({ name: 'Grafham', timeZone: 'Europe/London' })),
+  ]);
+  const { preview } = await openContent(phone, DIARY);
+  expect(preview.plan).toMatchObject({ catches: [], trips: [] });
 });
 
 it.each([',,Zander', '2024-05-16,ditto,Zander'])('gives "%s" the place above', async (row) => {

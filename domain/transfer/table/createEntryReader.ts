@@ -9,6 +9,7 @@ import type { ParsedDate } from '../cells/parseDate';
 import { parseFishCount } from '../cells/parseQuantity';
 import type { ImportReport } from '../createImportReport';
 import type { ImportContext } from '../ImportContext';
+import { createTimeZoneLookup } from '../records/createTimeZoneLookup';
 import type { Entry, FishEntry, LogEntry, SpotEntry } from '../records/entries';
 import { findRecordType, findRowMarker, findWater } from '../vocabulary';
 import { createTackleReader } from './createTackleReader';
@@ -61,6 +62,7 @@ export function createEntryReader(
   report: ImportReport,
 ) {
   const readTackle = createTackleReader(context);
+  const getPlaceTimeZone = createTimeZoneLookup(context);
   let previousDate: { text: string; date: ParsedDate } | null = null;
   let previousPlace: LogEntry['place'] = null;
 
@@ -158,7 +160,9 @@ export function createEntryReader(
     if (typeof dateCell === 'string') return dateCell;
 
     const position = readPosition(row);
-    const times = readTimes(row, dateCell.date, position ? timeZoneAt(position) : context.timeZone);
+    const place = resolvePlace(row);
+    const timeZone = position ? timeZoneAt(position) : getPlaceTimeZone(place?.name ?? '');
+    const times = readTimes(row, dateCell.date, timeZone);
     const fish = recordType === 'trip' ? [] : readFishEntries(row, times, position);
     if (typeof fish === 'string') return fish;
 
@@ -175,7 +179,7 @@ export function createEntryReader(
       ].join('|'),
       times,
       position,
-      place: resolvePlace(row),
+      place,
       water: findWater(row.getText('water')),
       targetSpeciesId:
         recordType === 'trip'
