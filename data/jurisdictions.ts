@@ -87,6 +87,8 @@ export const JURISDICTIONS: Record<JurisdictionId, Jurisdiction> = {
     closedSeasons: [
       { speciesIds: ['pike'], waters: INLAND, period: ['03-01', '05-31'], scope: 'general', basis: 'published' },
       { speciesIds: ['zander', 'perch'], waters: INLAND, period: ['04-01', '05-31'], scope: 'general', basis: 'published' },
+      { speciesIds: ['salmon', 'sea-trout'], waters: WATER_KINDS, period: null, scope: 'release-only', basis: 'published' },
+      { speciesIds: ['grayling', 'dace', 'burbot', 'wels'], waters: INLAND, period: null, scope: 'release-only', basis: 'model-estimated' },
       { ...EEL_BAN, scope: 'release-only', basis: 'published' },
       SEA_BASS_RELEASE,
     ],

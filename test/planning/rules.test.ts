@@ -28,6 +28,7 @@ it.each([
   ['nl', 'zander', 'lake', '2027-03-31', false],
   ['nl', 'zander', 'lake', '2027-04-01', true],
   ['nl', 'zander', 'lake', '2027-05-31', true],
+  ['nl', 'sea-trout', 'river', '2026-10-13', true],
   ['nl', 'roach', 'lake', '2027-04-15', false],
   ['england-wales', 'barbel', 'river', '2027-05-01', true],
   ['england-wales', 'tench', 'lake', '2027-05-01', false],
