@@ -1,9 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { IdentityRow } from '@/components/account/IdentityRow';
+import { CupTotals } from '@/components/awards/CupTotals';
+import { Avatar } from '@/components/profile/Avatar';
+import { LogStatistics } from '@/components/profile/LogStatistics';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { TextLink } from '@/components/ui/TextLink';
 import { useSetting } from '@/hooks/useSettings';
 
 export default function ProfileRoute() {
@@ -12,11 +17,15 @@ export default function ProfileRoute() {
   return (
     <Screen title={t('profile.title')}>
       <Panel>
-        <Row
-          icon="trophy-outline"
-          title={t('logbook.prize.title')}
-          onPress={() => router.push('/prize-fish')}
-        />
+        <IdentityRow avatar={<Avatar />} />
+      </Panel>
+      <LogStatistics />
+      <CupTotals
+        action={
+          <TextLink label={t('logbook.prize.title')} onPress={() => router.push('/prize-fish')} />
+        }
+      />
+      <Panel>
         <Row
           icon="toolbox-outline"
           title={t('lures.box.title')}
@@ -28,6 +37,8 @@ export default function ProfileRoute() {
           title={t('licences.title')}
           onPress={() => router.push('/licences')}
         />
+      </Panel>
+      <Panel>
         <Row
           icon="star"
           title={t('pro.title')}

@@ -7,6 +7,8 @@ const night = {
   panel: '#0F1E30',
   raised: '#172B43',
   hairline: '#24405A',
+  /** The unfilled part of a meter. High contrast keeps it faint, so that the fill stands out. */
+  track: '#24405A',
   text: '#F0F6FC',
   soft: '#A9C0D4',
   accent: '#19D9B1',
@@ -29,6 +31,7 @@ const daylight: Palette = {
   panel: '#FFFFFF',
   raised: '#E6ECEE',
   hairline: '#C3CFD6',
+  track: '#C3CFD6',
   text: '#0B1B2B',
   soft: '#3A4E60',
   accent: '#005646',
@@ -88,6 +91,21 @@ export const SMALL_RADIUS = 7;
 export const TOUCH = 44;
 
 export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
+
+/**
+ * Large type grows less than body text does, as in the platforms' own type scales. Each limit keeps
+ * its style larger than body text at 200%.
+ */
+export const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPE, number>> = {
+  display: 1.25,
+  headline: 1.4,
+  figure: 1.7,
+  title: 1.7,
+  wordmark: 1.7,
+};
+
+/** The limit for labels at fixed positions: the tab bar, chart axes and calendar columns. */
+export const MAX_FIXED_LABEL_SCALE = 1.25;
 
 export const TYPE = {
   display: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.5 },

@@ -13,19 +13,19 @@ export default function GuideRoute() {
       tab
       scroll={false}
       title={t('common.tabs.guide')}
+      badge={
+        <TextLink
+          label={t('guide.glossary.title')}
+          onPress={() => router.push('/guide/glossary')}
+        />
+      }
       action={
-        <>
-          <IconButton
-            icon="image-search-outline"
-            tone="accent"
-            label={t('photo.identify.title')}
-            onPress={() => router.push('/photo/identify')}
-          />
-          <TextLink
-            label={t('guide.glossary.title')}
-            onPress={() => router.push('/guide/glossary')}
-          />
-        </>
+        <IconButton
+          icon="image-search-outline"
+          tone="accent"
+          label={t('photo.identify.title')}
+          onPress={() => router.push('/photo/identify')}
+        />
       }
     >
       <GuideBrowser />

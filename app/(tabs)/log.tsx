@@ -28,7 +28,7 @@ export default function LogRoute() {
   const view = keysOf(VIEWS).find((name) => name === params.view) ?? 'catches';
   const SelectedView = VIEWS[view];
   return (
-    <Screen tab scroll={false} title={t('common.tabs.log')} action={<LogMenu />}>
+    <Screen tab scroll={false} title={t('common.tabs.log')} badge={<LogMenu />}>
       <View style={styles.segments}>
         <Segments
           label={t('logbook.views')}

@@ -18,6 +18,7 @@ import { getHeadlineKey } from '@/domain/advice/getHeadlineKey';
 import { useAdvice, useBoxAdvice } from '@/hooks/useAdvice';
 import { useClosedSeason } from '@/hooks/useClosedSeason';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { SpotOutlook } from '@/hooks/useOutlook';
 import type { Advice } from '@/types/advice';
 import { dotted } from '@/utils/dotted';
@@ -36,6 +37,7 @@ export interface StartPanelProps {
 function StartSummary({ advice: { start, location } }: { advice: Advice }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { offering } = start;
   const { title, presentation, weight, hook, colour } = formatOffering(start, t, format);
   const details = dotted(weight, hook, colour);
@@ -48,7 +50,7 @@ function StartSummary({ advice: { start, location } }: { advice: Advice }) {
           <RigThumb id={start.setup.rig} />
         )}
       </View>
-      <View style={styles.summaryText}>
+      <View style={isLargeText ? styles.stackedText : styles.summaryText}>
         <Text variant="strong">{title}</Text>
         <Text>{formatLocation(location, t, format)}</Text>
         <Text>{presentation}</Text>
@@ -129,10 +131,11 @@ export function StartPanel({ outlook }: StartPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 12 },
   picture: { width: '36%' },
   plate: { minHeight: 83 },
   summaryText: { flex: 1 },
+  stackedText: { width: '100%' },
   reasonRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -41,6 +41,7 @@ export function PrizeCard({ best, tier }: Award) {
 const styles = StyleSheet.create({
   card: { gap: 12, padding: PANEL_PADDING },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP },
-  plate: { width: '42%' },
+  // The plate takes spare width first, and gives it up to a long name.
+  plate: { flexGrow: 100, flexBasis: 56, maxWidth: '42%' },
   heading: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { FieldStack } from '@/components/ui/FieldStack';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
 import { hasPlace } from '@/domain/log/catchPlace';
 import { isCatchTimeUnknown } from '@/domain/log/unknownTime';
@@ -44,13 +43,9 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
   });
 
   // The place field is below the fold on a small phone, and a two-tap save never scrolls to it.
-  const subtitle = (
-    <Text variant="small" tone="soft" numberOfLines={1}>
-      {dotted(
-        formatPlace(context),
-        !isTimeUnknown && format.time(context.caughtAt, context.timeZone),
-      )}
-    </Text>
+  const subtitle = dotted(
+    formatPlace(context),
+    !isTimeUnknown && format.time(context.caughtAt, context.timeZone),
   );
   const footer = (
     <>
@@ -70,7 +65,7 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
       subtitle={subtitle}
       footer={footer}
     >
-      <View style={styles.fields}>
+      <FieldStack>
         {isRestored && (
           <Notice
             icon="restore"
@@ -90,7 +85,7 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
           isNew={!saved}
           isTimeUnknown={isTimeUnknown}
         />
-      </View>
+      </FieldStack>
       <UnsavedGuard
         when={(form.formState.isDirty || isRestored) && !result}
         onDiscard={discardDraft}
@@ -99,5 +94,3 @@ export function CatchForm({ onRestart, ...options }: CatchFormProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: 14 } });

@@ -15,7 +15,6 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { FactorPanel } from '@/components/why/FactorPanel';
 import { cautionsFor } from '@/domain/bite/cautions';
 import { explainScore } from '@/domain/bite/explainScore';
@@ -54,11 +53,7 @@ export function DayScreen({ destination, species, date }: DayScreenProps) {
   return (
     <Screen
       title={format.date(date, 'long')}
-      subtitle={
-        <Text variant="small" tone="soft" numberOfLines={1}>
-          {name}
-        </Text>
-      }
+      subtitle={name}
       footer={siteForecast && <DayStepper site={siteForecast.site} date={date} isPro={isPro} />}
     >
       {siteForecast ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ForecastStamp } from '@/components/forecast/ForecastStamp';
 import { Greyed } from '@/components/forecast/Greyed';
 import { NoSpot } from '@/components/forecast/NoSpot';
 import { openEntry } from '@/components/guide/openEntry';
@@ -40,8 +41,8 @@ export function EcologyScreen({ speciesId }: { speciesId?: FishId }) {
   return (
     <Screen
       title={t('insights.ecology.title')}
-      subtitle={<SpotSwitcher known={spotSite} />}
-      action={
+      subtitle={<SpotSwitcher />}
+      badge={
         speciesId ? (
           <Tag
             label={format.name(species)}
@@ -67,6 +68,7 @@ function EcologyViews({ species, spotSite }: { species: Species; spotSite: SpotS
   const { spot, isStale } = spotSite;
   return (
     <>
+      <ForecastStamp known={spotSite} />
       <Segments
         label={t('insights.ecology.views')}
         options={VIEWS}

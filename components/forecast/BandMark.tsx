@@ -45,5 +45,5 @@ export function BandMark({ band, label }: { band: Band; label?: string }) {
 const useStyles = themedStyles((palette) => ({
   mark: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 1.5 },
-  bar: { width: 3.5, borderRadius: 1, backgroundColor: palette.hairline },
+  bar: { width: 3.5, borderRadius: 1, backgroundColor: palette.track },
 }));

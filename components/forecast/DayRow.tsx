@@ -12,6 +12,7 @@ import type { BiteDay } from '@/domain/bite/timeline';
 import type { Spell } from '@/domain/bite/windows';
 import { getDayWeather } from '@/domain/planning/dayGroups';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { SeasonalMeans } from '@/types/forecast';
 
@@ -46,6 +47,10 @@ export function DayRow({
   const isMarkedSeasonal =
     day.basis === 'seasonal' && (site.hourly.airTempC.length > 0 || weather !== null);
 
+  const isLargeText = useIsLargeText();
+  const plot = (
+    <ScorePlot small points={day.points} windows={windows} width={plotWidth} height={38} />
+  );
   return (
     <Tappable onPress={onPress} style={styles.row}>
       {isMarkedSeasonal && <Hatch />}
@@ -56,12 +61,13 @@ export function DayRow({
             {format.date(day.date, 'short')}
           </Text>
         </View>
-        <ScorePlot small points={day.points} windows={windows} width={plotWidth} height={38} />
+        {!isLargeText && plot}
         <View style={styles.score}>
           <Text variant="figure">{day.score}</Text>
           <BandMark band={day.band} />
         </View>
       </View>
+      {isLargeText && plot}
       <View style={styles.tags}>
         {windows.map(({ start, end }) => (
           <Tag key={start} label={format.timeSpan(start, end, site.place.timeZone)} />

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +10,8 @@ import type { Forecast } from '@/types/forecast';
 /** The credits that the weather and tide data's licences ask for, wherever they are shown. */
 export function ForecastCredits({ forecast }: { forecast: Forecast | null }) {
   const { t } = useTranslation();
+  // A tide station's citation can run to ten lines.
+  const [isCitationShown, setCitationShown] = useState(false);
   const weather = forecast?.weather ?? forecast?.seasonal;
   const tide = forecast?.tide;
   const url = weather?.credit.url;
@@ -17,8 +20,18 @@ export function ForecastCredits({ forecast }: { forecast: Forecast | null }) {
     <View>
       {tide && (
         <Text variant="caption" tone="soft">
-          {t('forecast.credit.tide', { ...tide.station })}
+          {t('forecast.credit.tide', {
+            ...tide.station,
+            credit: isCitationShown ? tide.station.credit : '',
+          })}
         </Text>
+      )}
+      {tide && !isCitationShown && (
+        <TextLink
+          label={t('species.sources.heading')}
+          icon="chevron-down"
+          onPress={() => setCitationShown(true)}
+        />
       )}
       {weather && (
         <Text variant="caption" tone="soft">

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { TargetTag } from '@/components/species/TargetTag';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useForecastRefresh } from '@/hooks/useForecastRefresh';
 import { useOutlook, type SpotOutlook } from '@/hooks/useOutlook';
 import { useChosenSpot } from '@/hooks/useSpots';
@@ -29,17 +28,7 @@ export function OutlookScreen({ title, header, children }: OutlookScreenProps) {
   const outlook = useOutlook(spot, useTarget());
   const refreshState = useForecastRefresh(spot ? [spot] : []);
   return (
-    <Screen
-      title={title}
-      subtitle={
-        spot && (
-          <Text variant="small" tone="soft" numberOfLines={1}>
-            {spot.name}
-          </Text>
-        )
-      }
-      action={<TargetTag place={spot} />}
-    >
+    <Screen title={title} subtitle={spot?.name} badge={<TargetTag place={spot} />}>
       {header}
       {spot === null && <NoSpot />}
       {outlook && !outlook.own && <NoLocalModel place={outlook.spot} />}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { PICTURES } from '@/assets/guide/bait';
-import { EffortLine } from '@/components/rigs/EffortLine';
 import { formatBaitAmount, formatRange } from '@/components/rigs/formatTackle';
 import { FactRow } from '@/components/ui/FactRow';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
+import { Tag } from '@/components/ui/Tag';
 import { FISH_GUIDES } from '@/data/guide/fish';
 import { listBaitUses } from '@/domain/guide/fishRelations';
 import { useFormat } from '@/hooks/useFormat';
@@ -25,7 +25,7 @@ export function BaitScreen({ bait }: { bait: Bait }) {
   return (
     <Screen
       title={useFormat().name(bait)}
-      subtitle={<EffortLine effort={t(`guide.bait.onHook.${bait.onHook}`)} />}
+      badge={<Tag label={t(`guide.bait.onHook.${bait.onHook}`)} />}
     >
       <BaitContent bait={bait} />
     </Screen>

@@ -102,7 +102,7 @@ const useStyles = themedStyles((palette) => ({
   currentColumn: { borderWidth: 1, borderRadius: 5, borderColor: palette.text },
   barTrack: { alignSelf: 'stretch', height: 26, justifyContent: 'flex-end', paddingHorizontal: 2 },
   bar: { height: 26, borderRadius: 3, backgroundColor: palette.accent },
-  emptyBar: { height: 6, borderRadius: 3, backgroundColor: palette.hairline },
+  emptyBar: { height: 6, borderRadius: 3, backgroundColor: palette.track },
   swatch: { width: 13, height: 16 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 4 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },

@@ -44,6 +44,7 @@ export function Paper({ large, width, style, children }: Omit<PlateProps, 'pictu
 
 const useStyles = themedStyles((palette) => ({
   paper: {
+    maxWidth: '100%',
     justifyContent: 'center',
     padding: 3,
     borderRadius: SMALL_RADIUS,

@@ -21,7 +21,7 @@ export function TermSheet({ id }: { id: TermId }) {
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={goBack}
+
       style={styles.dialog}
     >
       <SheetFrame title={title} onClose={goBack}>

@@ -33,9 +33,7 @@ export function SpotSwitcher({ known }: { known?: SpotSite }) {
         style={styles.switcher}
       >
         <Icon name="map-marker" size={16} tone="accent" />
-        <Text variant="smallStrong" numberOfLines={1}>
-          {name}
-        </Text>
+        <Text variant="smallStrong">{name}</Text>
         <Icon name="chevron-down" size={16} tone="soft" />
       </Tappable>
       {known && <ForecastStamp known={known} />}

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BandMark } from '@/components/forecast/BandMark';
 import type { ScoredOutlook } from '@/components/forecast/OutlookScreen';
+import { WindowSummary } from '@/components/forecast/WindowSummary';
 import { wordNextWindow } from '@/components/forecast/wordNextWindow';
 import { TargetTag } from '@/components/species/TargetTag';
 import { Panel } from '@/components/ui/Panel';
@@ -19,9 +19,6 @@ import type { Instant } from '@/types/measures';
 
 import { BiteCurve } from './BiteCurve';
 import { GeneralLegend } from './GeneralLegend';
-
-/** A headline longer than "16:45–19:00" takes a smaller size, to stay beside the score. */
-const LONG_HEADLINE = 12;
 
 interface WindowPanelProps {
   outlook: ScoredOutlook;
@@ -57,29 +54,13 @@ export function WindowPanel({ outlook, scrubbedAt, onScrub }: WindowPanelProps) 
       action={<TargetTag place={spot} />}
     >
       <View style={styles.body}>
-        <View style={styles.figures}>
-          <Text
-            variant={headline.length > LONG_HEADLINE ? 'headline' : 'display'}
-            tone={next.state === 'none' ? 'text' : 'accent'}
-          >
-            {headline}
-          </Text>
-          <Text
-            variant="display"
-            aria-label={t('home.score', { score })}
-            role="heading"
-            aria-level={3}
-            style={styles.score}
-          >
-            {score}
-          </Text>
-        </View>
-        <View style={styles.captions}>
-          <Text variant="small" tone="soft" style={styles.detail}>
-            {detail}
-          </Text>
-          <BandMark band={bandOf(score)} label={bandLabel} />
-        </View>
+        <WindowSummary
+          headline={headline}
+          detail={detail}
+          hasWindow={next.state !== 'none'}
+          score={score}
+          bandLabel={bandLabel}
+        />
         <BiteCurve
           outlook={outlook}
           scrubbedAt={scrubbedAt}
@@ -106,21 +87,6 @@ export function WindowPanel({ outlook, scrubbedAt, onScrub }: WindowPanelProps) 
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: PANEL_PADDING, paddingTop: GAP, paddingBottom: 4 },
-  figures: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: GAP,
-  },
-  score: { flexShrink: 0 },
-  captions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: GAP,
-    marginBottom: 6,
-  },
-  detail: { flexGrow: 1, flexBasis: 140 },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',

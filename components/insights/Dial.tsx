@@ -47,7 +47,7 @@ export function Dial({ scale: [minValue, maxValue], range, figure }: DialProps) 
   return (
     <Svg width={WIDTH} height={HEIGHT} aria-hidden>
       <Path d={TICK_PATH} stroke={palette.soft} />
-      <Path d={createArcPath(0, 1)} fill="none" stroke={palette.hairline} strokeWidth={6} />
+      <Path d={createArcPath(0, 1)} fill="none" stroke={palette.track} strokeWidth={6} />
       <Path d={arcPath} fill="none" stroke={palette.accent} strokeWidth={7} />
       <SvgText
         x={CENTRE}

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { PICTURES } from '@/assets/guide/fish';
+import { Plate } from '@/components/guide/Plate';
 import { NoMatches } from '@/components/logbook/LogFilters';
 import { SessionButton } from '@/components/session/SessionButton';
 import { Button } from '@/components/ui/Button';
@@ -33,6 +35,7 @@ export function InsightsView() {
       {isLogEmpty ? (
         <EmptyState
           icon="chart-line"
+          illustration={<Plate large picture={PICTURES.zander} />}
           title={t('insights.empty.title')}
           message={t('insights.empty.message')}
         >

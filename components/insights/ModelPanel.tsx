@@ -16,9 +16,9 @@ import { clamp, lerp } from '@/utils/maths';
 
 import { ChartLegend } from './ChartLegend';
 
-const PLOT_WIDTH = 136;
+const PLOT_WIDTH = 138;
 const PLOT_HEIGHT = 36;
-const PLOT_INSET = 14;
+const PLOT_INSET = 17;
 const MIN_RATIO = 0.5;
 const MAX_RATIO = 4;
 const TICK_RATIOS = [MIN_RATIO, 1, 2, MAX_RATIO];

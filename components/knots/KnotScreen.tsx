@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { openEntry } from '@/components/guide/openEntry';
 import { Prose } from '@/components/guide/Prose';
-import { EffortLine } from '@/components/rigs/EffortLine';
 import { RigThumb } from '@/components/rigs/RigThumb';
 import { TyingAdvice } from '@/components/rigs/TyingAdvice';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
 import { KNOTS } from '@/data/guide/knots';
 import { RIGS } from '@/data/guide/rigs';
 import { knotsOf } from '@/domain/rigs/rigParts';
@@ -28,13 +29,12 @@ export function KnotScreen({ id }: { id: KnotId }) {
   return (
     <Screen
       title={format.name(knot)}
-      subtitle={
-        <EffortLine
-          effort={t(`rigs.difficulty.${knot.difficulty}`)}
-          note={t(`knots.purpose.${knot.purpose}`)}
-        />
-      }
+
+      badge={<Tag label={t(`rigs.difficulty.${knot.difficulty}`)} />}
     >
+      <Text variant="small" tone="soft">
+        {t(`knots.purpose.${knot.purpose}`)}
+      </Text>
       <KnotLesson id={id} />
       <Panel label={t('knots.usedIn')}>
         {rigs.map((rig) => (

@@ -9,6 +9,7 @@ import { FieldButton, FieldRow } from '@/components/ui/FieldButton';
 import { FormField } from '@/components/ui/FormField';
 import { Panel } from '@/components/ui/Panel';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { FieldStack } from '@/components/ui/FieldStack';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
 import { API_LIMITS, MB } from '@/domain/api/limits';
@@ -24,6 +25,9 @@ export function LicenceForm(options: LicenceFormOptions) {
   const { field: validFrom } = useController({ control, name: 'validFrom' });
   const { field: validTo } = useController({ control, name: 'validTo' });
   const { field: isPermanent } = useController({ control, name: 'isPermanent' });
+  const selectedTerm = LICENCE_TERMS.find(
+    (term) => getTermEnd(term, validFrom.value) === validTo.value,
+  );
 
   return (
     <Screen
@@ -32,71 +36,73 @@ export function LicenceForm(options: LicenceFormOptions) {
         <Button label={t('licences.form.save')} busy={isBusy || pdf.isLoading} onPress={submit} />
       }
     >
-      <FieldButton
-        icon="file-pdf-box"
-        label={t('licences.form.file')}
-        value={pdf.name ?? t(saved ? 'licences.form.replaceFile' : 'licences.form.chooseFile')}
-        isEmpty={pdf.name === undefined}
-        error={
-          pdf.problem &&
-          t(`licences.form.problem.${pdf.problem}`, { megabytes: API_LIMITS.mediaBytes / MB })
-        }
-        onPress={pdf.pickFile}
-      />
-      <FormField
-        control={control}
-        name="title"
-        label={t('licences.form.title')}
-        selectTextOnFocus
-      />
-      <FieldRow>
-        <DateField
-          label={t('licences.form.validFrom')}
-          value={validFrom.value}
-          onChange={validFrom.onChange}
+      <FieldStack>
+        <FieldButton
+          icon="file-pdf-box"
+          label={t('licences.form.file')}
+          value={pdf.name ?? t(saved ? 'licences.form.replaceFile' : 'licences.form.chooseFile')}
+          isEmpty={pdf.name === undefined}
+          error={
+            pdf.problem &&
+            t(`licences.form.problem.${pdf.problem}`, { megabytes: API_LIMITS.mediaBytes / MB })
+          }
+          onPress={pdf.pickFile}
         />
-        {!isPermanent.value && (
+        <FormField
+          control={control}
+          name="title"
+          label={t('licences.form.title')}
+          selectTextOnFocus
+        />
+        <FieldRow>
           <DateField
-            label={t('licences.form.validTo')}
-            value={validTo.value}
-            minDate={validFrom.value}
-            error={formState.errors.validTo?.message}
-            onChange={validTo.onChange}
+            label={t('licences.form.validFrom')}
+            value={validFrom.value}
+            onChange={validFrom.onChange}
           />
-        )}
-      </FieldRow>
-      {!isPermanent.value && (
-        <ChipRow>
-          {LICENCE_TERMS.map((term) => (
-            <Chip
-              key={term}
-              label={t(`licences.form.term.${term}`)}
-              chosen={validTo.value === getTermEnd(term, validFrom.value)}
-              onPress={() => validTo.onChange(getTermEnd(term, validFrom.value))}
+          {!isPermanent.value && (
+            <DateField
+              label={t('licences.form.validTo')}
+              value={validTo.value}
+              minDate={validFrom.value}
+              error={formState.errors.validTo?.message}
+              onChange={validTo.onChange}
             />
-          ))}
-        </ChipRow>
-      )}
-      <Panel>
-        <ChoiceRow
-          role="switch"
-          icon="calendar-outline"
-          title={t('licences.form.permanent')}
-          chosen={isPermanent.value}
-          onPress={() => isPermanent.onChange(!isPermanent.value)}
+          )}
+        </FieldRow>
+        {!isPermanent.value && (
+          <ChipRow>
+            {LICENCE_TERMS.map((term) => (
+              <Chip
+                key={term}
+                label={t(`licences.form.term.${term}`)}
+                chosen={term === selectedTerm}
+                onPress={() => validTo.onChange(getTermEnd(term, validFrom.value))}
+              />
+            ))}
+          </ChipRow>
+        )}
+        <Panel>
+          <ChoiceRow
+            role="switch"
+            icon="calendar-outline"
+            title={t('licences.form.permanent')}
+            chosen={isPermanent.value}
+            onPress={() => isPermanent.onChange(!isPermanent.value)}
+          />
+          <JurisdictionPicker
+            look="row"
+            value={jurisdictionId.value}
+            onChange={jurisdictionId.onChange}
+          />
+        </Panel>
+        <FormField
+          control={control}
+          name="region"
+          label={t('licences.form.region')}
+          hint={t('licences.form.regionHint')}
         />
-        <JurisdictionPicker
-          look="row"
-          value={jurisdictionId.value}
-          onChange={jurisdictionId.onChange}
-        />
-      </Panel>
-      <FormField
-        control={control}
-        name="region"
-        label={t('licences.form.region')}
-        hint={t('licences.form.regionHint')}
-      />
+      </FieldStack>
       <UnsavedGuard when={(formState.isDirty || pdf.bytes !== undefined) && !isBusy} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PICTURES } from '@/assets/guide/fish';
-import { Cup } from '@/components/awards/Cup';
+import { CupIcon } from '@/components/awards/Cup';
 import { NO_VALUE } from '@/components/forecast/wordConditions';
 import { Plate } from '@/components/guide/Plate';
 import { Cells, ReadingCell } from '@/components/ui/Cells';
@@ -15,6 +15,7 @@ import { GAP } from '@/constants/theme';
 import { SPECIES } from '@/data/species';
 import { useFormat } from '@/hooks/useFormat';
 import { useAwards, useFishTotals } from '@/hooks/useLogbook';
+import { dotted } from '@/utils/dotted';
 
 import { openCatch } from './navigation';
 
@@ -65,10 +66,10 @@ export function PersonalBests() {
               <Text variant="strong" tone="accent">
                 {format.measure('lengthCm', best.lengthCm)}
               </Text>
-              {tier && <Cup tier={tier} size={20} />}
+              {tier && <CupIcon tier={tier} size={20} />}
             </View>
             <Text variant="small" tone="soft">
-              {format.name(SPECIES[best.speciesId])}
+              {dotted(format.name(SPECIES[best.speciesId]), tier && t(`logbook.cup.${tier}`))}
             </Text>
           </Tappable>
         ))}
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
   caption: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     gap: 6,
     paddingTop: 5,
   },

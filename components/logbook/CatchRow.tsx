@@ -21,6 +21,10 @@ export function CatchRow({ record }: { record: Catch }) {
   const lureWords = useLureWords();
   const award = useAwards()?.find(({ best }) => best.id === record.id);
   const { caughtAt, timeZone, spotId, lure } = record;
+  const timeAndPlace = dotted(
+    !record.isTimeUnknown && format.time(caughtAt, timeZone),
+    getSpotName(spotId),
+  );
 
   return (
     <LogRow
@@ -31,11 +35,7 @@ export function CatchRow({ record }: { record: Catch }) {
           {formatSize(record)}
         </Text>
       }
-      detail={dotted(
-        !record.isTimeUnknown && format.time(caughtAt, timeZone),
-        getSpotName(spotId),
-        lure && lureWords.name(lure),
-      )}
+      detail={[timeAndPlace, lure && lureWords.name(lure)].filter(Boolean).join('\n')}
       badge={
         award && (
           <>

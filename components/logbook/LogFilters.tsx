@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ChipRow } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/ChipStrip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Picker } from '@/components/ui/Picker';
 import { SearchField } from '@/components/ui/SearchField';
@@ -34,7 +34,7 @@ export function LogFilters<Category extends CatchCategory | TripCategory>({
         value={filter.text}
         onChange={(text) => onChange({ ...filter, text })}
       />
-      <ChipRow>
+      <ChipStrip>
         <DateAndSpeciesFilters kind={kind} filter={filter} onChange={onChange} />
         <SpotFilter spotId={filter.spotId} onChange={(spotId) => onChange({ ...filter, spotId })} />
         <Picker<Category | null>
@@ -45,7 +45,7 @@ export function LogFilters<Category extends CatchCategory | TripCategory>({
           value={filter.category}
           onChange={(category) => onChange({ ...filter, category })}
         />
-      </ChipRow>
+      </ChipStrip>
     </>
   );
 }

@@ -3,15 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 /** The Log tab's menu for adding, importing and exporting records. */
 export function LogMenu() {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
 
   function openRoute(href: Href) {
     setOpen(false);
@@ -20,7 +25,16 @@ export function LogMenu() {
 
   return (
     <>
-      <Tag opens label={t('logbook.menu.title')} onPress={() => setOpen(true)} />
+      {isNarrow || isLargeText ? (
+        <IconButton
+          filled
+          icon="plus"
+          label={t('logbook.menu.title')}
+          onPress={() => setOpen(true)}
+        />
+      ) : (
+        <Tag opens label={t('logbook.menu.title')} onPress={() => setOpen(true)} />
+      )}
       {isOpen && (
         <Sheet title={t('logbook.menu.title')} onClose={() => setOpen(false)}>
           <Panel>

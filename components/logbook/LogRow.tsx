@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { GAP } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface LogRowProps {
   thumbnail: ReactNode;
@@ -16,9 +17,10 @@ interface LogRowProps {
 }
 
 export function LogRow({ thumbnail, title, result, detail, badge, onPress }: LogRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Tappable onPress={onPress} style={styles.row}>
-      {thumbnail}
+      {!isLargeText && thumbnail}
       <View style={styles.content}>
         <View style={styles.line}>
           <Text variant="strong">{title}</Text>

@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PICTURES } from '@/assets/guide/fish';
 import { CatchThumb } from '@/components/catches/CatchThumb';
+import { Plate } from '@/components/guide/Plate';
 import { SupersededNotices } from '@/components/session/SupersededNotices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -67,6 +69,7 @@ export function TripList() {
   ) : (
     <EmptyState
       icon="timer-outline"
+      illustration={<Plate large picture={PICTURES.pike} />}
       title={t('logbook.empty.trips')}
       message={t('logbook.empty.tripsHint')}
     >

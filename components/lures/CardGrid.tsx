@@ -1,12 +1,11 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GAP } from '@/constants/theme';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.35;
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export function useColumnCount(): number {
-  return useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  return useIsLargeText() ? 1 : 2;
 }
 
 export function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {

@@ -61,9 +61,9 @@ export function ColourByWater({ palette }: { palette: Palette }) {
 
 const useStyles = themedStyles((palette) => ({
   section: { gap: 6, paddingHorizontal: PANEL_PADDING, paddingVertical: 10 },
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   nightRow: { alignItems: 'center' },
-  cell: { flex: 1, alignItems: 'center', gap: 4 },
+  cell: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', alignItems: 'center', gap: 4 },
   swatch: {
     width: 60,
     height: 18,

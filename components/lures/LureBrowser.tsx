@@ -23,16 +23,33 @@ import { LURE_FAMILIES, type Lure } from '@/types/lure';
 import { CardRow, splitIntoRows, useColumnCount } from './CardGrid';
 import { EmptyLureList } from './EmptyLureList';
 import { LureFilters, type BrowserFilter } from './LureFilters';
-import { RankingInputs } from './RankingInputs';
+import { RankingInputs, RankingNotices } from './RankingInputs';
 import { StockLureCard } from './StockLureCard';
 
-type ListItem = { type: 'heading'; title: string } | { type: 'cards'; lures: Lure[] };
+type ListItem =
+  { type: 'heading'; title: string } | { type: 'cards'; lures: Lure[] } | { type: 'tools' };
+
+function getItemKey(item: ListItem): string {
+  if (item.type === 'cards') return item.lures.map(({ id }) => id).join();
+  return item.type === 'heading' ? item.title : item.type;
+}
 
 function SectionHeading({ title }: { title: string }) {
   return (
     <Text variant="label" tone="soft" role="heading" aria-level={2} style={styles.heading}>
       {title}
     </Text>
+  );
+}
+
+function LureKeyRow() {
+  const { t } = useTranslation();
+  return (
+    <Row
+      icon="help-circle-outline"
+      title={t('lures.key.title')}
+      onPress={() => router.push('/guide/lure-key')}
+    />
   );
 }
 
@@ -79,7 +96,7 @@ export function LureBrowser() {
   }
 
   const isUsable = ({ id }: Lure) => adviceByLureId.get(id)?.exclusion === null;
-  const items = advice
+  const lureItems = advice
     ? [
         ...buildSection(null, isUsable),
         ...buildSection(t('lures.browse.notToday'), (lure) => !isUsable(lure)),
@@ -87,6 +104,13 @@ export function LureBrowser() {
     : LURE_FAMILIES.flatMap((family) =>
         buildSection(t(`lures.family.${family}`), (lure) => lure.family === family),
       );
+
+  // The tools follow the first row of cards, so that the best lures are at the top of the screen.
+  const toolsIndex = lureItems.findIndex(({ type }) => type === 'cards') + 1;
+  const items: ListItem[] =
+    lures.length === 0
+      ? []
+      : [...lureItems.slice(0, toolsIndex), { type: 'tools' }, ...lureItems.slice(toolsIndex)];
 
   function getBadge(lure: Lure): string | undefined {
     if (!advice || !isUsable(lure)) return undefined;
@@ -99,9 +123,20 @@ export function LureBrowser() {
 
   const renderItem = ({ item }: { item: ListItem }) => (
     <View style={styles.section}>
-      {item.type === 'heading' ? (
-        <SectionHeading title={item.title} />
-      ) : (
+      {item.type === 'heading' && <SectionHeading title={item.title} />}
+      {item.type === 'tools' && (
+        <Panel>
+          {advice && selected.spotSite && (
+            <RankingInputs
+              spotSite={selected.spotSite}
+              advice={advice}
+              adviceWindow={selected.adviceWindow}
+            />
+          )}
+          <LureKeyRow />
+        </Panel>
+      )}
+      {item.type === 'cards' && (
         <CardRow>
           {item.lures.map((lure) => (
             <StockLureCard
@@ -120,29 +155,16 @@ export function LureBrowser() {
     <FlashList
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) =>
-        item.type === 'heading' ? item.title : item.lures.map(({ id }) => id).join()
-      }
+      keyExtractor={getItemKey}
       getItemType={(item) => item.type}
       ListHeaderComponent={
         <View style={styles.section}>
-          <Panel>
-            <Row
-              icon="help-circle-outline"
-              title={t('lures.key.title')}
-              onPress={() => router.push('/guide/lure-key')}
-            />
-          </Panel>
           <LureFilters
             value={filter}
             onChange={(changes) => setFilter({ ...filter, ...changes })}
           />
           {filter.isRanked && lures.length > 0 && (
-            <RankingInputs
-              spotSite={selected.spotSite}
-              advice={advice}
-              adviceWindow={selected.adviceWindow}
-            />
+            <RankingNotices spotSite={selected.spotSite} advice={advice} />
           )}
         </View>
       }
@@ -150,7 +172,15 @@ export function LureBrowser() {
         isLoading ? (
           <Loading />
         ) : (
-          <EmptyLureList fish={fish} onClear={() => setFilter({ ...ANY_LURE, isRanked: false })} />
+          <View style={styles.section}>
+            <EmptyLureList
+              fish={fish}
+              onClear={() => setFilter({ ...ANY_LURE, isRanked: false })}
+            />
+            <Panel>
+              <LureKeyRow />
+            </Panel>
+          </View>
         )
       }
       ListFooterComponent={isLoading ? null : <RetrieveLinks />}

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { SpeciesList } from '@/components/species/SpeciesList';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/ChipStrip';
 import { Picker } from '@/components/ui/Picker';
 import { Sheet } from '@/components/ui/Sheet';
-import { GUTTER } from '@/constants/theme';
 import { FISH_GUIDES } from '@/data/guide/fish';
 import { SPECIES } from '@/data/species';
 import {
@@ -53,13 +52,7 @@ export function LureFilters({ value, onChange }: LureFiltersProps) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       <Chip
         kind="toggle"
         label={t('lures.browse.today', { name: format.name(target) })}
@@ -125,12 +118,6 @@ export function LureFilters({ value, onChange }: LureFiltersProps) {
           />
         </Sheet>
       )}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margins cancel the list's gutter and the padding of the chips' touch targets.
-  scroller: { flexGrow: 0, marginHorizontal: -GUTTER, marginVertical: -4 },
-  chips: { gap: 8, paddingHorizontal: GUTTER },
-});

@@ -15,6 +15,7 @@ import {
 } from '@/domain/lures/lureUse';
 import { LIMITS } from '@/domain/records/limits';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLureWords } from '@/hooks/useLureWords';
 import { useRecentLures, useTackleBox } from '@/hooks/useTackleBox';
 import type { LureUse } from '@/types/records';
@@ -35,6 +36,7 @@ export function LurePicker({ value, onChange }: LurePickerProps) {
   const { language } = useFormat();
   const words = useLureWords();
   const box = useTackleBox() ?? [];
+  const isLargeText = useIsLargeText();
   const recent = useRecentLures();
   const [isOpen, setOpen] = useState(false);
   // The value is trimmed and may be matched to a known lure, so the text as typed is kept beside it.
@@ -68,7 +70,7 @@ export function LurePicker({ value, onChange }: LurePickerProps) {
     <View style={styles.field}>
       <TextField
         label={t('lures.picker.label')}
-        placeholder={t('lures.picker.placeholder')}
+        placeholder={isLargeText ? undefined : t('lures.picker.placeholder')}
         value={typed?.identity === identity ? typed.text : name}
         onChangeText={type}
         maxLength={LIMITS.nameChars}

@@ -8,7 +8,7 @@ import { SMALL_RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import type { LureId } from '@/types/guideIds';
 
-export const THUMB = { width: 76, height: 41 };
+export const THUMB = { width: 76, maxWidth: '100%', height: 41 } as const;
 
 interface LureThumbProps {
   stockId: LureId | null;

@@ -111,7 +111,7 @@ function DepthKey({ color, label }: { color?: string; label: string }) {
 
 const styles = StyleSheet.create({
   symbol: { width: 36, alignItems: 'center' },
-  bands: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  bands: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, columnGap: 8 },
   key: { minWidth: '45%', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   swatch: { width: 28, height: 18, borderRadius: 3, overflow: 'hidden' },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { FieldRow } from '@/components/ui/FieldButton';
+import { FieldStack } from '@/components/ui/FieldStack';
 import { FormField } from '@/components/ui/FormField';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
@@ -39,32 +40,34 @@ export function PlanForm(options: PlanFormOptions) {
       title={t(options.saved ? 'planning.form.editTitle' : 'planning.form.newTitle')}
       footer={<Button label={t('planning.form.save')} busy={isBusy} onPress={submit} />}
     >
-      <DestinationField
-        value={destination.value}
-        error={errors.destination?.message}
-        onChange={destination.onChange}
-      />
-      <FieldRow>
-        <DateField
-          label={t('planning.form.startDate')}
-          value={startDate.value}
-          onChange={changeStartDate}
+      <FieldStack>
+        <DestinationField
+          value={destination.value}
+          error={errors.destination?.message}
+          onChange={destination.onChange}
         />
-        <DateField
-          label={t('planning.form.endDate')}
-          value={endDate.value}
-          minDate={startDate.value}
-          error={errors.endDate?.message}
-          onChange={endDate.onChange}
+        <FieldRow>
+          <DateField
+            label={t('planning.form.startDate')}
+            value={startDate.value}
+            onChange={changeStartDate}
+          />
+          <DateField
+            label={t('planning.form.endDate')}
+            value={endDate.value}
+            minDate={startDate.value}
+            error={errors.endDate?.message}
+            onChange={endDate.onChange}
+          />
+        </FieldRow>
+        <PlanSpeciesField
+          place={region ?? spot}
+          value={speciesIds.value}
+          error={errors.speciesIds?.message}
+          onChange={speciesIds.onChange}
         />
-      </FieldRow>
-      <PlanSpeciesField
-        place={region ?? spot}
-        value={speciesIds.value}
-        error={errors.speciesIds?.message}
-        onChange={speciesIds.onChange}
-      />
-      <FormField control={control} name="notes" label={t('planning.form.notes')} multiline />
+        <FormField control={control} name="notes" label={t('planning.form.notes')} multiline />
+      </FieldStack>
       <UnsavedGuard when={isDirty && !isBusy} />
     </Screen>
   );

@@ -16,6 +16,7 @@ import { SPECIES } from '@/data/species';
 import type { Site } from '@/domain/bite/site';
 import { rankSpecies } from '@/domain/planning/rankSpecies';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Region } from '@/types/region';
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -30,6 +31,7 @@ interface BestSpeciesProps {
 export function BestSpecies({ region, site, showScores }: BestSpeciesProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const [isExpanded, setExpanded] = useState(false);
   const jurisdiction = JURISDICTIONS[region.jurisdictionId];
   const ranking = useMemo(
@@ -48,7 +50,7 @@ export function BestSpecies({ region, site, showScores }: BestSpeciesProps) {
         return (
           <Row
             key={species.id}
-            leading={<Plate picture={PICTURES[species.id]} width={72} />}
+            leading={!isNarrow && <Plate picture={PICTURES[species.id]} width={72} />}
             title={format.name(species)}
             detail={closedSeason ? t(`planning.rules.scope.${closedSeason.scope}`) : seasonNote}
             trailing={

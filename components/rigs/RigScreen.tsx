@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { FISH_GUIDES } from '@/data/guide/fish';
 import { KNOTS } from '@/data/guide/knots';
@@ -20,7 +21,6 @@ import { useGuideText } from '@/hooks/useGuideText';
 import type { FishId, RigId } from '@/types/guideIds';
 import { MINUTE_MS } from '@/utils/time';
 
-import { EffortLine } from './EffortLine';
 import { RigCatches } from './RigCatches';
 import { RigDiagram } from './RigDiagram';
 import { TyingAdvice } from './TyingAdvice';
@@ -44,12 +44,8 @@ export function RigScreen({ id, fishId, method }: RigScreenProps) {
   return (
     <Screen
       title={format.name(rig)}
-      subtitle={
-        <EffortLine
-          effort={effort}
-          note={setup && t('rigs.sizedFor', { fish: format.name(SPECIES[fishId]) })}
-        />
-      }
+      subtitle={setup && t('rigs.sizedFor', { fish: format.name(SPECIES[fishId]) })}
+      badge={<Tag label={effort} />}
     >
       <RigDiagram rig={rig} />
       {hasWire(rig.parts) && !hasWire(RIGS[id].parts) && (

@@ -17,7 +17,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { SPECIES } from '@/data/species';
 import { cautionsFor } from '@/domain/bite/cautions';
 import { useFormat } from '@/hooks/useFormat';
@@ -76,11 +75,7 @@ export function SessionScreen({ session }: { session: Session }) {
   return (
     <Screen
       title={t('session.title')}
-      subtitle={
-        <Text variant="small" tone="soft">
-          {dotted(spot?.name, format.name(target))}
-        </Text>
-      }
+      subtitle={dotted(spot?.name, format.name(target))}
       action={
         <IconButton
           icon="pencil-outline"

@@ -34,7 +34,7 @@ export function SessionStrip() {
         <Text variant="captionStrong" tone={tone}>
           {t(isForgotten ? 'session.forgotten.title' : 'session.strip')}
         </Text>
-        <Text variant="smallStrong" numberOfLines={1}>
+        <Text variant="smallStrong">
           {dotted(getSpotName(trip.spotId), t('logbook.fishCount', { count: fishCount }))}
         </Text>
       </View>

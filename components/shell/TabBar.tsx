@@ -7,6 +7,7 @@ import { SessionStrip } from '@/components/session/SessionStrip';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { MAX_FIXED_LABEL_SCALE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 const ICONS = {
@@ -35,6 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           variant="captionStrong"
           tone={tone}
           align="center"
+          maxFontSizeMultiplier={MAX_FIXED_LABEL_SCALE}
           numberOfLines={1}
           adjustsFontSizeToFit
         >

@@ -12,11 +12,17 @@ import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import type { SeasonalMeans } from '@/types/forecast';
 import { dotted } from '@/utils/dotted';
+import { sum } from '@/utils/maths';
 
 import { listSkyCells, listWeatherCells, type AlmanacCell } from './almanacCells';
 
-/** At the default text size. With larger text the table scrolls sideways. */
-const MIN_TABLE_WIDTH = 300;
+/** Widths are for the default text size. With larger text the table scrolls sideways. */
+const DAY_COLUMN_WIDTH = 104;
+const HEADING_CHARACTER_WIDTH = 7.8;
+const MIN_COLUMN_CHARACTERS = 5;
+
+const getColumnWidth = (heading: string) =>
+  HEADING_CHARACTER_WIDTH * Math.max(heading.length, MIN_COLUMN_CHARACTERS);
 
 const formatSpokenCell = ({ heading, value, unit = '' }: AlmanacCell) =>
   `${heading} ${value} ${unit}`.trim();
@@ -46,12 +52,14 @@ export const AlmanacTable = memo(function AlmanacTable({
     };
   });
 
+  const columnWidths = rows[0]?.cells.map(({ heading }) => getColumnWidth(heading)) ?? [];
+  const minTableWidth = (DAY_COLUMN_WIDTH + sum(columnWidths)) * fontScale;
   return (
     <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
       <View
         role="table"
         aria-label={t(`forecast.group.${group.kind}`)}
-        style={[styles.content, { width: MIN_TABLE_WIDTH * fontScale }]}
+        style={[styles.content, { width: minTableWidth }]}
       >
         <View role="row" style={[styles.row, styles.header]}>
           <View role="columnheader" style={styles.dayCell}>
@@ -60,7 +68,11 @@ export const AlmanacTable = memo(function AlmanacTable({
             </Text>
           </View>
           {rows[0]?.cells.map(({ heading, unit }) => (
-            <View key={heading} role="columnheader" style={styles.cell}>
+            <View
+              key={heading}
+              role="columnheader"
+              style={[styles.cell, { flex: getColumnWidth(heading) }]}
+            >
               <Text variant="captionStrong" tone="soft" align="center">
                 {heading}
               </Text>
@@ -87,7 +99,11 @@ export const AlmanacTable = memo(function AlmanacTable({
               <BandMark band={day.band} label={rating} />
             </View>
             {cells.map(({ heading, value }) => (
-              <View key={heading} role="cell" style={styles.cell}>
+              <View
+                key={heading}
+                role="cell"
+                style={[styles.cell, { flex: getColumnWidth(heading) }]}
+              >
                 <Text variant="small" align="center" style={styles.value}>
                   {value}
                 </Text>
@@ -106,11 +122,11 @@ const useStyles = themedStyles((palette) => ({
   header: { paddingVertical: 4 },
   ruled: { borderTopWidth: 1, borderTopColor: palette.hairline },
   dayCell: {
-    width: '33%',
+    flex: DAY_COLUMN_WIDTH - PANEL_PADDING,
     justifyContent: 'center',
     paddingLeft: PANEL_PADDING,
     paddingVertical: 6,
   },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  cell: { alignItems: 'center', justifyContent: 'center' },
   value: { fontVariant: ['tabular-nums'] },
 }));

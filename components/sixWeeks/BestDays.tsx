@@ -24,9 +24,11 @@ export function BestDays({ days, today, onSelect }: BestDaysProps) {
         <Icon name="star" size={14} tone="accent" />
         <Text variant="smallStrong">{t('forecast.sixWeeks.bestDays')}</Text>
       </View>
-      {days.map(({ date }) => (
-        <Tag key={date} label={format.day(date, today, 'short')} onPress={() => onSelect(date)} />
-      ))}
+      <View style={styles.days}>
+        {days.map(({ date }) => (
+          <Tag key={date} label={format.day(date, today, 'short')} onPress={() => onSelect(date)} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -39,5 +41,13 @@ const styles = StyleSheet.create({
     columnGap: 6,
     paddingHorizontal: PANEL_PADDING,
   },
-  label: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, maxWidth: '100%' },
+  label: {
+    paddingVertical: 8,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+  },
 });

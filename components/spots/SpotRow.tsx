@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
@@ -11,6 +11,8 @@ import type { Spot } from '@/types/records';
 import { MODE_OF_WATER } from '@/types/water';
 
 import type { SpotListRow } from './SpotList';
+
+const MIN_DETAILS_WIDTH = 134;
 
 interface RankedRowProps {
   rank: number;
@@ -26,6 +28,7 @@ interface RankedRowProps {
 
 export function RankedRow({ rank, name, result, spoken, children, onPress }: RankedRowProps) {
   const styles = useStyles();
+  const flexBasis = MIN_DETAILS_WIDTH * useWindowDimensions().fontScale;
   return (
     <Tappable aria-label={spoken} onPress={onPress} style={styles.row}>
       <View style={[styles.rank, rank === 1 && styles.firstRank]}>
@@ -34,7 +37,7 @@ export function RankedRow({ rank, name, result, spoken, children, onPress }: Ran
         </Text>
       </View>
       <View style={styles.content}>
-        <View style={styles.details}>
+        <View style={[styles.details, { flexBasis }]}>
           <Text variant="strong">{name}</Text>
           {children}
         </View>
@@ -73,6 +76,6 @@ const useStyles = themedStyles((palette) => ({
   },
   firstRank: { backgroundColor: palette.accent },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 134, alignItems: 'flex-start', gap: 2 },
-  result: { minWidth: 52, alignItems: 'flex-end' },
+  details: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  result: { minWidth: 52, marginLeft: 'auto', alignItems: 'flex-end' },
 }));

@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { openEntry } from '@/components/guide/openEntry';
 import { LureSheet } from '@/components/lures/LureSheet';
 import { LureThumb } from '@/components/lures/LureThumb';
 import { Button } from '@/components/ui/Button';
+import { FieldRow } from '@/components/ui/FieldButton';
+import { FieldStack } from '@/components/ui/FieldStack';
 import { FormField } from '@/components/ui/FormField';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { TextLink } from '@/components/ui/TextLink';
 import { UnsavedGuard } from '@/components/ui/UnsavedGuard';
-import { GAP } from '@/constants/theme';
 import { LURES } from '@/data/guide/lures';
 import { useBoxLureForm } from '@/hooks/useBoxLureForm';
 import { useFormat } from '@/hooks/useFormat';
@@ -45,58 +45,57 @@ export function BoxLureForm({ savedLure }: { savedLure: BoxLure | null }) {
       footer={<Button label={t('common.save')} busy={isBusy} onPress={saveLure} />}
     >
       <UnsavedGuard when={isDirty && !isDone} />
-      <Panel
-        label={t('lures.box.type')}
-        action={
-          stockId && (
-            <TextLink
-              label={t('lures.box.guide')}
-              onPress={() => openEntry({ kind: 'lure', id: stockId })}
-            />
-          )
-        }
-      >
-        <Row
-          leading={<LureThumb stockId={stockId} />}
-          title={stockId ? format.name(LURES[stockId]) : t('lures.box.noType')}
-          onPress={() => setTypeSheetOpen(true)}
+      <FieldStack>
+        <Panel
+          label={t('lures.box.type')}
+          action={
+            stockId && (
+              <TextLink
+                label={t('lures.box.guide')}
+                onPress={() => openEntry({ kind: 'lure', id: stockId })}
+              />
+            )
+          }
+        >
+          <Row
+            leading={<LureThumb stockId={stockId} />}
+            title={stockId ? format.name(LURES[stockId]) : t('lures.box.noType')}
+            onPress={() => setTypeSheetOpen(true)}
+          />
+        </Panel>
+        <FormField
+          control={control}
+          name="name"
+          label={t('lures.box.name')}
+          hint={t('lures.box.nameHint')}
         />
-      </Panel>
-      <FormField
-        control={control}
-        name="name"
-        label={t('lures.box.name')}
-        hint={t('lures.box.nameHint')}
-      />
-      <FormField control={control} name="colour" label={t('lures.box.colour')} />
-      <View style={styles.fieldRow}>
-        <View style={styles.field}>
+        <FormField control={control} name="colour" label={t('lures.box.colour')} />
+        <FieldRow>
           <FormField
             control={control}
             name="lengthCm"
             quantity="lengthCm"
             label={t('lures.box.length')}
           />
-        </View>
-        <View style={styles.field}>
+
           <FormField
             control={control}
             name="weightG"
             quantity="tackleG"
             label={t('lures.box.weight')}
           />
-        </View>
-      </View>
-      <FormField control={control} name="notes" label={t('lures.box.notes')} multiline />
-      <BoxLurePhoto photoKey={photoKey} onPick={attachPhoto} onRemove={() => setPhotoKey(null)} />
-      {savedLure && (
-        <Button
-          variant="danger"
-          icon="delete-outline"
-          label={t('lures.box.remove')}
-          onPress={() => removeLure(savedLure)}
-        />
-      )}
+        </FieldRow>
+        <FormField control={control} name="notes" label={t('lures.box.notes')} multiline />
+        <BoxLurePhoto photoKey={photoKey} onPick={attachPhoto} onRemove={() => setPhotoKey(null)} />
+        {savedLure && (
+          <Button
+            variant="danger"
+            icon="delete-outline"
+            label={t('lures.box.remove')}
+            onPress={() => removeLure(savedLure)}
+          />
+        )}
+      </FieldStack>
       {isTypeSheetOpen && (
         <LureSheet
           stockOnly
@@ -107,8 +106,3 @@ export function BoxLureForm({ savedLure }: { savedLure: BoxLure | null }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fieldRow: { flexDirection: 'row', gap: GAP },
-  field: { flex: 1 },
-});

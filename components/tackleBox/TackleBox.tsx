@@ -4,6 +4,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PICTURES } from '@/assets/guide/lure';
+import { Plate } from '@/components/guide/Plate';
 import { LureThumb } from '@/components/lures/LureThumb';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -54,6 +56,7 @@ function BoxLureList({ box }: { box: BoxLure[] }) {
     return (
       <EmptyState
         icon="toolbox-outline"
+        illustration={<Plate large picture={PICTURES['inline-spinner']} />}
         title={t('lures.box.empty.title')}
         message={t('lures.box.empty.message')}
       />
@@ -89,7 +92,7 @@ export function TackleBox() {
     <Button icon="plus" label={t('lures.box.new')} onPress={() => router.push('/tackle-box/new')} />
   );
   return (
-    <Screen title={t('lures.box.title')} scroll={false} footer={addButton}>
+    <Screen title={t('lures.box.title')} scroll={box?.length === 0} footer={addButton}>
       {box ? <BoxLureList box={box} /> : <Loading />}
     </Screen>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import type { ImportFlow } from '@/hooks/useImport';
 
 import { TaskProgressBar } from './TaskProgressBar';
@@ -30,15 +29,10 @@ export function PreviewScreen({ flow, fileName, mainButton, children }: PreviewS
       {mainButton}
     </ButtonRow>
   );
-  const subtitle = fileName !== undefined && (
-    <Text variant="small" tone="soft" numberOfLines={1}>
-      {fileName}
-    </Text>
-  );
   return (
     <Screen
       title={t('transfer.import.title')}
-      subtitle={subtitle}
+      subtitle={fileName}
       footer={footer}
       onBack={flow.closeFile}
     >

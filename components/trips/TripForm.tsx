@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { SpeciesField } from '@/components/catches/SpeciesField';
 import { Button } from '@/components/ui/Button';
+import { FieldStack } from '@/components/ui/FieldStack';
 import { FormField } from '@/components/ui/FormField';
 import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
@@ -56,7 +56,7 @@ export function TripForm({ title, onSaved, ...options }: TripFormProps) {
   );
   return (
     <Screen title={title} footer={footer}>
-      <View style={styles.fields}>
+      <FieldStack>
         <SelectField
           label={t('session.spot')}
           icon="map-marker-outline"
@@ -88,10 +88,8 @@ export function TripForm({ title, onSaved, ...options }: TripFormProps) {
           <LuresFishedField value={luresFished.value} onChange={luresFished.onChange} />
         )}
         <FormField control={control} name="notes" multiline label={t('logbook.field.notes')} />
-      </View>
+      </FieldStack>
       <UnsavedGuard when={form.formState.isDirty && !savedTripId} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: 14 } });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_FIXED_LABEL_SCALE } from '@/constants/theme';
 import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
 import { useFormat } from '@/hooks/useFormat';
 import type { LocalDate } from '@/types/measures';
@@ -109,6 +110,7 @@ export function Calendar({ value, today, minDate, maxDate, onChange }: CalendarP
             variant="caption"
             tone="soft"
             align="center"
+            maxFontSizeMultiplier={MAX_FIXED_LABEL_SCALE}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={styles.weekday}

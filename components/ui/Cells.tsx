@@ -1,18 +1,29 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** A strip of cells split by hairlines, for a panel. Cells that do not fit go on to another line. */
+/** A strip of cells split by hairlines, for a panel. It wraps if needed, four cells in pairs. */
 export function Cells({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const cells = Children.toArray(children);
   return (
     <View style={styles.clip}>
-      <View style={styles.strip}>{children}</View>
+      <View style={styles.strip}>
+        {cells.length === 4 ? (
+          <>
+            <View style={styles.pair}>{cells.slice(0, 2)}</View>
+            <View style={styles.pair}>{cells.slice(2)}</View>
+          </>
+        ) : (
+          cells
+        )}
+      </View>
     </View>
   );
 }
@@ -27,13 +38,18 @@ interface CellProps {
 }
 
 export function Cell({ children, across, onPress, spoken }: CellProps) {
-  const style = [useStyles().cell, { minWidth: `${Math.floor(88 / across)}%` } as const];
+  // Wide cells are equal, so that their rules align between rows. Narrow ones share some slack.
+  const hasEqualWidths = across <= (useIsNarrow() ? 2 : 3);
+  const minWidth = `${Math.floor((hasEqualWidths ? 99 : 88) / across)}%` as const;
+  const style = [useStyles().cell, { minWidth }];
   return onPress ? (
     <Tappable onPress={onPress} aria-label={spoken} style={style}>
       {children}
     </Tappable>
   ) : (
-    <View style={style}>{children}</View>
+    <View accessible style={style}>
+      {children}
+    </View>
   );
 }
 
@@ -68,6 +84,7 @@ const useStyles = themedStyles((palette) => ({
   clip: { overflow: 'hidden' },
   // Every cell has a left and a top rule, and this offset hides those on the strip's edge.
   strip: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1, marginTop: -1 },
+  pair: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   cell: {
     flexGrow: 1,
     maxWidth: '100%',

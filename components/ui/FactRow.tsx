@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAP, PANEL_PADDING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -14,14 +15,15 @@ interface FactRowProps {
   onPress?: () => unknown;
 }
 
-/** Small capitals beside a value, as in "ROD  2.4–2.7 m". A long label moves the value below it. */
+/** Small capitals beside a value, as in "ROD  2.4–2.7 m". Without room, the value moves below. */
 export function FactRow({ label, value, note, onPress }: FactRowProps) {
+  const isLargeText = useIsLargeText();
   const fact = (
     <View style={styles.fact}>
       <Text variant="label" tone="soft" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.value}>
+      <View style={isLargeText ? styles.stackedValue : styles.value}>
         {typeof value === 'string' ? <Text>{value}</Text> : value}
         {typeof note === 'string' ? (
           <Text variant="small" tone="soft">
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
   },
   fact: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP },
   label: { minWidth: 84, paddingVertical: 3 },
-  value: { flexGrow: 1, flexBasis: 150 },
+  value: { flexGrow: 1, flexBasis: 180 },
+  stackedValue: { width: '100%' },
 });

@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/iconPaths';
 import { GAP, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -57,11 +58,7 @@ export function FieldButton({
         </View>
         <Icon name="chevron-down" size={18} tone="soft" />
       </Tappable>
-      {error !== undefined && (
-        <Text variant="small" tone="error" role="alert">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

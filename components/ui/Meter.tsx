@@ -21,6 +21,6 @@ export function Meter({ share, tone = 'accent' }: MeterProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  track: { height: 8, borderRadius: 3, overflow: 'hidden', backgroundColor: palette.hairline },
+  track: { height: 8, borderRadius: 3, overflow: 'hidden', backgroundColor: palette.track },
   fill: { height: 8, borderRadius: 3 },
 }));

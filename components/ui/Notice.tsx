@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/constants/iconPaths';
 import { GAP, RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -24,6 +25,7 @@ interface NoticeProps {
 
 export function Notice({ kind = 'info', icon, action, children }: NoticeProps) {
   const styles = useStyles();
+  useAnnouncement(kind === 'error' && typeof children === 'string' ? children : undefined);
   return (
     <View role={kind === 'error' ? 'alert' : undefined} style={[styles.notice, styles[kind]]}>
       <Icon name={icon ?? KINDS[kind].icon} size={18} tone={KINDS[kind].tone} />

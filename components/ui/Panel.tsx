@@ -29,7 +29,7 @@ export function Panel({ label, action, children, style }: PanelProps) {
               {action}
             </Text>
           ) : (
-            action
+            action && <View style={styles.action}>{action}</View>
           )}
         </View>
       )}
@@ -65,8 +65,11 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'space-between',
     columnGap: GAP,
     paddingHorizontal: PANEL_PADDING,
+    paddingVertical: 7,
   },
-  label: { paddingVertical: 11 },
+  label: { paddingVertical: 4 },
+  // A touch target extends into the header's padding.
+  action: { minHeight: 38, maxWidth: '100%', justifyContent: 'center', marginVertical: -7 },
   ruled: { borderTopWidth: 1, borderTopColor: palette.hairline },
   body: { padding: PANEL_PADDING, gap: GAP },
 }));

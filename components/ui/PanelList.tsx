@@ -26,7 +26,7 @@ export function PanelList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <Panel style={styles.panel}>{renderItem(item)}</Panel>}
-      ListEmptyComponent={<Panel>{emptyState}</Panel>}
+      ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />

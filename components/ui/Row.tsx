@@ -3,6 +3,8 @@ import { View, type AccessibilityProps } from 'react-native';
 
 import type { IconName } from '@/constants/iconPaths';
 import { PANEL_PADDING, SMALL_RADIUS, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -32,16 +34,36 @@ export function Row({
   ...access
 }: RowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const isLink = onPress !== undefined && !access.role;
+  // Where the title is short of width, decorations go and the picture and value stack with it.
+  const hasChevron = isLink && !(isNarrow && leading);
+  const isTextValue = typeof trailing === 'string';
+  const isValueStacked = isLargeText ? isLink || isTextValue : isNarrow && isTextValue && !!icon;
+  const value = isTextValue ? (
+    <Text variant="small" tone="soft" style={!isValueStacked && styles.value}>
+      {trailing}
+    </Text>
+  ) : (
+    trailing
+  );
+
+  function renderLeading() {
+    if (leading) return <View style={isNarrow && styles.narrowPicture}>{leading}</View>;
+    if (!icon) return null;
+    return (
+      <View style={[styles.icon, tone === 'error' && styles.errorIcon]}>
+        <Icon name={icon} size={20} tone={tone ?? 'accent'} />
+      </View>
+    );
+  }
+
   const content = (
     <>
-      {icon ? (
-        <View style={[styles.icon, tone === 'error' && styles.errorIcon]}>
-          <Icon name={icon} size={20} tone={tone ?? 'accent'} />
-        </View>
-      ) : (
-        leading
-      )}
+      {!isLargeText && renderLeading()}
       <View style={styles.words}>
+        {isLargeText && leading && <View style={styles.stacked}>{leading}</View>}
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
@@ -52,15 +74,10 @@ export function Row({
         ) : (
           detail
         )}
+        {isValueStacked && value && <View style={styles.stacked}>{value}</View>}
       </View>
-      {typeof trailing === 'string' ? (
-        <Text variant="small" tone="soft" align="right" style={styles.value}>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
-      {onPress && !access.role && <Icon name="chevron-right" size={20} tone="soft" />}
+      {!isValueStacked && value}
+      {hasChevron && <Icon name="chevron-right" size={20} tone="soft" />}
     </>
   );
   return onPress ? (
@@ -84,5 +101,7 @@ const useStyles = themedStyles((palette) => ({
   icon: { padding: 7, borderRadius: SMALL_RADIUS, backgroundColor: palette.accentTint },
   errorIcon: { backgroundColor: palette.errorTint },
   words: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  narrowPicture: { maxWidth: 64 },
+  stacked: { alignItems: 'flex-start', paddingVertical: 3 },
 }));

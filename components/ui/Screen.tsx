@@ -1,13 +1,15 @@
 import { router, useIsFocused } from 'expo-router';
 import { Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GAP, GUTTER } from '@/constants/theme';
+import { GAP, GUTTER, MAX_FONT_SCALES } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Loading } from './Loading';
 import { Text } from './Text';
 import { ToastBar } from './ToastBar';
@@ -18,12 +20,15 @@ interface ScreenProps {
   tab?: boolean;
   /** Under the title. */
   subtitle?: ReactNode;
-  /** Right of the title. */
+  /** A tag or link right of the title. It wraps below a long title. */
+  badge?: ReactNode;
+  /** Icon buttons at the right edge. */
   action?: ReactNode;
   /** Pinned under the thumb, above the keyboard. */
   footer?: ReactNode;
   /** Turn off for a screen whose own list or map fills it; it then has no gutter either. */
   scroll?: boolean;
+  /** Returns to the previous step within the route, also on Android's back button. */
   onBack?: () => void;
   children?: ReactNode;
 }
@@ -38,40 +43,52 @@ export function Screen({
   title,
   tab,
   subtitle,
+  badge,
   action,
   footer,
   scroll = true,
-  onBack = goBack,
+  onBack,
   children,
 }: ScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAndroidBack(onBack);
   const content = <Suspense fallback={<Loading />}>{children}</Suspense>;
   return (
     <View style={[styles.page, { paddingBottom: tab && !footer ? 0 : insets.bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <View style={[styles.header, !tab && styles.withBack]}>
           {!tab && (
-            <IconButton icon="chevron-left" size={28} label={t('common.back')} onPress={onBack} />
+            <IconButton
+              icon="chevron-left"
+              size={28}
+              label={t('common.back')}
+              onPress={onBack ?? goBack}
+            />
           )}
-          <View style={styles.titles}>
-            <Text variant={tab ? 'wordmark' : 'title'} role="heading">
-              {title}
-            </Text>
-            {subtitle}
+          <View style={styles.heading}>
+            <View style={styles.titles}>
+              <Text variant={tab ? 'wordmark' : 'title'} role="heading">
+                {title}
+              </Text>
+              {typeof subtitle === 'string' ? (
+                <Text variant="small" tone="soft" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
+                  {subtitle}
+                </Text>
+              ) : (
+                subtitle
+              )}
+            </View>
+            {badge}
           </View>
           {action}
         </View>
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-              contentContainerStyle={styles.content}
-            >
+            <KeyboardAwareScrollView contentStyle={styles.content}>
               {content}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
             content
           )}
@@ -99,7 +116,15 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 8,
   },
   withBack: { paddingLeft: 4 },
-  titles: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  titles: { flexGrow: 1, maxWidth: '100%' },
   content: { flexGrow: 1, gap: GAP, paddingHorizontal: GUTTER, paddingBottom: 28 },
   footer: {
     gap: 6,

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/domain/records/limits';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -13,12 +15,14 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   return (
     <TextField
       bare
       icon="magnify"
       label={label}
-      placeholder={label}
+      placeholder={isNarrow || isLargeText ? t('common.search') : label}
       value={value}
       onChangeText={onChange}
       maxLength={LIMITS.nameChars}

@@ -1,12 +1,13 @@
 import { Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, GUTTER } from '@/constants/theme';
 import { themedStyles, useReducedMotion } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Loading } from './Loading';
 import { Text } from './Text';
 import { ToastBar } from './ToastBar';
@@ -53,7 +54,10 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetProp
         onPress={onClose}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}
+      >
         <View style={styles.header}>
           <Text variant="title" role="heading" style={styles.title}>
             {title}
@@ -64,17 +68,13 @@ export function SheetFrame({ title, onClose, footer, tall, children }: SheetProp
           {tall ? (
             content
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-              contentContainerStyle={styles.content}
-            >
+            <KeyboardAwareScrollView contentStyle={styles.content}>
               {content}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           )}
           <ToastBar errorsOnly />
         </View>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -100,5 +100,6 @@ const useStyles = themedStyles((palette) => ({
     paddingLeft: GUTTER,
   },
   title: { flex: 1 },
+  footer: { paddingTop: GAP, borderTopWidth: 1, borderTopColor: palette.hairline },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));

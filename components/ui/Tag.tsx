@@ -39,7 +39,7 @@ export function Tag({ label, tone = 'accent', icon, opens, spoken, onPress }: Ta
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { justifyContent: 'center', flexShrink: 1, maxWidth: '100%' },
+  target: { justifyContent: 'center', flexShrink: 1, maxWidth: '100%', paddingVertical: 6 },
   tag: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { TYPE, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALES, TYPE, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -14,6 +14,7 @@ export function Text({ variant = 'body', tone = 'text', align, style, ...rest }:
   const isReading = variant === 'display' || variant === 'figure';
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         styles.text,
         styles[variant],

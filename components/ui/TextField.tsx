@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/iconPaths';
 import { FONTS, RADIUS } from '@/constants/theme';
 import { themedStyles, usePalette } from '@/hooks/useTheme';
 
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -68,9 +69,7 @@ export function TextField({
         )}
       </View>
       {error !== undefined ? (
-        <Text variant="small" tone="error" role="alert">
-          {error}
-        </Text>
+        <FieldError message={error} />
       ) : (
         hint !== undefined && (
           <Text variant="small" tone="soft">

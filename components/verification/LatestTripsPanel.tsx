@@ -5,6 +5,7 @@ import { openTrip } from '@/components/logbook/navigation';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
 import type { VerifiedTrip } from '@/domain/insights/verifyForecast';
 import { useFormat } from '@/hooks/useFormat';
 import { useLogFormat } from '@/hooks/useLogFormat';
@@ -22,15 +23,17 @@ export function LatestTripsPanel({ trips }: { trips: readonly VerifiedTrip[] }) 
       {trips.map(({ trip, score, band, hasCatch }) => (
         <Row
           key={trip.id}
-          title={dotted(
-            format.dateAt(trip.start, trip.timeZone, 'withYear'),
-            getSpotName(trip.spotId),
-          )}
+          title={getSpotName(trip.spotId) ?? t('logbook.place.none')}
           detail={
-            <BandMark
-              band={band}
-              label={dotted(format.number(score), t(`forecast.band.${band}`))}
-            />
+            <>
+              <Text variant="small" tone="soft">
+                {format.dateAt(trip.start, trip.timeZone, 'withYear')}
+              </Text>
+              <BandMark
+                band={band}
+                label={dotted(format.number(score), t(`forecast.band.${band}`))}
+              />
+            </>
           }
           trailing={
             <Tag

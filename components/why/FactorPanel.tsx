@@ -8,6 +8,8 @@ import { BandMark } from '@/components/forecast/BandMark';
 import { GAP } from '@/constants/theme';
 import type { Explanation } from '@/domain/bite/explainScore';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { sum } from '@/utils/maths';
 
 import { wordFactor } from './wordFactor';
@@ -20,19 +22,27 @@ export function FactorPanel({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const widest = Math.max(...factors.map(({ possible }) => possible));
   return (
     <Panel label={t('why.heading', { score })} action={t('why.pointsWon')}>
       <PanelBody>
         {factors.map((points) => (
-          <View key={points.factor} style={styles.row}>
-            <View style={styles.words}>
+          <View key={points.factor} accessible style={styles.row}>
+            <View style={isLargeText ? styles.fullWidth : styles.words}>
               <Text variant="strong">{t(`why.factor.${points.factor}`)}</Text>
               <Text variant="small" tone="soft">
                 {wordFactor(t, format, points)}
               </Text>
             </View>
-            <View style={styles.meter}>
+            <View
+              style={[
+                styles.meter,
+                isNarrow && styles.narrowMeter,
+                isLargeText && styles.wideMeter,
+              ]}
+            >
               <View style={{ width: `${(100 * points.possible) / widest}%` }}>
                 <Meter share={points.won / points.possible} />
               </View>
@@ -42,7 +52,7 @@ export function FactorPanel({
         ))}
         {missing.map(({ factor }) => (
           <View key={factor} style={styles.row}>
-            <Text variant="strong" tone="soft" style={styles.words}>
+            <Text variant="strong" tone="soft" style={styles.name}>
               {t(`why.factor.${factor}`)}
             </Text>
             <Text variant="small" tone="soft">
@@ -52,7 +62,7 @@ export function FactorPanel({
         ))}
       </PanelBody>
       <PanelBody style={styles.row}>
-        <Text variant="strong" style={styles.words}>
+        <Text variant="strong" style={styles.name}>
           {t('why.total')}
         </Text>
         <BandMark band={band} />
@@ -82,8 +92,12 @@ function Points({ won, possible }: { won: number; possible: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
+  fullWidth: { width: '100%' },
+  name: { flexGrow: 1 },
   words: { flex: 1 },
   meter: { width: '26%' },
+  narrowMeter: { width: '16%' },
+  wideMeter: { flexGrow: 1 },
   points: { minWidth: 58, flexShrink: 0 },
 });

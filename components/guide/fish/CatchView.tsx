@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ChipChoice } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/ChipStrip';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { RETRIEVES } from '@/data/guide/retrieves';
@@ -14,7 +15,6 @@ import type { Method, Offering } from '@/types/tackle';
 
 import { EntryRow } from '../EntryRow';
 import { EntryTiles } from '../EntryTiles';
-import { Prose } from '../Prose';
 import { ProsePanel } from '../ProsePanel';
 import { formatOfferingSize } from './formatOfferingSize';
 import { PresentationPanel } from './PresentationPanel';
@@ -51,15 +51,16 @@ export function CatchView({ guide, conditions, method, onMethodChange }: CatchVi
 
   return (
     <>
-      <ChipChoice
-        label={t('guide.catch.method')}
-        options={guide.setups.map((candidate) => candidate.method)}
-        labelOf={getMethodLabel}
-        value={setup.method}
-        onChange={onMethodChange}
-      />
-      <Prose>{text.summary}</Prose>
-      <TacklePanel setup={setup} leaderNote={text.leaderNote} />
+      <ChipStrip>
+        <ChipChoice
+          label={t('guide.catch.method')}
+          options={guide.setups.map((candidate) => candidate.method)}
+          labelOf={getMethodLabel}
+          value={setup.method}
+          onChange={onMethodChange}
+        />
+      </ChipStrip>
+      <TacklePanel setup={setup} leaderNote={text.leaderNote} summary={text.summary} />
       <PresentationPanel text={text} mildWaterC={guide.mildWaterC} conditions={conditions} />
       <Panel
         label={t('guide.catch.offerings')}

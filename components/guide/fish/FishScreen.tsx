@@ -1,6 +1,5 @@
 import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PICTURES } from '@/assets/guide/fish';
 import { Loading } from '@/components/ui/Loading';
@@ -25,9 +24,6 @@ import { RulesView } from './RulesView';
 
 export const FISH_VIEWS = ['know', 'find', 'catch', 'rules'] as const;
 
-/** The window width, per character of the title, at which the target tag fits beside the title. */
-const MIN_WIDTH_PER_TITLE_CHARACTER = 34;
-
 interface FishScreenProps {
   id: FishId;
   initialView?: (typeof FISH_VIEWS)[number];
@@ -43,20 +39,13 @@ export function FishScreen({ id, initialView = 'know', initialMethod }: FishScre
   const guide = FISH_GUIDES[id];
   const conditions = useSpeciesConditions(species);
   const isTarget = useTarget().id === id;
-  const { width, fontScale } = useWindowDimensions();
-  const title = format.name(species);
-  const isTagBesideTitle = width / fontScale >= title.length * MIN_WIDTH_PER_TITLE_CHARACTER;
   const targetTag = isTarget ? (
     <Tag icon="check" label={t('guide.fish.isTarget')} />
   ) : (
     <Tag icon="target" label={t('guide.fish.makeTarget')} onPress={() => chooseTarget(id)} />
   );
   return (
-    <Screen
-      title={title}
-      action={isTagBesideTitle && targetTag}
-      subtitle={!isTagBesideTitle && <View style={styles.subtitle}>{targetTag}</View>}
-    >
+    <Screen title={format.name(species)} badge={targetTag}>
       <EntryPlate
         picture={PICTURES[id]}
         entry={species}
@@ -92,5 +81,3 @@ export function FishScreen({ id, initialView = 'know', initialMethod }: FishScre
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ subtitle: { alignItems: 'flex-start' } });

@@ -9,13 +9,19 @@ import {
   formatRodRating,
 } from '@/components/rigs/formatTackle';
 import { FactRow } from '@/components/ui/FactRow';
-import { Panel } from '@/components/ui/Panel';
+import { Panel, PanelBody } from '@/components/ui/Panel';
 import { useFormat } from '@/hooks/useFormat';
 import type { Setup } from '@/types/tackle';
 
 import { Prose } from '../Prose';
 
-export function TacklePanel({ setup, leaderNote }: { setup: Setup; leaderNote: string }) {
+interface TacklePanelProps {
+  setup: Setup;
+  leaderNote: string;
+  summary: string;
+}
+
+export function TacklePanel({ setup, leaderNote, summary }: TacklePanelProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { from, rod, reel, line, shockLeader, leader, hook, sinkerG } = setup;
@@ -51,6 +57,9 @@ export function TacklePanel({ setup, leaderNote }: { setup: Setup; leaderNote: s
       {sinkerG && (
         <FactRow label={t('guide.catch.weight')} value={format.measure('tackleG', sinkerG)} />
       )}
+      <PanelBody>
+        <Prose>{summary}</Prose>
+      </PanelBody>
     </Panel>
   );
 }
