@@ -1,6 +1,6 @@
 import { defineRoute, defineSheet, defineTab } from './defineScreen';
 
-const typeQuery = (driver, query) => driver.type(driver.t('guide.search.label'), query);
+const typeQuery = (driver, query) => driver.searchList(driver.t('guide.search.label'), query);
 
 /** Defines a guide entry that is opened from the search results. */
 function defineEntry(kind, id, fields) {
