@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { SHORTCUT_PATHS } from '../../constants/links';
 import { expect, test } from './support/fixtures';
+import { listAxeViolations } from './support/listAxeViolations';
 
 const AT = '2026-10-13T10:00Z';
 
@@ -67,8 +66,7 @@ test('a denied permission is explained accessibly', async ({ angler, page }) => 
   await angler.tap('Bite windows', 'switch');
 
   await angler.sees('Notifications are turned off for Evenrise.');
-  const axe = new AxeBuilder({ page }).include('body').withTags(['wcag2a', 'wcag2aa']);
-  expect((await axe.analyze()).violations).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
 });
 
 test.describe('the error screen', () => {

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { expect, test } from './support/fixtures';
+import { listAxeViolations } from './support/listAxeViolations';
 
 const OCTOBER = '2026-10-13T14:00+02:00';
 const FEBRUARY = '2026-02-10T12:00+01:00';
@@ -140,11 +139,6 @@ for (const [path, expectedText] of [
     await angler.open(path);
     await angler.sees(expectedText);
 
-    const { violations } = await new AxeBuilder({ page })
-      .exclude('#dev-controls')
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
-
-    expect(violations).toEqual([]);
+    expect(await listAxeViolations(page)).toEqual([]);
   });
 }

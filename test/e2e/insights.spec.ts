@@ -1,8 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { buildCloudTrips, buildLogChanges, buildLure, repeatItem } from '../insights/buildLog';
 import { aCatch, aSpot, put } from '../support/factories';
 import { expect, test } from './support/fixtures';
+import { listAxeViolations } from './support/listAxeViolations';
 
 const INSIGHTS_PATH = '/log?view=insights';
 const NOW = '2026-10-13T12:00Z';
@@ -10,14 +9,6 @@ const LURES = ['Spinner', 'Spoon', 'Jig'].map(buildLure);
 
 const buildLureCatches = (count) =>
   Array.from({ length: count }, (_, index) => put('catches', aCatch({ lure: LURES[index % 3] })));
-
-async function listAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .include('#root')
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
 
 test(
   'with 12 catches, the lucky lure card states how many more are needed',
@@ -49,7 +40,7 @@ test('a pattern replaces "Log more trips" once the log supports it', async ({ an
   await expect(angler.role('group', 'Findings')).toContainText(
     /2\.\d×as many fish an hour under cloud.*30 trips.*Looks like a pattern/,
   );
-  expect(await listAccessibilityViolations(page)).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
 });
 
 test('the species filter narrows the findings to trips for that species', async ({ angler }) => {
@@ -78,7 +69,7 @@ test('verification opens the paywall, and gives its verdict after a purchase', a
   await angler.tap('Subscribe');
 
   await angler.sees('The forecast has not helped you here');
-  expect(await listAccessibilityViolations(page)).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
 });
 
 test('ecology leads from Home through the calendar to the lures that match a prey', async ({
@@ -90,7 +81,7 @@ test('ecology leads from Home through the calendar to the lures that match a pre
   await expect(angler.role('group', 'Likely eating now')).toContainText('Roach');
 
   await angler.tap('Calendar', 'tab');
-  expect(await listAccessibilityViolations(page)).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
   await angler.tap(/^Smelt\. Now: In season/);
 
   await angler.sees('Deep-diving minnow');

@@ -1,18 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { buildBoxLure } from '../support/buildBoxLure';
 import { aSpot, put } from '../support/factories';
 import { expect, test } from './support/fixtures';
+import { listAxeViolations } from './support/listAxeViolations';
 
 const NOVEMBER_NOON = '2026-11-05T11:00Z';
-
-async function expectNoAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .exclude('#dev-controls')
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 const getLureTransform = (page) =>
   page.getByTestId('animated-lure').evaluate((element) => element.style.transform);
@@ -37,7 +28,7 @@ test('the guide ranks lures for today and explains those that it excludes', asyn
   await angler.open('/guide', { at: NOVEMBER_NOON });
   await angler.tap('Lures', 'tab');
   await expect(angler.role('button', 'Best today')).toContainText('Paddle-tail shad');
-  await expectNoAxeViolations(angler.page);
+  expect(await listAxeViolations(angler.page)).toEqual([]);
 
   await angler.tap('Family');
   await angler.tap('Surface lures', 'radio');
@@ -56,7 +47,7 @@ test('three picture questions lead to the entry for a lure', async ({ angler }) 
   await angler.tap('Weedless spoon');
 
   await expect(angler.role('group', 'Size by species')).toContainText('Pike');
-  await expectNoAxeViolations(angler.page);
+  expect(await listAxeViolations(angler.page)).toEqual([]);
 });
 
 test('a retrieve is animated until the system asks for reduced motion', async ({ angler }) => {
@@ -95,7 +86,7 @@ test('a lure added to the box with a photo becomes the best one owned', async ({
   await angler.sees('Copper · 28.5 g');
   await expect(angler.role('button', 'Best in your box')).toContainText('Casting spoon');
   await expect(angler.role('button', 'The gap to fill')).toContainText('Paddle-tail shad');
-  await expectNoAxeViolations(angler.page);
+  expect(await listAxeViolations(angler.page)).toEqual([]);
 });
 
 test('removing a lure from the box can be undone', async ({ angler }) => {

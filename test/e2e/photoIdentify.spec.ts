@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { drawFishPhoto } from '../support/drawFishPhoto';
 import { expect, test } from './support/fixtures';
+import { listAxeViolations } from './support/listAxeViolations';
 import { choosePhoto, locatePhotoPixel } from './support/photos';
 
 const drawJpeg = async (...placements) => (await drawFishPhoto(...placements)).toBuffer();
@@ -91,7 +90,5 @@ test('the result passes axe', async ({ angler, page }) => {
   await choosePhoto(angler, await drawJpeg({ speciesId: 'perch' }));
   await expect(getFirstCandidate(angler)).toBeVisible();
 
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-
-  expect(violations).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
 });

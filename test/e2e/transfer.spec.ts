@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { encodeWorkbook } from '../../dev/sampleData/encodeWorkbook';
 import { aCatch, put } from '../support/factories';
 import { expect, test } from './support/fixtures';
+import { listAxeViolations } from './support/listAxeViolations';
 
 const SWEDISH_LOG = [
   'Fiskedagbok 2025',
@@ -28,14 +27,6 @@ async function downloadFile(angler, buttonLabel) {
   const download = angler.page.waitForEvent('download');
   await angler.tap(buttonLabel);
   return readFile(await (await download).path());
-}
-
-async function expectAccessible({ page }) {
-  const { violations } = await new AxeBuilder({ page })
-    .include('body')
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  expect(violations).toEqual([]);
 }
 
 test('a spreadsheet is previewed with its unusable row, then imported into the log', async ({
@@ -79,7 +70,7 @@ test('answers and a corrected column update the preview and unblock the import',
   await angler.open('/import');
   await pickFile(angler, 'Date,Pituus\n01/02/2024,20');
   await expect(angler.role('button', /^Import$/)).toBeDisabled();
-  await expectAccessible(angler);
+  expect(await listAxeViolations(angler.page)).toEqual([]);
 
   await angler.tap(/Feb/, 'radio');
   await angler.tap('Pituus');
@@ -97,7 +88,7 @@ test('a file in another encoding is refused with advice on saving it', async ({ 
   await angler.open('/import');
   await pickFile(angler, Buffer.from(SWEDISH_LOG, 'latin1'));
   await angler.sees('choose Save As and then “CSV UTF-8”');
-  await expectAccessible(angler);
+  expect(await listAxeViolations(angler.page)).toEqual([]);
 });
 
 test('a large workbook is read without Worker, which phones lack', async ({ angler }) => {
@@ -112,7 +103,7 @@ test('a local-only user exports a CSV file', async ({ angler }) => {
   await angler.open('/export', { records: [put('catches', aCatch({ lengthCm: 92.5 }))] });
   const file = await downloadFile(angler, 'Export as CSV');
   expect(file.toString()).toContain('Catch,2026-10-13,17:30:00,Pike,1,92.5');
-  await expectAccessible(angler);
+  expect(await listAxeViolations(angler.page)).toEqual([]);
 });
 
 test('a backup brings back a deleted catch on request', async ({ angler }) => {
