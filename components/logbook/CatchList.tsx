@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PICTURES } from '@/assets/guide/fish';
+import { Plate } from '@/components/guide/Plate';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import {
@@ -42,6 +44,7 @@ export function CatchList() {
   ) : (
     <EmptyState
       icon="fish"
+      illustration={<Plate large picture={PICTURES.perch} />}
       title={t('logbook.empty.catches')}
       message={t('logbook.empty.catchesHint')}
     >
