@@ -1,7 +1,7 @@
 import type { Spot } from '@/types/records';
 import { remembered } from '@/utils/remembered';
 
-import { createLookupKey } from '../vocabulary';
+import { createPlaceKey } from './createPlaceKey';
 import type { Entry } from './entries';
 
 export interface UnlocatedPlace {
@@ -12,7 +12,7 @@ export interface UnlocatedPlace {
 
 /** Returns the place names that neither `entries` nor `savedSpots` locate, most frequent first. */
 export function listUnlocatedPlaces(entries: Entry[], savedSpots: Spot[]): UnlocatedPlace[] {
-  const getKey = remembered((name: string) => createLookupKey(name) || name);
+  const getKey = remembered(createPlaceKey);
   const locatedKeys = new Set(savedSpots.map(({ name }) => getKey(name)));
   const placesByKey = new Map<string, UnlocatedPlace>();
   for (const entry of entries) {
