@@ -10,8 +10,8 @@ import { writeCoordinates } from '../../spots/parseCoordinates';
 import { truncateName } from '../cells/cellText';
 import type { ImportReport } from '../createImportReport';
 import type { ImportContext } from '../ImportContext';
-import { createLookupKey } from '../vocabulary';
 import { createIdGenerator } from './createIdGenerator';
+import { createPlaceKey } from './createPlaceKey';
 import type { LogEntry, SpotEntry } from './entries';
 
 /** A waypoint this close to a saved spot of the same name is that spot. */
@@ -25,7 +25,7 @@ export type ImportedSpot = SpotFields & { id: string };
 export function createSpotRegistry(context: ImportContext, report: ImportReport) {
   const generateId = createIdGenerator();
   const listByKey = remembered((_lookupKey: string): ImportedSpot[] => []);
-  const listByName = remembered((name: string) => listByKey(createLookupKey(name) || name));
+  const listByName = remembered((name: string) => listByKey(createPlaceKey(name)));
   const savedIds = new Set(context.existing.spots.map(({ id }) => id));
   const listSavedByName = remembered((_name: string): Spot[] => []);
   for (const spot of context.existing.spots) {
