@@ -15,7 +15,7 @@ async function openSyncedSettings(angler, backend) {
   await backend.signIn(angler);
   await angler.tap('Profile');
   await angler.tap('Settings');
-  await angler.sees('Everything is synced');
+  await angler.sees(/^Everything is synced/);
 }
 
 test('an offline edit reaches a second device after reconnecting', async ({
@@ -29,7 +29,7 @@ test('an offline edit reaches a second device after reconnecting', async ({
   await angler.page.reload();
   await angler.sees('1 record waiting');
   await backend.goOnline(angler);
-  await angler.sees('Everything is synced');
+  await angler.sees(/^Everything is synced/);
 
   await secondAngler.open('/', { records: [] });
   await backend.signIn(secondAngler);
@@ -56,7 +56,7 @@ test('a 401 asks for a new sign-in and loses nothing', async ({ angler, backend 
   await angler.sees('Enter your code');
   await angler.type('Code', await latestCode(backend.mailboxUrl, DEFAULT_ADDRESS));
 
-  await angler.sees('Everything is synced');
+  await angler.sees(/^Everything is synced/);
   expect(await backend.listRecords('spots')).toHaveLength(2);
 });
 
@@ -71,7 +71,7 @@ test('a refused record shows its reason and can be retried', async ({ angler, ba
 
   await setUsedBytes(0);
   await tapInSheet(angler, 'Try again');
-  await angler.sees('Everything is synced');
+  await angler.sees(/^Everything is synced/);
 });
 
 test('sign-out hides unsynced changes and keeps them for that account', async ({
