@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
+import { ApiError } from '@/server/http/ApiError';
+
 import {
   anAddress,
   answerCode,
@@ -82,6 +84,18 @@ it('answers a request that is running at shutdown, and then closes its connectio
 
   expect(status).toBe(200);
   await expect(shutdown).resolves.toBeUndefined();
+});
+
+it.each([
+  ['GET', '/media', undefined],
+  ['GET', '/media/00000000-0000-4000-8000-000000000001', undefined],
+  ['POST', '/tide-stations/near', { lat: 0, lon: 0 }],
+])('refuses %s %s past its rate limit', async (method, path, body) => {
+  const { token } = await signIn(backend);
+  const rates = { spend: () => Promise.reject(new ApiError('rate-limited', 'Limit reached.', 1)) };
+  const { apiUrl } = await anotherServer(backend, { rates });
+
+  expect((await callerOf(apiUrl, token).call(method, path, body)).code).toBe('rate-limited');
 });
 
 describe('health', () => {
