@@ -65,6 +65,7 @@ export function CatchDetail({ record, award, trip }: StoredCatch) {
         snapshot={record.conditions}
         timeZone={record.timeZone}
         hasPlace={hasPlace(record)}
+        isTimeUnknown={record.isTimeUnknown}
       />
     </Screen>
   );

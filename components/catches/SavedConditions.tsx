@@ -14,11 +14,19 @@ interface SavedConditionsProps {
   snapshot: ConditionsSnapshot | null;
   timeZone: string;
   hasPlace: boolean;
+  isTimeUnknown?: boolean;
 }
 
-export function SavedConditions({ label, snapshot, timeZone, hasPlace }: SavedConditionsProps) {
+export function SavedConditions({
+  label,
+  snapshot,
+  timeZone,
+  hasPlace,
+  isTimeUnknown,
+}: SavedConditionsProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const missingReason = isTimeUnknown ? 'noTime' : 'weatherMissing';
 
   function formatSunTimes({ sunrise, sunset, sunAltitudeDeg }: ConditionsSnapshot): string {
     if (sunrise === null && sunset === null) {
@@ -55,7 +63,7 @@ export function SavedConditions({ label, snapshot, timeZone, hasPlace }: SavedCo
         {snapshot && <Text variant="small">{formatSunTimes(snapshot)}</Text>}
         {(!snapshot || snapshot.airTempC === null) && (
           <Text variant="small" tone="soft">
-            {t(hasPlace ? 'logbook.conditions.weatherMissing' : 'logbook.conditions.noPlace')}
+            {t(`logbook.conditions.${hasPlace ? missingReason : 'noPlace'}`)}
           </Text>
         )}
       </PanelBody>

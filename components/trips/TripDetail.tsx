@@ -80,6 +80,7 @@ export function TripDetail({ trip, catches }: StoredTrip) {
           snapshot={trip.conditions}
           timeZone={trip.timeZone}
           hasPlace={trip.spotId !== null}
+          isTimeUnknown={trip.isTimeUnknown}
         />
       )}
     </Screen>
