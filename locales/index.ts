@@ -1,8 +1,11 @@
 import type { Language } from '@/types/language';
 
+import { da } from './da';
 import { de } from './de';
 import { GUIDE_TEXT as englishGuide } from './en/guide/index';
+import { fr } from './fr';
 import type { Locale } from './locale';
+import { nb } from './nb';
 import { nl } from './nl';
 import { sv } from './sv';
 
@@ -11,4 +14,4 @@ export type { GuideText } from './locale';
 const en: Locale = { screens: () => import('./en'), guide: englishGuide };
 
 /** Loaders, so that only the language in use is read. */
-export const LOCALES: Record<Language, Locale> = { en, sv, nl, de, fr: en, da: en, nb: en };
+export const LOCALES: Record<Language, Locale> = { en, sv, nl, de, fr, da, nb };

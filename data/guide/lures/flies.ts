@@ -106,7 +106,7 @@ export const FLIES = {
       nl: 'Pheasant tail-nimf',
       de: 'Fasanenschwanznymphe',
       fr: 'Nymphe pheasant tail',
-      da: 'Fasanhalenymfe',
+      da: 'Pheasant Tail-nymfe',
       nb: 'Fasanhalenymfe',
     },
     aliases: ['PTN'],

@@ -103,7 +103,7 @@ export const SEA_LURES = {
       sv: 'Makrillhäckla',
       nl: 'Makreelpaternoster',
       de: 'Makrelenvorfach',
-      fr: 'Mitraillette',
+      fr: 'Plumes à maquereau',
       da: 'Makrelforfang',
       nb: 'Makrellhekle',
     },

@@ -69,7 +69,7 @@ export const SURFACE_LURES = {
       nl: 'Propellerplug',
       de: 'Propellerköder',
       fr: 'Leurre à hélice',
-      da: 'Propelwobbler',
+      da: 'Propelwobler',
       nb: 'Propellwobbler',
     },
     aliases: ['Plopper', 'Topwater'],

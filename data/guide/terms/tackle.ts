@@ -152,7 +152,7 @@ export const TACKLE_TERMS = {
       sv: 'Testkurva',
       nl: 'Testcurve',
       de: 'Testkurve',
-      fr: 'Courbe de test',
+      fr: 'Puissance en livres',
       da: 'Testkurve',
       nb: 'Testkurve',
     },

@@ -114,7 +114,7 @@ export const TECHNIQUE_TERMS = {
       nl: 'Drift',
       de: 'Drift',
       fr: 'Dérive',
-      da: 'Drift',
+      da: 'Drev',
       nb: 'Drift',
     },
   },
