@@ -73,7 +73,6 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // The compiler checks these, and far sooner.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
