@@ -1,10 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GAP, GUTTER, PANEL_PADDING, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { showToast, useToast } from '@/hooks/useToast';
-import { SECOND_MS } from '@/utils/time';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -15,14 +13,6 @@ export function ToastBar({ errorsOnly }: { errorsOnly?: boolean }) {
   const styles = useStyles();
   const latest = useToast();
   const toast = errorsOnly && !latest?.isError ? null : latest;
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const seconds = toast.action || toast.isError ? 10 : 4;
-    const timer = setTimeout(() => showToast(null), seconds * SECOND_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;
