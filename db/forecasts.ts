@@ -27,7 +27,7 @@ export function keepForecast(db: Db, spot: Spot, forecast: Forecast): Promise<vo
 }
 
 /** Stores the forecasts in one write. A spot that has no entry keeps its cached forecast. */
-export function keepForecasts(db: Db, spots: Spot[], forecastsBySpotId: Record<string, Forecast>) {
+export function writeForecasts(db: Db, spots: Spot[], forecastsBySpotId: Record<string, Forecast>) {
   const values = new Map<string, CachedForecast>();
   for (const spot of spots) {
     const forecast = forecastsBySpotId[spot.id];

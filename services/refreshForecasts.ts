@@ -1,11 +1,13 @@
-import { keepForecasts, readForecast } from '@/db/forecasts';
+import { readForecast, writeForecasts } from '@/db/forecasts';
 import { listPendingIds } from '@/db/sync/pendingRecords';
 import { forecastReplySchema } from '@/domain/api/forecast';
 import { forecastBatchReplySchema } from '@/domain/api/forecastBatch';
 import { API_LIMITS } from '@/domain/api/limits';
 import { isRefreshDue } from '@/domain/weather/isStale';
+import { mergeCachedWeather } from '@/domain/weather/mergeCachedWeather';
 import type { Forecast } from '@/types/forecast';
 import type { Spot } from '@/types/records';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 import { MINUTE_MS } from '@/utils/time';
 
 import type { ApiClient } from './api/apiClient';
@@ -51,19 +53,18 @@ async function fetchForecasts(api: ApiClient, spots: Spot[]): Promise<Record<str
 
 async function refreshBatch({ api, db }: SignedInPhone, spots: Spot[]): Promise<void> {
   const forecasts = await fetchForecasts(api, spots);
-  // During an outage of the weather server, the cached weather stays, with its true age.
-  for (const spot of spots.filter(({ id }) => forecasts[id]?.weatherGap === 'unavailable')) {
-    const weather = (await readForecast(db, spot))?.weather;
-    if (weather) forecasts[spot.id] = { ...forecasts[spot.id], weather, weatherGap: undefined };
+  for (const spot of spots) {
+    const fetched = forecasts[spot.id];
+    if (!fetched || fetched.weather) continue;
+    forecasts[spot.id] = mergeCachedWeather(fetched, await readForecast(db, spot));
   }
-  await keepForecasts(db, spots, forecasts);
+  await writeForecasts(db, spots, forecasts);
 }
 
 /** Fetches and stores the forecasts that are missing or old. A failure leaves the cache unchanged. */
 export async function refreshForecasts(phone: SignedInPhone, spots: Spot[]): Promise<void> {
   const dueSpots = await ensureSpotsSynced(phone, await selectOutdatedSpots(phone, spots));
-  const batchSize = API_LIMITS.forecastBatchSpots;
-  for (let index = 0; index < dueSpots.length; index += batchSize) {
-    await refreshBatch(phone, dueSpots.slice(index, index + batchSize));
+  for (const batch of splitIntoChunks(dueSpots, API_LIMITS.forecastBatchSpots)) {
+    await refreshBatch(phone, batch);
   }
 }

@@ -1,6 +1,7 @@
 import { readRegionForecast, writeRegionForecast } from '@/db/regionForecasts';
 import { forecastReplySchema } from '@/domain/api/forecast';
 import { isRefreshDue } from '@/domain/weather/isStale';
+import { mergeCachedWeather } from '@/domain/weather/mergeCachedWeather';
 import type { RegionId } from '@/types/region';
 
 import type { SignedInPhone } from './phone';
@@ -17,5 +18,5 @@ export async function refreshRegionForecast(
     query: { regionId },
     reply: forecastReplySchema,
   });
-  await writeRegionForecast(db, regionId, forecast);
+  await writeRegionForecast(db, regionId, mergeCachedWeather(forecast, cached));
 }
