@@ -1,12 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findRecord } from '@/db/readRecords';
-import { writeRecords } from '@/db/writeRecords';
 import { hasPlace } from '@/domain/log/catchPlace';
 import { deleteCatch, repeatCatch } from '@/services/log/catches';
+import { refineCatchPosition } from '@/services/log/refineCatchPosition';
 import { confirmSession, endSession } from '@/services/log/sessions';
-import type { Phone } from '@/services/phone';
 import type { Catch, Trip, TripFields } from '@/types/records';
 
 import { useAction } from './useAction';
@@ -14,16 +12,6 @@ import { showToast } from './useToast';
 
 /** A second tap within this time is a double tap, not a second fish. */
 const DOUBLE_TAP_MS = 700;
-
-/** Moves a catch to the phone's position once a fix arrives, unless it has been edited meanwhile. */
-async function refineCatchPosition({ db, locator }: Phone, id: string): Promise<void> {
-  const beforeFix = await findRecord(db, 'catches', id);
-  const fix = await locator.locate({ ask: false });
-  const afterFix = await findRecord(db, 'catches', id);
-  if ('position' in fix && afterFix?.updatedAt === beforeFix?.updatedAt) {
-    await writeRecords(db, [{ kind: 'catches', id, edit: { position: fix.position } }]);
-  }
-}
 
 /** Logs one more fish like `previous`, and shows a toast that can undo it. */
 export function useRepeatCatch() {
