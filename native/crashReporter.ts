@@ -22,7 +22,10 @@ export const consoleReporter: CrashReporter = { record: (error) => console.error
 export function startCrashlytics(): CrashReporter {
   // React Native copies a fatal error's message into the native exception that the SDK reports.
   redactUncaughtErrors();
-  const loading = loadCrashlytics();
+  const loading = loadCrashlytics().catch((error: unknown) => {
+    consoleReporter.record(error);
+    return consoleReporter.record;
+  });
   return {
     record(error) {
       loading.then((sendError) => sendError(redactError(error))).catch(consoleReporter.record);
