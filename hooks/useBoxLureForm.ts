@@ -15,7 +15,7 @@ import { useAction } from './useAction';
 import { useFieldRules } from './useFieldRules';
 import { useFormat } from './useFormat';
 import { usePhone } from './usePhone';
-import { showToast } from './useToast';
+import { useUndoToast } from './useUndoToast';
 
 /** Form state for `savedLure`, or for a new lure if it is `null`. `isDone` follows a save or removal. */
 export function useBoxLureForm(savedLure: BoxLure | null) {
@@ -71,13 +71,10 @@ export function useBoxLureForm(savedLure: BoxLure | null) {
     setDone(true);
   });
 
-  const restoreAction = useAction(restoreBoxLure);
+  const showUndoToast = useUndoToast();
   const removeAction = useAction(async (_phone, lure: BoxLure) => {
     await removeBoxLure(phone, lure.id);
-    showToast({
-      message: t('lures.box.removed'),
-      action: { label: t('common.undo'), onPress: () => void restoreAction.run(lure) },
-    });
+    showUndoToast(t('lures.box.removed'), () => restoreBoxLure(phone, lure));
     setDone(true);
   });
 

@@ -7,7 +7,7 @@ import type { Catch, Trip } from '@/types/records';
 
 import { useAction } from './useAction';
 import { useStored } from './useStored';
-import { showToast } from './useToast';
+import { useUndoToast } from './useUndoToast';
 
 export type { Award };
 
@@ -30,13 +30,10 @@ export function useCatch(id: string): StoredCatch | null | undefined {
 /** Deletes a catch, and shows a toast that can undo it. */
 export function useDeleteCatch(onDeleted: () => void) {
   const { t } = useTranslation();
-  const restore = useAction(restoreCatch);
+  const showUndoToast = useUndoToast();
   return useAction(async (phone, record: Catch) => {
     await deleteCatch(phone, record.id);
     onDeleted();
-    showToast({
-      message: t('logbook.detail.deleted'),
-      action: { label: t('common.undo'), onPress: () => void restore.run(record) },
-    });
+    showUndoToast(t('logbook.detail.deleted'), () => restoreCatch(phone, record));
   });
 }

@@ -4,6 +4,7 @@ import { useId } from 'react';
 import { createCatchDraft, restoreCatchDraft, type CatchPreset } from '@/services/log/catchDrafts';
 
 import { getDeviceCalendar } from './getDeviceCalendar';
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { usePhone } from './usePhone';
 import { useSetting } from './useSettings';
 import { useChosenSpot } from './useSpots';
@@ -29,13 +30,11 @@ export function useCatchDraft(preset: CatchPreset) {
   }
 
   const { data, refetch } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: ['catchDraft', useId()],
     queryFn: loadDraft,
     enabled: spot !== undefined,
-    networkMode: 'always',
-    staleTime: Infinity,
     gcTime: 0,
-    retry: false,
     throwOnError: true,
   });
   return { loaded: data, reloadDraft: refetch };

@@ -8,6 +8,7 @@ import { loadVerification } from '@/services/insights/loadVerification';
 import type { AnalysisFilter } from '@/types/insights';
 import { createProgressReporter, type ReportProgress } from '@/utils/progress';
 
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { useDeviceDate } from './useDeviceDate';
 import { usePhone } from './usePhone';
 import { useTarget } from './useTarget';
@@ -29,6 +30,7 @@ function useLogAnalysis<Result>(
     dateRange: period === null ? null : getDateRange(period, today),
   };
   const { data, isFetching } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: [...key, filter],
     queryFn: ({ signal }) =>
       analyze(
@@ -40,9 +42,6 @@ function useLogAnalysis<Result>(
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
     structuralSharing: false,
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
     throwOnError: true,
   });
   return { result: data, isUpdating: isFetching && data !== undefined };

@@ -1,14 +1,12 @@
-import { listEndedTripSummaries } from '@/db/logSummaries';
-
 import { useAwards, useFilterOptions, useFishTotals } from './useLogbook';
-import { useStored } from './useStored';
+import { useEndedTripSummaries } from './useSpotRecords';
 
 /** All-time totals of the log; `undefined` while loading. */
 export function useLogStatistics() {
   const fishTotals = useFishTotals();
   const filterOptions = useFilterOptions('catches');
   const awards = useAwards();
-  const trips = useStored(['ended-trip-summaries'], ['trips'], listEndedTripSummaries);
+  const trips = useEndedTripSummaries();
   if (!fishTotals || !filterOptions || !awards || !trips) return undefined;
 
   const bestLengthsCm = awards.map(({ best }) => best.lengthCm);

@@ -16,6 +16,7 @@ import { captureConditions, type RecordLocation } from '@/services/log/captureCo
 import { listAwards } from '@/services/log/catches';
 import type { Instant, LocalDate } from '@/types/measures';
 
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { useDeviceDate } from './useDeviceDate';
 import { useFormat } from './useFormat';
 import { useHasBeenIdle } from './useHasBeenIdle';
@@ -54,15 +55,13 @@ function usePagedLog<Category, Item>(
   };
   const query = createLogQuery(filter, names, useDeviceDate());
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: ['logPages', kind, query],
     queryFn: ({ pageParam }: { pageParam: LocalDate | null }) => readPage(db, query, pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { tables: ['catches', kind] },
     placeholderData: keepPreviousData,
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
     throwOnError: true,
   });
   const days = data?.pages.flatMap((page) => page.days);

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { OfflineArea } from '@/domain/map/offlineArea';
 import { listOfflineAreas } from '@/services/map/offlineAreas';
 
-import { FILE_QUERY_OPTIONS } from './useOverviewTiles';
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { usePhone } from './usePhone';
 
 export const OFFLINE_AREAS_QUERY_KEY = ['offline-areas'];
@@ -11,7 +11,7 @@ export const OFFLINE_AREAS_QUERY_KEY = ['offline-areas'];
 export function useOfflineAreas(): OfflineArea[] {
   const phone = usePhone();
   const { data: areas = [] } = useQuery({
-    ...FILE_QUERY_OPTIONS,
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: OFFLINE_AREAS_QUERY_KEY,
     queryFn: () => listOfflineAreas(phone),
   });

@@ -8,14 +8,8 @@ import { getGridLayer, readTownLabels, unpackTileSet } from '@/services/map/over
 import type { Phone } from '@/services/phone';
 import type { TileSetName, Viewport } from '@/types/map';
 
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { usePhone } from './usePhone';
-
-/** Options of a query that reads the file store. */
-export const FILE_QUERY_OPTIONS = {
-  networkMode: 'always',
-  staleTime: Infinity,
-  retry: false,
-} as const;
 
 type BundledRegion = (typeof OVERVIEW_REGIONS)[number];
 
@@ -50,7 +44,7 @@ export function useOverviewTiles(viewport: Viewport, baseName: BaseTileSetName) 
   const tileSets = useQueries({
     queries: regions.flatMap((region) =>
       [baseName, 'depth' as const].map((name) => ({
-        ...FILE_QUERY_OPTIONS,
+        ...LOCAL_QUERY_OPTIONS,
         queryKey: ['overview-tiles', region.name, name],
         queryFn: () => unpackBundledTileSet(phone, region, name),
       })),
@@ -58,7 +52,7 @@ export function useOverviewTiles(viewport: Viewport, baseName: BaseTileSetName) 
   });
   const isWorldBaseReady = tileSets[0]?.isSuccess ?? false;
   const townLabels = useQuery({
-    ...FILE_QUERY_OPTIONS,
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: ['town-labels'],
     queryFn: () => readTownLabels(phone.files, baseName),
     enabled: isWorldBaseReady,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { PDF_MIME_TYPE, readPdf } from '@/services/licences';
 import type { ExternalFile } from '@/types/files';
 
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { useAction } from './useAction';
 import { usePhone } from './usePhone';
 
@@ -12,12 +13,10 @@ export function usePdfFile(initialFile: ExternalFile | null, onPick: (file: Exte
   const phone = usePhone();
   const [file, setFile] = useState(initialFile);
   const { data, isError, isLoading } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: ['pdfFile', file?.uri],
     queryFn: file ? () => readPdf(phone, file) : skipToken,
-    networkMode: 'always',
-    staleTime: Infinity,
     gcTime: 0,
-    retry: false,
   });
   const picker = useAction(async ({ pickDocument }) => {
     const pickedFile = await pickDocument([PDF_MIME_TYPE]);

@@ -6,6 +6,7 @@ import { analyzePhoto } from '@/services/photo/analyzePhoto';
 import { learnFromCatchPhotos, listPhotoExamples } from '@/services/photo/photoExamples';
 import type { PixelRect, UprightPhoto } from '@/types/photoAnalysis';
 
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { usePhone } from './usePhone';
 
 /**
@@ -15,6 +16,7 @@ import { usePhone } from './usePhone';
 export function usePhotoAnalysis(photo: UprightPhoto, frame: PixelRect, storedKey: string | null) {
   const phone = usePhone();
   return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: ['photoAnalysis', photo.uri, frame, storedKey],
     async queryFn() {
       try {
@@ -25,10 +27,7 @@ export function usePhotoAnalysis(photo: UprightPhoto, frame: PixelRect, storedKe
         throw error;
       }
     },
-    networkMode: 'always',
-    staleTime: Infinity,
     gcTime: 0,
-    retry: false,
   });
 }
 

@@ -6,6 +6,7 @@ import { preparePhoto } from '@/services/photo/preparePhoto';
 import type { CatchFormPatch } from '@/store/catchFormStore';
 import type { PickedPhoto } from '@/types/photos';
 
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { fillCatchForm } from './useCatchFormPatch';
 import { useMediaUri } from './useMediaUri';
 import { usePhone } from './usePhone';
@@ -26,12 +27,10 @@ export function usePhotoInput() {
   const newPhoto = isFromRoute ? sharedFile && { uri: sharedFile.uri, exif: null } : source;
   const uri = storedKey ? storedUri : newPhoto?.uri;
   const prepared = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: ['uprightPhoto', uri],
     queryFn: uri ? () => preparePhoto(phone, uri) : skipToken,
-    networkMode: 'always',
-    staleTime: Infinity,
     gcTime: 0,
-    retry: false,
   });
 
   return {

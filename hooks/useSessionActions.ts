@@ -9,6 +9,7 @@ import type { Catch, Trip, TripFields } from '@/types/records';
 
 import { useAction } from './useAction';
 import { showToast } from './useToast';
+import { useUndoToast } from './useUndoToast';
 
 /** A second tap within this time is a double tap, not a second fish. */
 const DOUBLE_TAP_MS = 700;
@@ -17,16 +18,13 @@ const DOUBLE_TAP_MS = 700;
 export function useRepeatCatch() {
   const { t } = useTranslation();
   const lastTapAt = useRef(-Infinity);
-  const undo = useAction(deleteCatch);
+  const showUndoToast = useUndoToast();
   return useAction(async (phone, previous: Catch) => {
     if (Math.abs(phone.clock.now() - lastTapAt.current) < DOUBLE_TAP_MS) return;
     lastTapAt.current = phone.clock.now();
 
     const { id } = await repeatCatch(phone, previous);
-    showToast({
-      message: t('logbook.saved'),
-      action: { label: t('common.undo'), onPress: () => void undo.run(id) },
-    });
+    showUndoToast(t('logbook.saved'), () => deleteCatch(phone, id));
     phone.haptics.play('saved').catch(phone.crashes.record);
     if (hasPlace(previous)) refineCatchPosition(phone, id).catch(phone.crashes.record);
   });

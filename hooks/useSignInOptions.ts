@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Db } from '@/db/openDb';
-import { queryLive } from '@/db/readRecords';
+import { countRecords } from '@/db/recordPages';
 import type { Channel } from '@/domain/api/addresses';
 import { RECORD_KINDS } from '@/domain/sync/recordKinds';
 import { sum } from '@/utils/maths';
@@ -15,7 +15,7 @@ const DEFAULT_CHANNELS: Channel[] = ['email'];
 
 /** Returns 0 if the only record is one spot, as after onboarding. It is adopted without a question. */
 async function countLogRecords(db: Db): Promise<number> {
-  const counts = await Promise.all(RECORD_KINDS.map((kind) => queryLive(db, kind).fetchCount()));
+  const counts = await Promise.all(RECORD_KINDS.map((kind) => countRecords(db, kind)));
   const recordCount = sum(counts);
   const isSingleSpot = recordCount === 1 && counts[RECORD_KINDS.indexOf('spots')] === 1;
   return isSingleSpot ? 0 : recordCount;

@@ -10,9 +10,14 @@ export function useCatchSummaries() {
   return useStored(['catch-summaries'], ['catches'], listCatchSummaries);
 }
 
+/** `undefined` while loading. */
+export function useEndedTripSummaries() {
+  return useStored(['ended-trip-summaries'], ['trips'], listEndedTripSummaries);
+}
+
 /** The record of each fished spot by spot id; `undefined` while loading. */
 export function useSpotRecords() {
   const catches = useCatchSummaries();
-  const trips = useStored(['ended-trip-summaries'], ['trips'], listEndedTripSummaries);
+  const trips = useEndedTripSummaries();
   return useMemo(() => trips && catches && computeSpotRecords(trips, catches), [trips, catches]);
 }

@@ -3,6 +3,7 @@ import { useQuery, type QueryKey } from '@tanstack/react-query';
 import type { Db } from '@/db/openDb';
 import type { TableName } from '@/db/schema';
 
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { usePhone } from './usePhone';
 
 /**
@@ -17,13 +18,11 @@ export function useStored<Result>(
 ): Result | undefined {
   const { db } = usePhone();
   return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: ['stored', ...key],
     queryFn: () => read(db),
     enabled,
     meta: { tables },
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
     throwOnError: true,
     placeholderData: keepWhileReading ? (previous) => previous : undefined,
   }).data;

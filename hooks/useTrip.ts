@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { listTripCatches } from '@/db/catches';
 import { findTrip, listPlannedTrips, listSupersededTrips } from '@/db/trips';
-import { writeRecords, type Change } from '@/db/writeRecords';
+import { writeRecords } from '@/db/writeRecords';
 import type { ResolvedTrip } from '@/domain/log/tripRules';
 import { deleteTrip } from '@/services/log/trips';
 import type { Catch } from '@/types/records';
 
 import { useAction } from './useAction';
 import { useStored } from './useStored';
-import { showToast } from './useToast';
+import { useUndoToast } from './useUndoToast';
 
 export interface StoredTrip {
   trip: ResolvedTrip;
@@ -33,13 +33,13 @@ export const useSupersededTrips = () =>
 /** Deletes a trip, and shows a toast that can undo it. */
 export function useDeleteTrip(onDeleted: () => void) {
   const { t } = useTranslation();
-  const undo = useAction(({ db }, changes: Change[]) => writeRecords(db, changes));
+  const showUndoToast = useUndoToast();
   return useAction(async (phone, tripId: string, catchCount: number) => {
     const undoChanges = await deleteTrip(phone, tripId);
     onDeleted();
-    showToast({
-      message: t(catchCount > 0 ? 'session.trip.deletedWithCatches' : 'session.trip.deleted'),
-      action: { label: t('common.undo'), onPress: () => void undo.run(undoChanges) },
-    });
+    showUndoToast(
+      t(catchCount > 0 ? 'session.trip.deletedWithCatches' : 'session.trip.deleted'),
+      () => writeRecords(phone.db, undoChanges),
+    );
   });
 }

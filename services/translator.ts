@@ -2,7 +2,7 @@ import { createInstance, type BackendModule } from 'i18next';
 
 import { LOCALES } from '@/locales';
 import type { Language } from '@/types/language';
-import { remembered } from '@/utils/remembered';
+import { memoizeAsync } from '@/utils/memoizeAsync';
 
 const bundledText: BackendModule = {
   type: 'backend',
@@ -26,4 +26,4 @@ export async function createTranslator(language: Language) {
 }
 
 /** Returns the shared translator of a language, loading it on the first call. */
-export const loadTranslator = remembered(createTranslator);
+export const loadTranslator = memoizeAsync(createTranslator);

@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/types/measures';
 
+import { getWeekStart, listDates } from './dateRange';
 import { addDays } from './localTime';
 
 /** Six weeks hold any month, and a constant count keeps a calendar's height constant. */
@@ -14,8 +15,6 @@ export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
 
 /** Returns six whole weeks that cover the month. `firstWeekday` is 0 for Sunday. */
 export function listCalendarDays(monthStart: LocalDate, firstWeekday: number): LocalDate[] {
-  const leadingDayCount = (new Date(monthStart).getUTCDay() - firstWeekday + 7) % 7;
-  return Array.from({ length: GRID_DAY_COUNT }, (_, index) =>
-    addDays(monthStart, index - leadingDayCount),
-  );
+  const gridStart = getWeekStart(monthStart, firstWeekday);
+  return listDates(gridStart, addDays(gridStart, GRID_DAY_COUNT - 1));
 }

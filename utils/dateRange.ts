@@ -14,9 +14,14 @@ export function listDates(startDate: LocalDate, endDate: LocalDate): LocalDate[]
   return Array.from({ length }, (_, index) => addDays(startDate, index));
 }
 
+/** Returns the first day of the week that contains `date`. `firstWeekday` is 0 for Sunday. */
+export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
+  const dayIndex = (new Date(date).getUTCDay() - firstWeekday + 7) % 7;
+  return addDays(date, -dayIndex);
+}
+
 /** Returns the whole weeks that contain `dates`. `firstWeekday` is 0 for Sunday. */
 export function listWeeks(dates: readonly LocalDate[], firstWeekday: number): LocalDate[][] {
-  const getWeekStart = (date: LocalDate) =>
-    addDays(date, -((new Date(date).getUTCDay() - firstWeekday + 7) % 7));
-  return [...new Set(dates.map(getWeekStart))].map((start) => listDates(start, addDays(start, 6)));
+  const weekStarts = new Set(dates.map((date) => getWeekStart(date, firstWeekday)));
+  return [...weekStarts].map((start) => listDates(start, addDays(start, 6)));
 }

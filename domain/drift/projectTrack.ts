@@ -1,5 +1,7 @@
 import type { Position } from '@/types/measures';
 
+import { wrapLongitude } from '../map/mercator';
+
 const METRES_PER_DEGREE = 111_320;
 /** A shorter track is not enlarged further, so that receiver noise stays small. */
 const MIN_EXTENT_M = 60;
@@ -17,9 +19,8 @@ export function createTrackProjection(
 ) {
   const [origin = { lat: 0, lon: 0 }] = positions;
   const metresPerDegreeLon = METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
-  // The modulo keeps a track across the antimeridian contiguous.
-  const getEastM = ({ lon }: Position) =>
-    (((lon - origin.lon + 540) % 360) - 180) * metresPerDegreeLon;
+  // Wrapping keeps a track across the antimeridian contiguous.
+  const getEastM = ({ lon }: Position) => wrapLongitude(lon - origin.lon) * metresPerDegreeLon;
   const getSouthM = ({ lat }: Position) => (origin.lat - lat) * METRES_PER_DEGREE;
 
   function measureAxis(getOffsetM: (position: Position) => number) {

@@ -5,7 +5,7 @@ import type { Instant, LocalDate, Month, Position } from '@/types/measures';
 import { MODE_OF_WATER, type WaterMode } from '@/types/water';
 import { addDays } from '@/utils/localTime';
 import { clamp } from '@/utils/maths';
-import { DAY_MS } from '@/utils/time';
+import { DAY_MS, YEAR_MS } from '@/utils/time';
 
 import { northernMonthOf } from '../sky/season';
 import { seasonalWater } from '../water/seasonal';
@@ -20,7 +20,6 @@ const SHIFT_DAYS_PER_DEGREE = 6;
 const MAX_SHIFT_DAYS = 42;
 /** The present departure from the usual temperature decays by a factor of e in this time. */
 const ANOMALY_DECAY_MS = 45 * DAY_MS;
-const YEAR_MS = 365.2425 * DAY_MS;
 /** Northern water warms fastest about the first of May. */
 const FASTEST_WARMING = Date.UTC(2000, 4, 1);
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import type { Position } from '@/types/measures';
-import { instantAt, isTimeZone, offsetMinutes } from '@/utils/localTime';
-import { HOUR_MS, MINUTE_MS } from '@/utils/time';
+import { findTimeZoneWithOffset } from '@/utils/findTimeZoneWithOffset';
+import { instantAt } from '@/utils/localTime';
+import { MINUTE_MS } from '@/utils/time';
 
 import { position as positionSchema } from '../records/schemas';
 import { timeZoneAt } from '../sky/timeZoneAt';
@@ -36,14 +37,6 @@ function readPosition(tags: ExifTags): Position | null {
   return position && (position.lat !== 0 || position.lon !== 0) ? position : null;
 }
 
-/** Returns a zone that is `offsetMs` ahead of UTC at `at`, or `defaultTimeZone` if none is known. */
-function findTimeZoneWithOffset(offsetMs: number, at: number, defaultTimeZone: string): string {
-  if (offsetMinutes(at, defaultTimeZone) * MINUTE_MS === offsetMs) return defaultTimeZone;
-  // The sign in these zone names is inverted by convention.
-  const fixedZone = `Etc/GMT${offsetMs > 0 ? '-' : '+'}${Math.abs(offsetMs) / HOUR_MS}`;
-  return isTimeZone(fixedZone) ? fixedZone : defaultTimeZone;
-}
-
 function readTakenAt(
   tags: ExifTags,
   position: Position | null,
@@ -61,8 +54,11 @@ function readTakenAt(
     return { date, time, timeZone: positionTimeZone ?? defaultTimeZone };
 
   const at = Date.parse(`${date}T${time}:00${offset}`);
-  const offsetMs = instantAt(date, time, 'UTC') - at;
-  return toWallTime(at, positionTimeZone ?? findTimeZoneWithOffset(offsetMs, at, defaultTimeZone));
+  const utcOffsetMinutes = (instantAt(date, time, 'UTC') - at) / MINUTE_MS;
+  return toWallTime(
+    at,
+    positionTimeZone ?? findTimeZoneWithOffset(utcOffsetMinutes, at, defaultTimeZone),
+  );
 }
 
 /** Parses EXIF tags in the flat form that the system photo pickers report. */

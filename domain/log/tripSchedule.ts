@@ -1,5 +1,5 @@
+import { countDaysBetween } from '@/utils/dateRange';
 import { addDays } from '@/utils/localTime';
-import { DAY_MS } from '@/utils/time';
 
 import type { TripTimes } from './tripRules';
 import { toInstant, toWallTime, type WallTime } from './wallTime';
@@ -19,7 +19,7 @@ export function createSchedule({ start, end }: TripTimes, timeZone: string): Tri
 
 /** Moves the end's date by as many days as the start's date moved. */
 export function setScheduleStart({ start, end }: TripSchedule, newStart: WallTime): TripSchedule {
-  const dayOffset = (Date.parse(newStart.date) - Date.parse(start.date)) / DAY_MS;
+  const dayOffset = countDaysBetween(start.date, newStart.date);
   return { start: newStart, end: end && { ...end, date: addDays(end.date, dayOffset) } };
 }
 

@@ -1,11 +1,10 @@
 import type { Instant, Position } from '@/types/measures';
 import type { WaterKind } from '@/types/water';
-import { DAY_MS } from '@/utils/time';
+import { DAY_MS, YEAR_MS } from '@/utils/time';
 
 import { AIR_LAG } from './airLag';
 import { LAND_CLIMATE, SEA_CLIMATE, type ClimatePoint } from './climatePoints';
 
-const YEAR_MS = 365.2425 * DAY_MS;
 const RADIANS_PER_DEG = Math.PI / 180;
 /** The northern air is warmest about 21 July. */
 const WARMEST_AIR = Date.UTC(2000, 6, 21);

@@ -2,14 +2,13 @@ import type { SeasonalMeans, Series } from '@/types/forecast';
 import type { Instant } from '@/types/measures';
 import type { WaterKind } from '@/types/water';
 import { lerp, mean, roundTo } from '@/utils/maths';
-import { DAY_MS } from '@/utils/time';
+import { DAY_MS, YEAR_MS } from '@/utils/time';
 
 import { AIR_LAG } from '../water/airLag';
 import type { WeatherSummary } from './summariseWeather';
 
 /** Half a month each, which is about 150 days of readings in a ten-year archive. */
 const PERIODS_PER_YEAR = 24;
-const YEAR_MS = 365.2425 * DAY_MS;
 /** A period with a smaller share of its readings present has no mean. */
 const MIN_COVERAGE = 0.5;
 

@@ -5,6 +5,7 @@ import { GRID_FILE_NAME, LABELS_FILE_NAME, replacePalette } from '@/domain/map/o
 import type { BaseTileSetName } from '@/domain/map/selectTileSources';
 import type { FileStore } from '@/types/files';
 import type { TileLayer, TileSetName, TileSource, TownLabel } from '@/types/map';
+import { yieldToEventLoop } from '@/utils/progress';
 import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 const WRITES_PER_TASK = 24;
@@ -51,7 +52,7 @@ export async function unpackTileSet(
         chunk.map(({ fileName, bytes }) => files.writeBytes(`${directory}/${fileName}`, bytes)),
       );
       // Writes are synchronous on a phone. Yielding lets touches be handled in between.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
     }
     await files.writeBytes(completionMarkerPath, new Uint8Array(1));
   }

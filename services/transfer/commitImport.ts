@@ -11,6 +11,7 @@ import type { CatchUpdate, ImportPlan } from '@/domain/transfer/records/planImpo
 import type { ImportHistoryEntry } from '@/types/transfer';
 import { keysOf } from '@/utils/keysOf';
 import type { ReportProgress } from '@/utils/progress';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 const BATCH_SIZE = 250;
 const MAX_HISTORY_LENGTH = 10;
@@ -52,7 +53,7 @@ export async function commitImport(
   plan: ImportPlan,
   reportProgress: ReportProgress,
 ): Promise<ImportHistoryEntry> {
-  const changes = listChanges(plan);
+  const batches = splitIntoChunks(listChanges(plan), BATCH_SIZE);
   const earlierEntries = await listImports(db);
   const entry: ImportHistoryEntry = {
     id: db.newId(),
@@ -60,14 +61,13 @@ export async function commitImport(
     // The history is ordered by this stamp, even if the clock was set back.
     importedAt: Math.max(db.clock.now(), (earlierEntries[0]?.importedAt ?? 0) + 1),
     counts: { catches: plan.catches.length, trips: plan.trips.length, spots: plan.spots.length },
-    batchCount: Math.ceil(changes.length / BATCH_SIZE),
+    batchCount: batches.length,
     isComplete: false,
   };
   await importsTable.write(db, entry.id, entry);
 
-  for (let batchIndex = 0; batchIndex < entry.batchCount; batchIndex++) {
+  for (const [batchIndex, batch] of batches.entries()) {
     await reportProgress(batchIndex / entry.batchCount);
-    const batch = changes.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE);
     await undoBatchesTable.write(
       db,
       getUndoBatchKey(entry.id, batchIndex),

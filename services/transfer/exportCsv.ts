@@ -8,6 +8,7 @@ import {
   type CsvOptions,
 } from '@/domain/transfer/createCsvRowBuilder';
 import { scaleProgress, type ReportProgress } from '@/utils/progress';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 import { CATALOG } from './catalog';
 
@@ -44,9 +45,10 @@ export async function* encodeCsv(
     buildRow: (record: Item) => string[],
     reportRowProgress: ReportProgress,
   ) {
-    for (let start = 0; start < records.length; start += ROWS_PER_CHUNK) {
-      await reportRowProgress(start / records.length);
-      yield encoder.encode(formatRows(records.slice(start, start + ROWS_PER_CHUNK).map(buildRow)));
+    const chunks = splitIntoChunks(records, ROWS_PER_CHUNK);
+    for (const [index, chunk] of chunks.entries()) {
+      await reportRowProgress(index / chunks.length);
+      yield encoder.encode(formatRows(chunk.map(buildRow)));
     }
   }
 

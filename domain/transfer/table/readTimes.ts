@@ -1,5 +1,6 @@
 import type { Instant } from '@/types/measures';
 import type { ColumnField } from '@/types/transfer';
+import { findTimeZoneWithOffset } from '@/utils/findTimeZoneWithOffset';
 import { instantAt, isTimeZone, offsetMinutes } from '@/utils/localTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 
@@ -93,10 +94,7 @@ function deriveOffset(row: RowReader, wallMs: number): number | null {
 
 /** Keeps the file's local time where its offset contradicts the zone. UTC says nothing of the zone. */
 function chooseTimeZone(expectedZone: string, at: Instant, offset: number | null): string {
-  if (!offset || offsetMinutes(at, expectedZone) === offset) return expectedZone;
-  // The signs of the Etc zones are inverted.
-  const fixedZone = `Etc/GMT${offset > 0 ? '-' : '+'}${Math.abs(offset) / 60}`;
-  return isTimeZone(fixedZone) ? fixedZone : expectedZone;
+  return offset ? findTimeZoneWithOffset(offset, at, expectedZone) : expectedZone;
 }
 
 /** `defaultZone` applies unless the row names a zone or an offset. */
