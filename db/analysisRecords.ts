@@ -34,8 +34,9 @@ async function* fetchRowPages(
     Q.sortBy('id'),
     Q.take(pageSize),
   ];
-  for (let cursorClauses: Q.Where[] = []; ;) {
-    // Counting the rows for a real share would itself scan the table.
+  let cursorClauses: Q.Where[] = [];
+  while (true) {
+    // Counting the rows for an exact progress value would itself scan the table.
     await reportProgress(0);
     const rows = await queryLive(
       db,

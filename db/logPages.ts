@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 
 import type { CatchCategory, LogQuery, SearchTerm, TripCategory } from '@/domain/log/logFilter';
-import { summarizeCatches, type CatchSummary } from '@/domain/log/summarizeCatches';
+import { summarizeCatches, type CatchTotals } from '@/domain/log/summarizeCatches';
 import type { ResolvedTrip } from '@/domain/log/tripRules';
 import type { LocalDate } from '@/types/measures';
 import type { Catch } from '@/types/records';
@@ -22,7 +22,7 @@ export interface LogPage<Item> {
   nextCursor: LocalDate | null;
 }
 
-export type TripWithSummary = ResolvedTrip & CatchSummary;
+export type TripWithSummary = ResolvedTrip & CatchTotals;
 
 const CATCH_CATEGORY_CLAUSES: Record<CatchCategory, Q.Where> = {
   released: Q.where('fate', 'released'),

@@ -17,7 +17,7 @@ const listMediaKeys = (raw: DirtyRaw) => mediaKeysOf(readFields(raw));
  * newer record wins, and a local-only table keeps the value of `target`.
  */
 export async function mergeDatabase(source: Db, target: Db): Promise<void> {
-  const contestedMediaKeys: string[] = [];
+  const conflictingMediaKeys: string[] = [];
   for (const table of TABLE_NAMES) {
     const sourceRows = await source.database.get(table).query().fetch();
     const sourceRaws = sourceRows.map((row): DirtyRaw => row._raw);
@@ -29,7 +29,7 @@ export async function mergeDatabase(source: Db, target: Db): Promise<void> {
         const { id, _status, _changed, ...cells } = raw;
         const targetRow = targetRowsById.get(id);
         if (targetRow && isRecordKind(table)) {
-          contestedMediaKeys.push(...listMediaKeys(raw), ...listMediaKeys(targetRow._raw));
+          conflictingMediaKeys.push(...listMediaKeys(raw), ...listMediaKeys(targetRow._raw));
         }
         const shouldCopy =
           !targetRow ||
@@ -41,5 +41,8 @@ export async function mergeDatabase(source: Db, target: Db): Promise<void> {
   }
   // The clean-up keeps the files that the winning versions name.
   const now = target.clock.now();
-  await releasedMediaTable.writeMany(target, new Map(contestedMediaKeys.map((key) => [key, now])));
+  await releasedMediaTable.writeMany(
+    target,
+    new Map(conflictingMediaKeys.map((key) => [key, now])),
+  );
 }

@@ -23,7 +23,8 @@ export async function* readRecordPages<Kind extends RecordKind>(
   db: Db,
   kind: Kind,
 ): AsyncGenerator<VersionedRecord<Kind>[]> {
-  for (let lastId = ''; ;) {
+  let lastId = '';
+  while (true) {
     const clauses = [Q.where('id', Q.gt(lastId)), Q.sortBy('id'), Q.take(PAGE_SIZE)];
     const raws = await queryLive(db, kind, ...clauses).unsafeFetchRaw();
     if (raws.length === 0) return;

@@ -17,7 +17,7 @@ export function useOriginChoice() {
   const mode = useSetting('mode');
   const homeSpot = useChosenSpot();
   const spots = useSpots() ?? [];
-  const [chosen, setChosen] = useState<Origin>();
+  const [selectedOrigin, setSelectedOrigin] = useState<Origin>();
 
   function formatOrigin(origin: Origin): string {
     if (origin === null) return t('photo.identify.anywhere');
@@ -28,7 +28,7 @@ export function useOriginChoice() {
     label: t('photo.identify.origin'),
     options: [null, ...WATER_MODES, ...spots],
     labelOf: formatOrigin,
-    value: chosen === undefined ? (homeSpot ?? mode) : chosen,
-    onChange: (origin: Origin) => setChosen(origin),
+    value: selectedOrigin === undefined ? (homeSpot ?? mode) : selectedOrigin,
+    onChange: (origin: Origin) => setSelectedOrigin(origin),
   };
 }

@@ -31,9 +31,9 @@ export const locator: Locator = {
       : Location.getForegroundPermissionsAsync());
     if (!granted) return { failure: 'denied' };
     // It rejects when location services are switched off.
-    const found = await readLocation(ask).catch(() => null);
-    return found
-      ? { position: { lat: found.coords.latitude, lon: found.coords.longitude } }
+    const location = await readLocation(ask).catch(() => null);
+    return location
+      ? { position: { lat: location.coords.latitude, lon: location.coords.longitude } }
       : { failure: 'unavailable' };
   },
 };

@@ -26,12 +26,12 @@ export function outlookFor(
   dayCount?: number,
   startDate?: LocalDate,
 ): Outlook {
-  const scoring = (model: BiteModel) => ({
+  const scoreModel = (model: BiteModel) => ({
     model,
     timeline: scoreTimeline(site, model, dayCount, startDate),
   });
   const model = modelAt(target, site.place);
-  const own = model && scoring(model);
+  const own = model && scoreModel(model);
   if (own && isPro) return { own, windowed: { ...own, isGeneral: false } };
-  return { own, windowed: { ...scoring(GENERAL_MODELS[site.mode]), isGeneral: true } };
+  return { own, windowed: { ...scoreModel(GENERAL_MODELS[site.mode]), isGeneral: true } };
 }

@@ -1,7 +1,7 @@
 import { lerp } from './maths';
 
-/** Takes the completed share of a task, from 0 to 1. Awaiting it lets the screen update. */
-export type ReportProgress = (share: number) => Promise<void>;
+/** Takes the completed fraction of a task, from 0 to 1. Awaiting it lets the screen update. */
+export type ReportProgress = (fraction: number) => Promise<void>;
 
 const MAX_BLOCKING_MS = 40;
 const ITEMS_PER_REPORT = 100;
@@ -14,13 +14,13 @@ export function yieldToEventLoop(): Promise<void> {
 
 /** Yields to the event loop every `MAX_BLOCKING_MS`, and rejects once `signal` is aborted. */
 export function createProgressReporter(
-  onProgress: (share: number) => void,
+  onProgress: (fraction: number) => void,
   signal?: AbortSignal,
 ): ReportProgress {
   let lastYieldTime = performance.now();
-  return async (share) => {
+  return async (fraction) => {
     if (performance.now() - lastYieldTime >= MAX_BLOCKING_MS) {
-      onProgress(share);
+      onProgress(fraction);
       await yieldToEventLoop();
       lastYieldTime = performance.now();
     }
@@ -30,7 +30,7 @@ export function createProgressReporter(
 
 /** Maps the progress of one step onto the range `start` to `end` of the whole task. */
 export function scaleProgress(report: ReportProgress, start: number, end: number): ReportProgress {
-  return (share) => report(lerp(start, end, share));
+  return (fraction) => report(lerp(start, end, fraction));
 }
 
 export async function forEachWithProgress<Item>(

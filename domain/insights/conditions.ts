@@ -23,9 +23,9 @@ export type ConditionBand = (typeof CONDITION_BANDS)[Condition][number];
 
 /** Dawn and dusk extend this far to either side of sunrise and sunset. */
 const TWILIGHT_MARGIN_MS = HOUR_MS;
-const MIN_TWILIGHT_SHARE = 1 / 3;
+const MIN_TWILIGHT_FRACTION = 1 / 3;
 const MIN_CLOUDY_PCT = 60;
-/** Two days, as a share of a lunation. */
+/** Two days, as a fraction of a lunation. */
 const MAX_MOON_PHASE_OFFSET = 2 / 29.53;
 
 /** A score that is 10 points higher went with 13% more fish in creel survey data. */
@@ -39,8 +39,12 @@ interface TripWithConditions {
   conditions: ConditionsSnapshot;
 }
 
-/** Returns the share of `trip` that is inside an interval which repeats every day. */
-function getDailyOverlapShare(trip: TripWithConditions, from: Instant, durationMs: number): number {
+/** Returns the fraction of `trip` that is inside an interval which repeats every day. */
+function getDailyOverlapFraction(
+  trip: TripWithConditions,
+  from: Instant,
+  durationMs: number,
+): number {
   function getCoveredMs(until: Instant): number {
     const dayCount = Math.floor((until - from) / DAY_MS);
     return dayCount * durationMs + Math.min(durationMs, until - from - dayCount * DAY_MS);
@@ -52,13 +56,13 @@ function getDailyOverlapShare(trip: TripWithConditions, from: Instant, durationM
 function classifyLight(trip: TripWithConditions): 'twilight' | 'day' | 'night' | null {
   const { sunrise, sunset } = trip.conditions;
   if (sunrise === null || sunset === null) return null;
-  const twilightShare =
-    getDailyOverlapShare(trip, sunrise - TWILIGHT_MARGIN_MS, 2 * TWILIGHT_MARGIN_MS) +
-    getDailyOverlapShare(trip, sunset - TWILIGHT_MARGIN_MS, 2 * TWILIGHT_MARGIN_MS);
-  if (twilightShare >= MIN_TWILIGHT_SHARE) return 'twilight';
+  const twilightFraction =
+    getDailyOverlapFraction(trip, sunrise - TWILIGHT_MARGIN_MS, 2 * TWILIGHT_MARGIN_MS) +
+    getDailyOverlapFraction(trip, sunset - TWILIGHT_MARGIN_MS, 2 * TWILIGHT_MARGIN_MS);
+  if (twilightFraction >= MIN_TWILIGHT_FRACTION) return 'twilight';
   // At high latitudes a day's sunset can precede its sunrise.
   const daylightMs = (sunset - sunrise + DAY_MS) % DAY_MS;
-  return getDailyOverlapShare(trip, sunrise, daylightMs) >= 0.5 ? 'day' : 'night';
+  return getDailyOverlapFraction(trip, sunrise, daylightMs) >= 0.5 ? 'day' : 'night';
 }
 
 /** Returns, for each condition, whether `trip` is in its first band, or `null` if it is in neither. */

@@ -60,7 +60,7 @@ export async function summarizeReadings(
     });
     if (catchCount === 0) continue;
     const frequencies = [...countByValue].sort((a, b) => a[0] - b[0]);
-    const getQuantile = (share: number) => findValueAtRank(frequencies, share * catchCount);
+    const getQuantile = (fraction: number) => findValueAtRank(frequencies, fraction * catchCount);
     summaries.push({
       reading,
       catchCount,

@@ -1,7 +1,7 @@
 import type { CatchFields } from '@/types/records';
 import { sum } from '@/utils/maths';
 
-export interface CatchSummary {
+export interface CatchTotals {
   /** An entry counts for as many fish as it holds. */
   fishCount: number;
   /** `null` if no catch has the measure. */
@@ -14,7 +14,7 @@ function findMaximum(values: (number | null)[]): number | null {
   return measured.length > 0 ? Math.max(...measured) : null;
 }
 
-export function summarizeCatches(catches: readonly CatchFields[]): CatchSummary {
+export function summarizeCatches(catches: readonly CatchFields[]): CatchTotals {
   return {
     fishCount: sum(catches.map(({ count }) => count)),
     maxLengthCm: findMaximum(catches.map(({ lengthCm }) => lengthCm)),

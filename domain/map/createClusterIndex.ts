@@ -8,7 +8,7 @@ import { padBounds } from './viewport';
 
 const CLUSTER_RADIUS_PX = 60;
 /** Markers just outside the view are drawn too, so that they are there during a pan. */
-const OVERSCAN_SHARE = 0.25;
+const OVERSCAN_FRACTION = 0.25;
 
 /** One catch, or several that lie too close together to tap apart. */
 export interface CatchCluster {
@@ -32,7 +32,7 @@ export function createClusterIndex(pins: readonly CatchPin[], maxZoom: number) {
   );
 
   return function listClusters({ bounds, zoom }: Viewport): CatchCluster[] {
-    const { west, south, east, north } = padBounds(bounds, OVERSCAN_SHARE);
+    const { west, south, east, north } = padBounds(bounds, OVERSCAN_FRACTION);
     const features = index.getClusters(
       [west, south, east, north],
       Math.min(Math.round(zoom), maxZoom),

@@ -5,7 +5,7 @@ import { getWorldWidthPx, projectLatitude, wrapLongitude } from './mercator';
 import { containsPosition, padBounds } from './viewport';
 
 const MAX_LABEL_COUNT = 14;
-const EDGE_SHARE = 0.09;
+const EDGE_MARGIN_FRACTION = 0.09;
 const CLEARANCE_PX = { x: 76, y: 36 };
 
 function isOverlapping(first: Position, second: Position, zoom: number): boolean {
@@ -22,7 +22,7 @@ export function selectTownLabels(
   obstacles: readonly Position[],
 ): TownLabel[] {
   // A label near the edge would be cut off.
-  const innerBounds = padBounds(bounds, -EDGE_SHARE);
+  const innerBounds = padBounds(bounds, -EDGE_MARGIN_FRACTION);
   const selected: TownLabel[] = [];
   for (const label of labels) {
     if (label.minZoom > zoom || selected.length === MAX_LABEL_COUNT) break;

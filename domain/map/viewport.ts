@@ -91,10 +91,10 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
   return overlapsInLongitude && first.south <= second.north && second.south <= first.north;
 }
 
-/** Adds `share` of the width and of the height on each side. */
-export function padBounds({ west, south, east, north }: Bounds, share: number): Bounds {
-  const lonPadding = (east - west) * share;
-  const latPadding = (north - south) * share;
+/** Adds `fraction` of the width and of the height on each side. */
+export function padBounds({ west, south, east, north }: Bounds, fraction: number): Bounds {
+  const lonPadding = (east - west) * fraction;
+  const latPadding = (north - south) * fraction;
   return normalizeBounds({
     west: west - lonPadding,
     south: Math.max(south - latPadding, -90),

@@ -37,10 +37,10 @@ interface Coefficient {
 
 /** Centred, so that an observation in neither group has the value 0 and no effect on the term. */
 function encodePredictors({ firstIndexes, secondIndexes }: Comparison, length: number) {
-  const firstShare = firstIndexes.length / (firstIndexes.length + secondIndexes.length);
+  const firstFraction = firstIndexes.length / (firstIndexes.length + secondIndexes.length);
   const predictors = new Float64Array(length);
-  for (const index of firstIndexes) predictors[index] = 1 - firstShare;
-  for (const index of secondIndexes) predictors[index] = -firstShare;
+  for (const index of firstIndexes) predictors[index] = 1 - firstFraction;
+  for (const index of secondIndexes) predictors[index] = -firstFraction;
   return predictors;
 }
 

@@ -11,7 +11,7 @@ const EPOCH_KEY = 'epoch';
 
 export class EpochChangedError extends Error {
   constructor(readonly epoch: string) {
-    super('The pulled epoch differs from the stored one.');
+    super(`Pulled epoch "${epoch}" differs from the stored epoch.`);
   }
 }
 

@@ -17,7 +17,7 @@ import { ApiRequestError } from '../api/ApiRequestError';
 import { loadMediaBytes } from '../mediaFiles';
 import type { Phone } from '../phone';
 
-/** Returns a function that loads a media file, or gives `null` if it cannot be had. */
+/** Returns a function that loads a media file, or resolves to `null` if it is unavailable. */
 function createMediaLoader(phone: Phone) {
   let { api } = phone;
   return async (mediaKey: string) => {

@@ -1,6 +1,6 @@
 import type { Catch, CatchFields } from '@/types/records';
+import { createMultimap } from '@/utils/createMultimap';
 import { forEachWithProgress, type ReportProgress } from '@/utils/progress';
-import { remembered } from '@/utils/remembered';
 import { MINUTE_MS } from '@/utils/time';
 
 import type { ImportedCatch } from './buildRecords';
@@ -50,7 +50,7 @@ export async function createCatchMatcher(
 ) {
   const importedIds = new Set(importedCatches.map(({ id }) => id));
   const savedById = new Map<string, Catch>();
-  const listByKey = remembered((_key: string): Catch[] => []);
+  const listByKey = createMultimap<string, Catch>();
   const listUnmatched = (fish: CatchFields) =>
     listByKey(`${getSpeciesKey(fish)}|${Math.floor(fish.caughtAt / MINUTE_MS)}`);
   await forEachWithProgress(savedCatches, reportProgress, (saved) => {

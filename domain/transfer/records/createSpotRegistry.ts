@@ -3,6 +3,7 @@ import { getDistance } from 'geolib';
 import type { Position } from '@/types/measures';
 import type { Spot, SpotFields } from '@/types/records';
 import { WATER_KINDS, type WaterKind } from '@/types/water';
+import { createMultimap } from '@/utils/createMultimap';
 import { remembered } from '@/utils/remembered';
 
 import { timeZoneAt } from '../../sky/timeZoneAt';
@@ -24,10 +25,10 @@ export type ImportedSpot = SpotFields & { id: string };
 /** Resolves the places in a file to saved spots, and creates the spots that are new. */
 export function createSpotRegistry(context: ImportContext, report: ImportReport) {
   const generateId = createIdGenerator();
-  const listByKey = remembered((_lookupKey: string): ImportedSpot[] => []);
+  const listByKey = createMultimap<string, ImportedSpot>();
   const listByName = remembered((name: string) => listByKey(createPlaceKey(name)));
   const savedIds = new Set(context.existing.spots.map(({ id }) => id));
-  const listSavedByName = remembered((_name: string): Spot[] => []);
+  const listSavedByName = createMultimap<string, Spot>();
   for (const spot of context.existing.spots) {
     listByName(spot.name).push(spot);
     listSavedByName(spot.name).push(spot);

@@ -1,5 +1,5 @@
 import type { CatchFields, Trip, TripFields } from '@/types/records';
-import { remembered } from '@/utils/remembered';
+import { createMultimap } from '@/utils/createMultimap';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import { isDuringTrip } from '../../log/tripRules';
@@ -30,7 +30,7 @@ export function planTrips(importedTrips: ImportedTrip[], savedTrips: Trip[]) {
 
 /** Returns a function that finds the ended trip during which a catch was made. */
 export function createTripFinder(trips: TripSpan[]) {
-  const listTripsOnDay = remembered((_dayIndex: number): TripSpan[] => []);
+  const listTripsOnDay = createMultimap<number, TripSpan>();
   for (const trip of trips) {
     if (trip.end === null || trip.end - trip.start > MAX_ADOPTING_TRIP_MS) continue;
     for (let day = Math.floor(trip.start / DAY_MS); day <= trip.end / DAY_MS; day++) {

@@ -56,7 +56,7 @@ export function chooseUnits(
     const costs = units.map((unit) => {
       const logErrors = sampleRows.flatMap((row) => {
         const readings = readingsOfNumber(readCellText(row.cells[columnIndex])).filter(
-          (n) => n > 0,
+          (reading) => reading > 0,
         );
         if (field === 'depth' || readings.length === 0) return [];
         const lengthCm = estimateLengthCm(row);
@@ -89,7 +89,7 @@ export function chooseUnits(
 
   // In this order, because the length's unit is evidence for the other two.
   for (const field of ['length', 'weight', 'depth'] as const) {
-    for (const column of columns.filter((each) => each.field === field)) {
+    for (const column of columns.filter((candidate) => candidate.field === field)) {
       const unit = listHeadingUnits(column.heading, field)[0] ?? askForUnit(field, column);
       if (unit) isImperial = IMPERIAL_UNITS.includes(unit);
       unitsByIndex.set(column.index, unit ?? QUANTITY_RULES[field].stored);

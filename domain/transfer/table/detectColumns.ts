@@ -84,7 +84,9 @@ function checkFieldAgainstSamples(column: Column, matcher: SpeciesMatcher): Colu
 /** Assigns each essential field that no heading names to the first column whose cells fit it. */
 function assignFieldsByContent(columns: Column[], matcher: SpeciesMatcher): void {
   function assignField(field: ColumnField, predicate: (text: string) => unknown) {
-    const column = columns.find((each) => each.field === 'detail' && isMostly(each, predicate));
+    const column = columns.find(
+      (candidate) => candidate.field === 'detail' && isMostly(candidate, predicate),
+    );
     if (column && !hasField(columns, field)) column.field = field;
   }
 
