@@ -10,26 +10,37 @@ import { LIMITS } from '@/domain/records/limits';
 import { MODE_OF_WATER } from '@/types/water';
 import { sum } from '@/utils/maths';
 
-const ALL = Object.values(SPECIES);
-const MODELLED = ALL.filter(({ model }) => model);
+const ALL_SPECIES = Object.values(SPECIES);
+const MODELLED_SPECIES = ALL_SPECIES.filter(({ model }) => model);
+const SPECIES_WITH_CUPS = ALL_SPECIES.filter(({ cupsCm }) => cupsCm);
 
-it('files each fish under its own id', () => {
-  expect(ALL.map(({ id }) => id)).toEqual(Object.keys(SPECIES));
+it('keys each species by its id', () => {
+  expect(ALL_SPECIES.map(({ id }) => id)).toEqual(Object.keys(SPECIES));
 });
 
 it('never gives two fish the same name', () => {
-  const names = ALL.flatMap((fish) => {
-    const own = [...Object.values(fish.names), ...fish.aliases, ...fish.scientificNames];
-    return [...new Set(own.map((name) => name.toLowerCase()))];
+  const names = ALL_SPECIES.flatMap((fish) => {
+    const speciesNames = [...Object.values(fish.names), ...fish.aliases, ...fish.scientificNames];
+    return [...new Set(speciesNames.map((name) => name.toLowerCase()))];
   });
   expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
 });
 
-it('keeps cups in order, with gold above the usual fish and within what can be logged', () => {
-  for (const { id, usualCm, cupsCm, maxCm } of ALL.filter((fish) => fish.cupsCm)) {
-    const rising = [usualCm[0], cupsCm.bronze, cupsCm.silver, cupsCm.gold, maxCm];
-    expect(rising, id).toEqual([...new Set(rising)].sort((a, b) => a - b));
+it('orders cup lengths strictly between the usual minimum and the maximum length', () => {
+  for (const { id, usualCm, cupsCm, maxCm } of SPECIES_WITH_CUPS) {
+    const lengthsCm = [usualCm[0], cupsCm.bronze, cupsCm.silver, cupsCm.gold, maxCm];
+    expect(lengthsCm, id).toEqual([...new Set(lengthsCm)].sort((a, b) => a - b));
+  }
+});
+
+it('sets every gold cup above the usual length range', () => {
+  for (const { id, usualCm, cupsCm } of SPECIES_WITH_CUPS) {
     expect(cupsCm.gold, id).toBeGreaterThan(usualCm[1]);
+  }
+});
+
+it('keeps every maximum length within the limit of a catch record', () => {
+  for (const { id, maxCm } of ALL_SPECIES) {
     expect(maxCm, id).toBeLessThanOrEqual(LIMITS.fishLengthCm[1]);
   }
 });
@@ -43,20 +54,23 @@ it('gives the protected eel no cups', () => {
 });
 
 it('has weights that sum to 1 in every model', () => {
-  for (const model of [...MODELLED.map((fish) => fish.model), ...Object.values(GENERAL_MODELS)]) {
+  for (const model of [
+    ...MODELLED_SPECIES.map((fish) => fish.model),
+    ...Object.values(GENERAL_MODELS),
+  ]) {
     expect(sum(Object.values(model.weights))).toBeCloseTo(1, 10);
   }
 });
 
 it('gives a model a range in just the modes that its fish is sought in', () => {
-  for (const { id, waters, model } of MODELLED) {
+  for (const { id, waters, model } of MODELLED_SPECIES) {
     const modes = new Set(waters.map((water) => MODE_OF_WATER[water]));
     expect(new Set(model.range.map(({ mode }) => mode)), id).toEqual(modes);
   }
 });
 
 it('has no area without a fish', () => {
-  const used = new Set(MODELLED.flatMap(({ model }) => model.range));
+  const used = new Set(MODELLED_SPECIES.flatMap(({ model }) => model.range));
   const areas = [...Object.entries(INLAND), ...Object.entries(SEAS)];
   expect(areas.filter(([, area]) => !used.has(area))).toEqual([]);
 });
@@ -81,12 +95,14 @@ it.each([
   expect([...present, ...absent].filter(hasModel)).toEqual(present);
 });
 
-it('labels each value as published, with its source, or as model-estimated', () => {
-  const pike = Object.fromEntries(evidenceFor(SPECIES.pike).map((each) => [each.value, each]));
-  expect(pike.tempOptC).toMatchObject({
-    basis: 'published',
-    sources: [{ url: 'https://doi.org/10.1051/kmae/2012008' }],
-  });
-  expect(pike.weights).toMatchObject({ basis: 'model-estimated', sources: [] });
+it.each([
+  ['tempOptC', 'published', [{ url: 'https://doi.org/10.1051/kmae/2012008' }]],
+  ['weights', 'model-estimated', []],
+])("labels the pike's %s as %s, with its sources", (valueName, basis, sources) => {
+  const evidence = evidenceFor(SPECIES.pike).find(({ value }) => value === valueName);
+  expect(evidence).toMatchObject({ basis, sources });
+});
+
+it('has evidence only for the cups of a species without a model', () => {
   expect(evidenceFor(SPECIES.tusk).map(({ value }) => value)).toEqual(['cupsCm']);
 });

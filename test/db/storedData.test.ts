@@ -90,6 +90,7 @@ describe.each(VERSION_NAMES)('data stored by %s', (versionName) => {
   });
 
   it.each(Object.keys(expected.records))('has %s that validate without losing a field', (kind) => {
+    expect(expected.records[kind]).not.toEqual([]);
     for (const { id: _id, updatedAt: _updatedAt, ...fields } of expected.records[kind]) {
       expect(RECORD_SCHEMAS[kind].parse(fields)).toMatchObject(fields);
     }
@@ -105,6 +106,7 @@ describe.each(VERSION_NAMES)('data stored by %s', (versionName) => {
 
   it('restores every file from its backup', async () => {
     const phone = await restoreBackupFixture();
+    expect(expected.base64ByMediaKey).not.toEqual({});
     for (const [mediaKey, base64] of Object.entries(expected.base64ByMediaKey)) {
       expect(Buffer.from(await loadMediaBytes(phone, mediaKey)).toString('base64')).toBe(base64);
     }

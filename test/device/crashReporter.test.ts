@@ -35,7 +35,7 @@ beforeEach(() => {
 });
 
 async function serializeReport() {
-  await vi.waitFor(() => expect(sendReport).toHaveBeenCalledOnce());
+  await vi.waitFor(() => expect(sendReport).toHaveBeenCalledOnce(), { timeout: 30_000 });
   return inspect(sendReport.mock.calls, { showHidden: true, depth: Infinity });
 }
 

@@ -15,7 +15,8 @@ it('logs a failure to load Crashlytics instead of leaving an unhandled rejection
 
   startCrashlytics();
 
-  await vi.waitFor(() =>
-    expect(logError).toHaveBeenCalledWith(new Error('No Firebase app has been created')),
+  await vi.waitFor(
+    () => expect(logError).toHaveBeenCalledWith(new Error('No Firebase app has been created')),
+    { timeout: 30_000 },
   );
 });

@@ -33,7 +33,7 @@ it('shows no score for a session without a spot', async () => {
 it('removes the session when it ends', async () => {
   const { phone, startSession, publishState } = await createTestDevice();
   const { tripId } = await startSession();
-  await publishState();
+  expect((await publishState()).lockScreenSession).not.toBeNull();
 
   await endSession(phone, { id: tripId, start: phone.clock.at });
 
@@ -71,7 +71,9 @@ it("leaves nothing of the previous owner's on any surface", async () => {
     enabledKinds: ['window', 'session'],
   });
   await startSession();
-  await publishState();
+  const previousState = await publishState();
+  expect(previousState.lockScreenSession).not.toBeNull();
+  expect(previousState.notifications).not.toEqual([]);
 
   phone.db = openDb(phone, 'next-owner');
 

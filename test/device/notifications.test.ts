@@ -43,6 +43,7 @@ describe('window notifications', () => {
     const { publishState } = await createDevice();
     const { notifications } = await publishState();
 
+    expect(notifications).not.toEqual([]);
     expect((await publishState()).notifications).toEqual(notifications);
   });
 
@@ -141,7 +142,7 @@ describe('the session notification', () => {
       enabledKinds: ['session'],
     });
     const { tripId } = await startSession();
-    await publishState();
+    expect((await publishState()).notifications).toHaveLength(1);
 
     await endSession(phone, { id: tripId, start: phone.clock.at });
 

@@ -2,18 +2,17 @@ import sharp from 'sharp';
 
 import { aCatch, aSpot, put } from '../support/factories';
 import { expect, test } from './support/fixtures';
+import { choosePhoto } from './support/photos';
 
 const NO_PLACE_WARNING =
   'Without a place this catch is excluded from spot ranking, maps and weather matching.';
 
-async function choosePhoto(angler, exif) {
+async function choosePhotoWithExif(angler, exif) {
   const buffer = await sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } })
     .withExif(exif)
     .jpeg()
     .toBuffer();
-  const fileChooser = angler.page.waitForEvent('filechooser');
-  await angler.tap('Choose photo');
-  await (await fileChooser).setFiles({ name: 'catch.jpg', mimeType: 'image/jpeg', buffer });
+  await choosePhoto(angler, buffer);
 }
 
 async function saveAndOpenCatch(angler) {
@@ -37,7 +36,7 @@ test('logs the target once from Home, also on a double tap', async ({ angler }) 
 test('warns of the cost of no place, and saves anyway @acceptance-4', async ({ angler }) => {
   await angler.open('/log');
   await angler.tap('Log catch');
-  await choosePhoto(angler, {});
+  await choosePhotoWithExif(angler, {});
   await angler.sees('This photo does not say when or where it was taken.');
   await angler.tap('Place:');
   await angler.tap('No place', 'radio');
@@ -55,7 +54,7 @@ test("offers a photo's own time and position instead of the phone's", async ({
   await angler.open('/log');
   await angler.tap('Log catch');
   await angler.sees('52.37, 4.9');
-  await choosePhoto(angler, {
+  await choosePhotoWithExif(angler, {
     IFD2: { DateTimeOriginal: '2024:04:10 16:25:00', OffsetTimeOriginal: '-05:00' },
     IFD3: {
       GPSLatitudeRef: 'N',
@@ -79,7 +78,7 @@ test('saves a typed lure and adds it to an empty box @acceptance-10', async ({ a
   await angler.tap('Save');
   await expect(angler.role('button', /^Pike.*Spinner 5 g/)).toBeVisible();
   await angler.tap('Add to box');
-  await angler.sees('Added to');
+  await angler.sees('Added to your box.');
   await angler.page.goto('/tackle-box');
   await angler.sees('Spinner 5 g');
 });
@@ -88,7 +87,7 @@ test('restores a half-filled form after a restart, until it is saved', async ({ 
   await angler.open('/log');
   await angler.tap('Log catch');
   await angler.type('Weight', '0,8');
-  await choosePhoto(angler, {});
+  await choosePhotoWithExif(angler, {});
   await expect(angler.role('img', 'Photo of the catch')).toBeVisible();
   // Writes are serialized, so an empty one resolves after the draft's.
   await angler.write([]);

@@ -72,7 +72,7 @@ test('a denied permission is explained accessibly', async ({ angler, page }) => 
 test.describe('the error screen', () => {
   // The forecast formats a long weekday, and Home does not.
   test.beforeEach(async ({ angler, page }) => {
-    await angler.open('/');
+    await angler.open('/', { at: AT });
     await page.addInitScript(() => {
       Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
         construct(Formatter, [locale, options]) {

@@ -1,3 +1,5 @@
+import { sum } from '@/utils/maths';
+
 import { aSpot, put } from '../support/factories';
 import { expect, test } from './support/fixtures';
 
@@ -32,13 +34,14 @@ test('a marine spot without a station has no tide data and re-normalised weights
 
   await expect(angler.role('group', /^Cod at/)).toContainText(/Tide\s*no tide data/);
   const explanation = await angler.role('group', /^Why \d+/).innerText();
-  const rows = [...explanation.matchAll(/(\d+) \/ (\d+)/g)].map(([, won, possible]) => [
-    Number(won),
-    Number(possible),
-  ]);
+  const rows = [...explanation.matchAll(/(\d+) \/ (\d+)/g)].map(([, won, possible]) => ({
+    won: Number(won),
+    possible: Number(possible),
+  }));
   const total = rows.pop();
   expect(rows).toHaveLength(5);
-  expect(rows.reduce((sums, row) => [sums[0] + row[0], sums[1] + row[1]])).toEqual([total[0], 100]);
+  expect(sum(rows.map(({ won }) => won))).toBe(total.won);
+  expect(sum(rows.map(({ possible }) => possible))).toBe(100);
 });
 
 test('dragging over the moon lane moves the whole chart and its explanation', async ({

@@ -22,6 +22,7 @@ test('the region filter narrows the fish', async ({ angler }) => {
 
   await angler.tap('Region');
   await angler.tap('North America', 'radio');
+  await expect(angler.role('button', /^Pike/)).toBeVisible();
 
   await expect(angler.role('button', /^Zander/)).toBeHidden();
 });

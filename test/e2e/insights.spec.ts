@@ -17,7 +17,9 @@ test(
     await angler.open('/log', { records: buildLureCatches(12) });
     await angler.tap('Insights', 'tab');
 
-    await expect(angler.role('group', 'Lucky lure')).toContainText('8 more catches needed');
+    await expect(
+      angler.role('group', 'Lucky lure').getByText('8 more catches needed', { exact: true }),
+    ).toBeVisible();
   },
 );
 

@@ -77,7 +77,7 @@ test('a sign-in by text message can leave the local-only log out', async ({ angl
   await enterLatestCode(angler, backend, '+447700900123');
 
   await angler.sees('Signed in as +447700900123.');
-  await expect(angler.role('button', 'Profile')).toBeVisible();
+  await angler.sees('Place a lake or river spot');
   await expect(angler.text('Reed Bay')).toBeHidden();
 });
 

@@ -57,7 +57,7 @@ test('a deleted spot comes back with Undo', async ({ angler }) => {
 
   await angler.tap('Undo');
 
-  await angler.sees('Reed Bay');
+  await expect(angler.role('button', /^Number 1: Reed Bay/)).toBeVisible();
 });
 
 test('a free user gets three spots ranked and the rest listed', async ({ angler }) => {
@@ -91,6 +91,7 @@ test('forty spots refresh in a few requests, then rank offline', async ({
   await angler.open('/spots', { at: NOON, records: createSpots(40) });
   await backend.signIn(angler);
   await expect(angler.text(/^Updated 12:0\d/)).toBeVisible({ timeout: 30_000 });
+  expect(forecastUrls).not.toEqual([]);
   expect(forecastUrls.length).toBeLessThanOrEqual(4);
 
   await backend.goOffline(angler);

@@ -44,10 +44,10 @@ it('resolves every reference', () => {
 });
 
 it('orders every measured range from low to high', () => {
-  const reversed = nodes.filter(
-    ({ path, value }) =>
-      /[a-z](Mm|Cm|M|G|Kg|Lb|C|Days)$/.test(path) && Array.isArray(value) && value[0] > value[1],
-  );
+  const measures = nodes.filter(({ path }) => /[a-z](Mm|Cm|M|G|Kg|Lb|C|Days)$/.test(path));
+  const reversed = measures.filter(({ value }) => Array.isArray(value) && value[0] > value[1]);
+
+  expect(measures).not.toEqual([]);
   expect(reversed).toEqual([]);
 });
 

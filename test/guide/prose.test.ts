@@ -14,7 +14,11 @@ import { listNodes } from './listNodes';
 const SHARED_RUN_WORD_COUNT = 11;
 
 function listParagraphs(text: unknown) {
-  return listNodes(text).flatMap(({ value }) => (typeof value === 'string' ? [value] : []));
+  const paragraphs = listNodes(text).flatMap(({ value }) =>
+    typeof value === 'string' ? [value] : [],
+  );
+  if (paragraphs.length === 0) throw new Error('`text` contains no strings.');
+  return paragraphs;
 }
 
 /** Replaces links, measures and the fish's own name with placeholders, to expose a name swap. */

@@ -35,9 +35,12 @@ describe('calendar', () => {
     expect(getHatchStart({ lat: -45, lon: 169 })).toBeGreaterThan(Date.parse('2027-09-01'));
   });
 
-  it('omits prey of another continent', () => {
-    const { calendarRows } = estimateEcology('cod', '2027-06-01', { water: 'coast', lon: 4.2 });
-    expect(calendarRows.map(({ entry }) => entry.id)).not.toContain('menhaden');
+  it.each([
+    ['North America', true, { lat: 41.07, lon: -71.85 }],
+    ['Europe', false, { lat: 52.1, lon: 4.2 }],
+  ])('on a coast of %s, includes menhaden: %s', (_, isExpected, position) => {
+    const { calendarRows } = estimateEcology('cod', '2027-06-01', { water: 'coast', ...position });
+    expect(calendarRows.some(({ entry }) => entry.id === 'menhaden')).toBe(isExpected);
   });
 });
 
@@ -49,8 +52,12 @@ describe('diet', () => {
     expect(listFoodIds(estimateEcology('perch', date)).includes('crayfish')).toBe(isExpected);
   });
 
-  it('omits sea prey in a lake', () => {
-    expect(listFoodIds(estimateEcology('pike', '2027-04-15'))).not.toContain('herring');
+  it.each([
+    ['coast', true],
+    ['lake', false],
+  ])('at a %s near Stockholm, includes herring for pike: %s', (water, isExpected) => {
+    const ecology = estimateEcology('pike', '2027-04-15', { water, lat: 59.3, lon: 18.9 });
+    expect(listFoodIds(ecology).includes('herring')).toBe(isExpected);
   });
 
   it('is empty for salmon in a river', () => {
@@ -59,11 +66,13 @@ describe('diet', () => {
     ).toEqual([]);
   });
 
-  it('suggests no ice lure in summer', () => {
-    const imitations = estimateEcology('roach', '2027-06-15').diet.flatMap(
-      (item) => item.imitations,
-    );
-    expect(imitations.map(({ id }) => id)).not.toContain('mormyshka');
+  it.each([
+    ['2027-01-15', -3, true],
+    ['2027-06-15', 0, false],
+  ])('on %s with anomalyC=%i, suggests an ice lure: %s', (date, anomalyC, isExpected) => {
+    const { diet } = estimateEcology('roach', date, { anomalyC });
+    const imitations = diet.flatMap((item) => item.imitations);
+    expect(imitations.some(({ id }) => id === 'mormyshka')).toBe(isExpected);
   });
 
   it('has an imitation for every food of every species', () => {
@@ -79,10 +88,8 @@ describe('diet', () => {
 
   it('describes a species that does not live at the spot for its usual water', () => {
     const ecology = estimateEcology('cod', '2027-06-15');
-    expect([ecology.isLocal, listFoodIds(ecology)]).toEqual([
-      false,
-      expect.arrayContaining(['sand-eel']),
-    ]);
+    expect(ecology.isLocal).toBe(false);
+    expect(listFoodIds(ecology)).toContain('sand-eel');
   });
 });
 

@@ -80,6 +80,7 @@ describe('findPatterns', () => {
       ...repeatItem(15, { hours: 6, fishCount: 6, readings: { cloudPct: 90 } }),
       ...repeatItem(15, { hours: 2, fishCount: 2 }),
     ]);
+    expect(findings).toMatchObject([{ condition: 'cloud' }]);
     expect(selectNotableFindings(findings)).toEqual([]);
   });
 

@@ -62,7 +62,7 @@ it('reports progress from zero to the announced size', async () => {
   });
 
   expect([shares[0], shares.at(-1)]).toEqual([0, 1]);
-  expect(shares).toEqual([...new Set(shares)].sort());
+  expect(shares).toEqual([...new Set(shares)].sort((a, b) => a - b));
 });
 
 it('does not draw a cancelled area', async () => {
@@ -88,11 +88,13 @@ it('resumes without fetching any tile twice', async () => {
 it('deletes an area with its tiles', async () => {
   const phone = await createSignedInPhone();
   await downloadArea(phone, REQUEST);
+  const tileDirectory = getTileDirectory(phone, REQUEST.id, 'base');
+  expect(await phone.files.listFileNames(tileDirectory)).not.toEqual([]);
 
   await deleteOfflineArea(phone, REQUEST.id);
 
   expect(await listOfflineAreas(phone)).toEqual([]);
-  expect(await phone.files.listFileNames(getTileDirectory(phone, REQUEST.id, 'base'))).toEqual([]);
+  expect(await phone.files.listFileNames(tileDirectory)).toEqual([]);
 });
 
 it('uses the daylight base at night if the area has no night base', () => {

@@ -32,8 +32,11 @@ it('omits depth when it is switched off', () => {
   expect(listDrawnDirectories(OVERVIEW, { showsDepth: false })).toEqual(['base']);
 });
 
-it('does not enlarge a tile set more than eight times', () => {
-  expect(listDrawnDirectories(OVERVIEW, { zoom: 12 })).toEqual([]);
+it.each([
+  [8, ['base', 'depth'], 11],
+  [16, [], 12],
+])('at %i times the size of its tiles, draws %j', (_, expectedDirectories, zoom) => {
+  expect(listDrawnDirectories(OVERVIEW, { zoom })).toEqual(expectedDirectories);
 });
 
 it('replaces the overview depth with a download that has only depth', () => {

@@ -54,15 +54,17 @@ describe('the species ranking', () => {
       .filter(({ isInSeason }) => isInSeason)
       .map(({ day }) => day.score);
 
+    expect(new Set(scores).size).toBeGreaterThan(1);
     expect(scores).toEqual([...scores].sort((a, b) => b - a));
   });
 
   it('puts every species in season before those out of season', () => {
-    const flags = getRanking(REGIONS['lake-erie'], '2027-01-20').map(
+    const inSeasonFlags = getRanking(REGIONS['lake-erie'], '2027-01-20').map(
       ({ isInSeason }) => isInSeason,
     );
 
-    expect(flags.indexOf(false)).toBe(flags.lastIndexOf(true) + 1);
+    expect(new Set(inSeasonFlags)).toEqual(new Set([true, false]));
+    expect(inSeasonFlags.indexOf(false)).toBe(inSeasonFlags.lastIndexOf(true) + 1);
   });
 
   it('puts a species that is usually closed last', () => {

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { readWeatherFile } from '@/scripts/score/readWeatherFile';
 import { HOUR_MS } from '@/utils/time';
@@ -28,16 +28,30 @@ function runScoreCommand(species, lat, lon) {
   return spawnSync(process.execPath, command, { encoding: 'utf8' });
 }
 
-it('prints hours, windows and local days for a lake in the western hemisphere', () => {
-  const { hours, windows, days } = JSON.parse(runScoreCommand('Esox lucius', '44', '-88.4').stdout);
+describe('the output for a lake in the western hemisphere', () => {
+  let output;
+  beforeAll(() => {
+    output = JSON.parse(runScoreCommand('Esox lucius', '44', '-88.4').stdout);
+  });
 
-  expect(hours).toHaveLength(72);
-  expect(hours[0]).toEqual({ time: '2017-06-01T05:00:00.000Z', score: expect.any(Number) });
-  expect(days.map(({ date }) => date)).toEqual(['2017-06-01', '2017-06-02', '2017-06-03']);
-  expect(days[0]).toEqual({ date: '2017-06-01', score: expect.any(Number), band: 'good' });
-  const isInWindow = ({ time }) => windows.some(({ start, end }) => time >= start && time < end);
-  expect(windows).toHaveLength(6);
-  expect(hours.filter(isInWindow)).toEqual(hours.filter((hour) => hour.score >= 55));
+  it('has a score for each hour of the file', () => {
+    const { hours } = output;
+    expect(hours).toHaveLength(72);
+    expect(hours[0]).toEqual({ time: '2017-06-01T05:00:00.000Z', score: expect.any(Number) });
+  });
+
+  it('has a score for each local day', () => {
+    const { days } = output;
+    expect(days.map(({ date }) => date)).toEqual(['2017-06-01', '2017-06-02', '2017-06-03']);
+    expect(days[0]).toEqual({ date: '2017-06-01', score: expect.any(Number), band: 'good' });
+  });
+
+  it('has windows that cover exactly the hours scoring 55 or more', () => {
+    const { hours, windows } = output;
+    const isInWindow = ({ time }) => windows.some(({ start, end }) => time >= start && time < end);
+    expect(windows).toHaveLength(6);
+    expect(hours.filter(isInWindow)).toEqual(hours.filter((hour) => hour.score >= 55));
+  });
 });
 
 it('gives a pike no score in Sydney', () => {

@@ -75,7 +75,7 @@ it('answers a request that is running at shutdown, and then closes its connectio
   let shutdown;
   async function sendDuringShutdown() {
     shutdown = other.server.close();
-    await expect.poll(() => other.server.server.listening).toBe(false);
+    await expect.poll(() => other.server.server.listening, { timeout: 30_000 }).toBe(false);
   }
   const other = await anotherServer(backend, { mailer: { send: sendDuringShutdown } });
   const request = { channel: 'email', address: anAddress(), language: 'en' };

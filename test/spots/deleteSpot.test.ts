@@ -18,6 +18,11 @@ async function deleteSpotWithCatch(position) {
   return { db: phone.db, spot, undo: await deleteSpot(phone, spot) };
 }
 
+it('removes the spot', async () => {
+  const { db } = await deleteSpotWithCatch(null);
+  expect(await listRecords(db, 'spots')).toEqual([]);
+});
+
 it("keeps a catch's own position", async () => {
   const position = { lat: 52.101, lon: 5.181 };
 

@@ -2,26 +2,15 @@ import { expect, it } from 'vitest';
 
 import { SPECIES } from '@/data/species';
 import { rankSpots } from '@/domain/spots/rankSpots';
-import { DAY_MS, HOUR_MS } from '@/utils/time';
+import { HOUR_MS } from '@/utils/time';
 
 import { aSpot } from '../support/factories';
+import { createSteadyWeather } from '../support/forecasts';
 
 const NOON = Date.parse('2026-10-13T12:00+02:00');
 
 function createForecast(windMs, fetchedAt = NOON) {
-  const createSeries = (value) => Array(40 * 24).fill(value);
-  const hourly = {
-    start: NOON - 30 * DAY_MS,
-    airTempC: createSeries(12),
-    pressureHpa: createSeries(1012),
-    windMs: createSeries(windMs),
-    gustMs: createSeries(windMs),
-    windDirDeg: createSeries(200),
-    cloudPct: createSeries(50),
-    rainMm: createSeries(0),
-    weatherCode: createSeries(2),
-  };
-  return { weather: { fetchedAt, hourly } };
+  return { weather: { ...createSteadyWeather({ windMs }), fetchedAt } };
 }
 
 const createEntry = (name, forecast = null, fields = {}) => ({
@@ -44,11 +33,19 @@ it('ranks the spot with the better conditions first', () => {
 it('ranks a spot without weather after those with it, whatever its score', () => {
   const entries = [createEntry('Seasonal'), createEntry('Gale', createForecast(20))];
 
-  expect(listRankedNames(rankForPike(entries))).toEqual(['Gale', 'Seasonal']);
+  const ranking = rankForPike(entries);
+  const [gale, seasonal] = ranking.ranked;
+
+  expect(listRankedNames(ranking)).toEqual(['Gale', 'Seasonal']);
+  expect(seasonal.today.score).toBeGreaterThan(gale.today.score);
 });
 
 it("ranks a free user's top three and lists the rest by name", () => {
-  const entries = ['E', 'D', 'C', 'B', 'A'].map((name) => createEntry(name));
+  // A stronger wind scores lower, so the full ranking is E, D, C, B, A.
+  const windMsByName = { B: 10, C: 9, A: 20, E: 4, D: 8 };
+  const entries = Object.entries(windMsByName).map(([name, windMs]) =>
+    createEntry(name, createForecast(windMs)),
+  );
 
   const ranking = rankForPike(entries, { isPro: false });
 

@@ -8,9 +8,9 @@ const renderFish = memoizeAsync((speciesId) =>
   sharp(Buffer.from(DRAWINGS[speciesId]())).blur(2).png().toBuffer(),
 );
 
-/** Returns a sharp pipeline of a 1600 x 1200 image of drawn fish on a plain ground. */
+/** Returns a sharp pipeline of a 1600 x 1200 image of drawn fish on a plain background. */
 export async function drawFishPhoto(...placements) {
-  const plates = placements.map(async ({ speciesId, width = 1080, left = 260, top = 330 }) => ({
+  const layers = placements.map(async ({ speciesId, width = 1080, left = 260, top = 330 }) => ({
     input: await sharp(await renderFish(speciesId))
       .resize(width, width / 2)
       .png()
@@ -18,12 +18,12 @@ export async function drawFishPhoto(...placements) {
     left,
     top,
   }));
-  const ground = sharp({
+  const background = sharp({
     create: { width: 1600, height: 1200, channels: 3, background: '#8A8070' },
   });
   return sharp(
-    await ground
-      .composite(await Promise.all(plates))
+    await background
+      .composite(await Promise.all(layers))
       .jpeg({ quality: 95 })
       .toBuffer(),
   );

@@ -145,6 +145,7 @@ describe.each(SERVER_TYPES)('accounts against the %s server', (serverType) => {
       const { first } = await createSyncedPair();
       await addCatchWithFile(first);
       const accountPhone = first.getPhone();
+      expect(await countStoredItems(accountPhone)).toBe(3);
       await first.owners.signOut({ keepData: false });
       expect(await countStoredItems(accountPhone)).toBe(0);
       expect(first.secrets.size).toBe(0);

@@ -71,6 +71,9 @@ it('waits as long as a 429 response asks, even after a write', async () => {
   await first.writeRecords(put('spots', aSpot()));
   await advanceTimers(59 * SECOND_MS);
   expect(first.requests).toHaveLength(1);
+
+  await advanceTimers(2 * SECOND_MS);
+  expect(first.requests).toHaveLength(2);
 });
 
 it('skips the backoff on reconnecting', async () => {

@@ -69,7 +69,7 @@ describe.each(SERVER_TYPES)('media against the %s server', (serverType) => {
     expect(await loadMediaBytes(second.getPhone(), photoKey)).toEqual(FILE_BYTES);
   });
 
-  it('parks a refused file and uploads the others', async () => {
+  it('records a refused file and uploads the others', async () => {
     const { first, record } = await createSyncedPair();
     const otherRecord = put('catches', aCatch());
     await first.writeRecords(otherRecord);
@@ -91,7 +91,7 @@ describe.each(SERVER_TYPES)('media against the %s server', (serverType) => {
     expect(await loadMediaBytes(otherDevice.getPhone(), photoKey)).toBeNull();
   });
 
-  it("holds back a deleted record's upload until another device restores the record", async () => {
+  it("defers a deleted record's upload until another device restores the record", async () => {
     const { first, second, record } = await createSyncedPair();
     const photoKey = await attachFile(first, record);
     await syncRecords(first.getPhone());

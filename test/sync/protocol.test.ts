@@ -63,7 +63,9 @@ describe.each(SERVER_TYPES)('sync against the %s server', (serverType) => {
       await first.editRecord(record, { notes: 'first' });
       await second.editRecord(record, { notes: 'second' });
       await syncInOrder(first, second, first);
-      expect(await first.findRecord(record)).toEqual(await second.findRecord(record));
+      const resolvedRecord = await first.findRecord(record);
+      expect(['first', 'second']).toContain(resolvedRecord.notes);
+      expect(await second.findRecord(record)).toEqual(resolvedRecord);
     });
 
     it('leave the stamp of the winning local edit unchanged', async () => {
@@ -76,7 +78,7 @@ describe.each(SERVER_TYPES)('sync against the %s server', (serverType) => {
       expect(await first.findRecord(record)).toMatchObject({ updatedAt: editedAt });
     });
 
-    it('bring the winner in the same run when a push is superseded', async () => {
+    it('resolve to the newer record in the same run when a push is superseded', async () => {
       const { first, second, record } = await createSyncedPair();
       await first.editRecord(record, { notes: 'older' });
       server.advanceTime(MINUTE_MS);
@@ -255,7 +257,7 @@ describe.each(SERVER_TYPES)('sync against the %s server', (serverType) => {
       expect(await second.listRecords('spots')).toHaveLength(1);
     });
 
-    it('is parked with its reason and left out of later pushes', async () => {
+    it('is stored with its reason and left out of later pushes', async () => {
       const { first, record } = await createRefusal();
       await first.writeRecords(put('trips', aTrip()));
       await first.runSync();
@@ -267,9 +269,9 @@ describe.each(SERVER_TYPES)('sync against the %s server', (serverType) => {
     it.each([
       ['an edit', (device, record) => device.editRecord(record, { count: 2 })],
       ['a retry', (device) => clearRefusals(device.getPhone().db)],
-    ])('is pushed again after %s', async (_, unparkRecord) => {
+    ])('is pushed again after %s', async (_, requeueRecord) => {
       const { first, second, record } = await createRefusal();
-      await unparkRecord(first, record);
+      await requeueRecord(first, record);
       await syncInOrder(first, second);
       expect(await second.findRecord(record)).toMatchObject({ notes: 'refused' });
     });

@@ -96,7 +96,7 @@ it('reads any exported catches back exactly', async () => {
     },
   );
   await fc.assert(property, { seed: 30, numRuns: 50 });
-}, 30_000);
+});
 
 it.each(LANGUAGES)('brings a season back on a new phone from an export in %s', async (language) => {
   const [oldPhone, newPhone] = [createTestPhone(), createTestPhone()];

@@ -36,6 +36,7 @@ async function interruptImport(phone) {
     if (share > 0) throw new Error('Interrupted');
   };
   await expect(importContent(phone, LONG_FILE, failAfterFirstBatch)).rejects.toThrow('Interrupted');
+  expect(await listCatches(phone)).not.toEqual([]);
 }
 
 it('writes nothing during a preview', async () => {
@@ -150,6 +151,7 @@ describe('undo', () => {
   it('removes an imported spot', async () => {
     const phone = createTestPhone();
     await importContent(phone, [HEADER, ROW]);
+    expect(await listRecords(phone.db, 'spots')).toHaveLength(1);
     await undoLatestImport(phone);
     expect(await listRecords(phone.db, 'spots')).toEqual([]);
   });
@@ -171,6 +173,7 @@ describe('undo', () => {
     await importContent(phone, firstFile);
     const expected = omitStamps(await listSorted(phone, 'catches'));
     await importContent(phone, secondFile);
+    expect(omitStamps(await listSorted(phone, 'catches'))).not.toEqual(expected);
     await undoLatestImport(phone);
     expect(omitStamps(await listSorted(phone, 'catches'))).toEqual(expected);
   });

@@ -151,6 +151,7 @@ describe('spots', () => {
       '2025-05-17,Cod,Pier,,',
       '2025-05-18,Cod,pier,57.6,11.6',
     ]);
+    expect(spots).toHaveLength(1);
     expect(catches.map(({ spotId }) => spotId)).toEqual([spots[0].id, spots[0].id]);
   });
 

@@ -38,6 +38,7 @@ const isWithin = (value, [min, max]) => value >= min && value <= max;
 
 /** Describes each case for which `isValid` is false. */
 function listViolations(cases, isValid) {
+  if (cases.length === 0) throw new Error('`cases` is empty, so `isValid` would never run.');
   return cases
     .filter((testCase) => !isValid(testCase))
     .map(

@@ -58,7 +58,7 @@ it.each([
   [{ waveM: 2.5, weatherCode: 95 }, ['thunder', 'high-waves']],
   [{ seaTempC: -0.2 }, ['ice']],
   [{ windMs: null, gustMs: null, weatherCode: null, seaTempC: null }, []],
-])('cautions at sea in %j', (readings, codes) => {
+])('reports the cautions at sea for %j', (readings, codes) => {
   const site = createSite({ weather: createSteadyWeather(readings) }, COAST);
   expect(getCodes(cautionsFor(site, SPECIES.cod, parseUtcTime('12:00')))).toEqual(codes);
 });
@@ -92,5 +92,8 @@ it("moves zander through their season's depths with the sun", () => {
     [3.4, 7.4],
     [2, 6],
   ]);
+});
+
+it('leaves the depth range of a species without a model unchanged', () => {
   expect(depthRangeAt([100, 300], SPECIES.tusk.model, 40)).toEqual([100, 300]);
 });

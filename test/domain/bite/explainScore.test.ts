@@ -22,6 +22,10 @@ const MODEL = {
 };
 /** Full day at half flood, with the moon at its first quarter. */
 const MORNING = parseUtcTime('09:00', 5);
+const COAST_FORECAST = {
+  weather: createSteadyWeather({ seaTempC: 12 }),
+  tide: createRegularTide(),
+};
 
 const createCoastSite = (forecast) => createSite(forecast, { water: 'coast' });
 const formatPoints = ({ factors }) =>
@@ -70,20 +74,15 @@ it('drops a missing wind reading, and does not score it as a calm', () => {
   expect([getScoreForWind(null), getScoreForWind(0)]).toEqual([35 / 0.7, Math.round(35 / 0.8)]);
 });
 
-it('has only sun, moon and season for a local-only user, and for anyone after ten days', () => {
-  const forecast = { weather: createSteadyWeather({ seaTempC: 12 }), tide: createRegularTide() };
-  for (const explanation of [
-    explainScore(createCoastSite(null), MODEL, MORNING),
-    explainScore(createCoastSite(forecast), MODEL, parseUtcTime('22:00', 9)),
-    explainScore(createCoastSite(forecast), MODEL, parseUtcTime('09:00', 10)),
-  ]) {
-    expect(explanation.missing.map(({ factor }) => factor)).toEqual(['tide', 'wind', 'pressure']);
-    expect(explanation.factors).toMatchObject([
-      { factor: 'light' },
-      { origin: 'seasonal' },
-      { factor: 'moon' },
-    ]);
-  }
+it.each([
+  ['without a forecast', null, MORNING],
+  ['from the start of the eleventh local day', COAST_FORECAST, parseUtcTime('22:00', 9)],
+  ['during the eleventh local day', COAST_FORECAST, parseUtcTime('09:00', 10)],
+])('scores only sun, moon and season %s', (_, forecast, at) => {
+  const { missing, factors } = explainScore(createCoastSite(forecast), MODEL, at);
+
+  expect(missing.map(({ factor }) => factor)).toEqual(['tide', 'wind', 'pressure']);
+  expect(factors).toMatchObject([{ factor: 'light' }, { origin: 'seasonal' }, { factor: 'moon' }]);
 });
 
 it.each([
@@ -121,17 +120,14 @@ it('gives the moon its points within two days of full', () => {
   expect(getMoonFactor(8)).toMatchObject({ code: 'full', won: 0 });
 });
 
-it("names a peak outside twilight by the fish's own hours", () => {
-  const getLightCode = (id, time) =>
-    getFactor(createSite(null), 'light', parseUtcTime(time), SPECIES[id].model).code;
-  expect([getLightCode('rudd', '07:30'), getLightCode('pike', '07:30')]).toEqual([
-    'morning',
-    'day',
-  ]);
-  expect([getLightCode('eel', '18:00'), getLightCode('pike', '18:00')]).toEqual([
-    'after-dusk',
-    'night',
-  ]);
+it.each([
+  ['rudd', '07:30', 'morning'],
+  ['pike', '07:30', 'day'],
+  ['eel', '18:00', 'after-dusk'],
+  ['pike', '18:00', 'night'],
+])('classifies the light for %s at %s UTC as %s', (speciesId, time, expectedCode) => {
+  const light = getFactor(createSite(null), 'light', parseUtcTime(time), SPECIES[speciesId].model);
+  expect(light.code).toBe(expectedCode);
 });
 
 it('always gives whole points that add up to the score and to 100', () => {

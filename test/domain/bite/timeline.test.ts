@@ -8,7 +8,7 @@ import { nextWindow, scoreTimeline } from '@/domain/bite/timeline';
 import { findWindows } from '@/domain/bite/windows';
 import { sunDay } from '@/domain/sky/sun';
 import { timeZoneAt } from '@/domain/sky/timeZoneAt';
-import { createSite, createSteadyWeather, TODAY, parseUtcTime } from '@/test/support/forecasts';
+import { createSite, createSteadyWeather, TODAY } from '@/test/support/forecasts';
 import { localTimeOf } from '@/utils/localTime';
 import { mean } from '@/utils/maths';
 import { HOUR_MS } from '@/utils/time';
@@ -73,9 +73,12 @@ it('keeps a window over midnight whole, whichever day it is seen from', () => {
 });
 
 it('scores a day as the mean of its best six hours', () => {
-  for (const { points, score, band } of scoreTimeline(createSite(null), PIKE).days) {
-    const best = points.map((point) => point.score).sort((a, b) => b - a);
-    expect(score).toBe(Math.round(mean(best.slice(0, 24))));
+  const { days } = scoreTimeline(createSite(null), PIKE);
+
+  expect(days).toHaveLength(10);
+  for (const { points, score, band } of days) {
+    const descendingScores = points.map((point) => point.score).sort((a, b) => b - a);
+    expect(score).toBe(Math.round(mean(descendingScores.slice(0, 24))));
     expect(band).toBe(bandOf(score));
   }
 });
@@ -83,7 +86,7 @@ it('scores a day as the mean of its best six hours', () => {
 it.each([
   ['2025-10-24', ['2025-10-25', '2025-10-26', '2025-10-27'], [24, 25, 24]],
   ['2026-03-27', ['2026-03-28', '2026-03-29', '2026-03-30'], [24, 23, 24]],
-])('cuts days at local midnight across the clock change after %s', (today, dates, hours) => {
+])('splits days at local midnight across the clock change after %s', (today, dates, hours) => {
   const site = createSite({ weather: createSteadyWeather({ rainMm: 1 }, today) }, {}, today);
   const days = scoreTimeline(site, PIKE).days.slice(1, 4);
 
@@ -114,11 +117,16 @@ it('scores a trip months ahead on the season', () => {
 });
 
 it('gives the same scores whichever model read the site first', () => {
-  const shared = createSite({ weather: createSteadyWeather() });
-  scoreTimeline(shared, SPECIES.burbot.model);
-  const alone = scoreTimeline(createSite({ weather: createSteadyWeather() }), PIKE);
-  expect(scoreTimeline(shared, PIKE)).toEqual(alone);
-  expect(alone.points[0].at).toBe(parseUtcTime('22:00', -1));
+  const reusedSite = createSite({ weather: createSteadyWeather() });
+  scoreTimeline(reusedSite, SPECIES.burbot.model);
+
+  const expected = scoreTimeline(createSite({ weather: createSteadyWeather() }), PIKE);
+  expect(scoreTimeline(reusedSite, PIKE)).toEqual(expected);
+});
+
+it('starts the timeline at local midnight', () => {
+  const { points } = scoreTimeline(createSite({ weather: createSteadyWeather() }), PIKE);
+  expect(points[0].at).toBe(Date.parse('2026-10-13T00:00+02:00'));
 });
 
 it.each([

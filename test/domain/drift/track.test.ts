@@ -28,7 +28,7 @@ it.each([
   ['a repeated time', createFix(0, 10)],
   ['an earlier time', createFix(-5, 10)],
 ])('drops a fix with %s', (_name, badFix) => {
-  expect(appendFixes([], [createFix(0, 0), badFix])).toHaveLength(1);
+  expect(appendFixes([], [createFix(0, 0), badFix])).toMatchObject([{ lat: 52, lon: 5, t: 0 }]);
 });
 
 it('adds no distance for receiver noise at anchor', () => {
@@ -50,7 +50,7 @@ it('adds nothing when the same fixes are appended twice', () => {
   expect(appendFixes(track, createSteadyFixes(20))).toEqual(track);
 });
 
-it('thins a track that exceeds the record limit, without shortening it', () => {
+it('downsamples a track that exceeds the record limit, without shortening it', () => {
   const fixes = createSteadyFixes(LIMITS.trackPoints + 1);
   const track = appendFixes([], fixes);
   expect(track.length).toBeLessThanOrEqual(LIMITS.trackPoints);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { moonAltitudeDeg, moonAt, moonDay, nearestNewOrFull } from '@/domain/sky/moon';
 import { northernMonthOf, seasonOf } from '@/domain/sky/season';
@@ -88,19 +88,32 @@ it.each([
   ]);
 });
 
-// The times in the next two tests are the US Naval Observatory's.
-it('finds the new moon of 15 January 2010 and counts days from it', () => {
-  const newMoon = Date.parse('2010-01-15T07:11Z');
-  expect(moonAt(newMoon)).toMatchObject({ name: 'new', litPct: expect.closeTo(0, 1) });
-  expect(nearestNewOrFull(newMoon - 2 * DAY_MS)).toEqual({
-    moon: 'new',
-    daysAway: expect.closeTo(2),
+describe('around the new moon of 15 January 2010', () => {
+  // The time is the US Naval Observatory's.
+  const newMoonAt = Date.parse('2010-01-15T07:11Z');
+
+  it('reports an unlit moon at that instant', () => {
+    expect(moonAt(newMoonAt)).toMatchObject({ name: 'new', litPct: expect.closeTo(0, 1) });
   });
-  expect(nearestNewOrFull(newMoon + 12 * DAY_MS).moon).toBe('full');
-  expect(moonAt(newMoon + 12 * DAY_MS)).toMatchObject({ name: 'waxing-gibbous', waxing: true });
+
+  it('reports a waxing gibbous moon twelve days later', () => {
+    expect(moonAt(newMoonAt + 12 * DAY_MS)).toMatchObject({ name: 'waxing-gibbous', waxing: true });
+  });
+
+  it('counts the days to the new moon', () => {
+    expect(nearestNewOrFull(newMoonAt - 2 * DAY_MS)).toEqual({
+      moon: 'new',
+      daysAway: expect.closeTo(2),
+    });
+  });
+
+  it('selects the full moon as the nearest twelve days later', () => {
+    expect(nearestNewOrFull(newMoonAt + 12 * DAY_MS).moon).toBe('full');
+  });
 });
 
-it('finds a moon that dips for only an hour and a half at Longyearbyen', () => {
+// The expected times are the US Naval Observatory's.
+it('finds a moonset and a moonrise only 90 minutes apart at Longyearbyen', () => {
   const location = { lat: 78.22334, lon: 15.64689, timeZone: 'UTC' };
   const { moonset, moonrise } = moonDay(location, '2026-01-25');
   expect(Math.abs(moonset - Date.parse('2026-01-25T02:50Z'))).toBeLessThan(3 * MINUTE_MS);
@@ -108,10 +121,14 @@ it('finds a moon that dips for only an hour and a half at Longyearbyen', () => {
   expect(moonAltitudeDeg(location, (moonset + moonrise) / 2)).toBeLessThan(0);
 });
 
-it('reverses the seasons south of the equator', () => {
+it.each([
+  [52, ['winter', 'spring', 'summer', 'autumn', 'winter']],
+  [-34, ['summer', 'autumn', 'winter', 'spring', 'summer']],
+])('maps dates to the seasons of latitude %d', (lat, expectedSeasons) => {
   const dates = ['2026-02-28', '2026-03-01', '2026-08-31', '2026-11-30', '2026-12-01'];
-  const seasons = (lat) => dates.map((date) => seasonOf(date, lat)).join(' ');
-  expect(seasons(52)).toBe('winter spring summer autumn winter');
-  expect(seasons(-34)).toBe('summer autumn winter spring summer');
+  expect(dates.map((date) => seasonOf(date, lat))).toEqual(expectedSeasons);
+});
+
+it('maps January south of the equator to the northern July', () => {
   expect(northernMonthOf('2026-01-15', -34)).toBe(7);
 });

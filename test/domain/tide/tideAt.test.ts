@@ -16,17 +16,20 @@ it('gives the level and the next turn', () => {
   });
 });
 
-it('has no reading outside the prediction', () => {
-  for (const at of [parseUtcTime('12:00', -2), parseUtcTime('12:00', 60)]) {
-    expect(tideAt(createRegularTide(), at)).toBeNull();
-    expect(tideMovement(createRegularTide())(at)).toBeNull();
-  }
+it.each([
+  ['before', parseUtcTime('12:00', -2)],
+  ['after', parseUtcTime('12:00', 60)],
+])('has no reading %s the predicted period', (_, at) => {
+  expect(tideAt(createRegularTide(), at)).toBeNull();
+  expect(tideMovement(createRegularTide())(at)).toBeNull();
 });
 
-it('moves fully at half tide, either way, and not at a turn', () => {
-  const times = ['00:00', '03:00', '06:00', '09:00'].map((time) => parseUtcTime(time));
-  const still = expect.closeTo(0);
-  expect(times.map(tideMovement(createRegularTide()))).toEqual([still, 1, still, 1]);
+it.each(['03:00', '09:00'])('has a movement of 1 at the half tide of %s', (time) => {
+  expect(tideMovement(createRegularTide())(parseUtcTime(time))).toBe(1);
+});
+
+it.each(['00:00', '06:00'])('has no movement at the turn of %s', (time) => {
+  expect(tideMovement(createRegularTide())(parseUtcTime(time))).toBeCloseTo(0);
 });
 
 it('moves more at springs than at neaps', () => {

@@ -4,31 +4,38 @@ import { waterFromAir } from '@/domain/water/airLag';
 import { seasonalWater } from '@/domain/water/seasonal';
 import { createSite, createSteadyWeather, parseUtcTime } from '@/test/support/forecasts';
 
-const createAirSeries = (count, airC) => Array.from({ length: 24 * count }, () => airC);
+const createAirSeries = (dayCount, airC) => Array.from({ length: 24 * dayCount }, () => airC);
 
-it("trusts the angler's reading from that day's start for 48 hours, then the air, then the season", () => {
+function getSeaTemperature(seaTempC) {
+  const site = createSite({ weather: createSteadyWeather({ seaTempC }) }, { water: 'coast' });
+  return site.waterAt(parseUtcTime('12:00'));
+}
+
+it.each([
+  ['the air on the day before', parseUtcTime('12:00', -1), { origin: 'air-lag' }],
+  ['the measurement earlier that day', parseUtcTime('05:00'), { tempC: 8.4, origin: 'measured' }],
+  ['the measurement for 48 hours', parseUtcTime('12:06', 2), { tempC: 8.4, origin: 'measured' }],
+  ['the air after 48 hours', parseUtcTime('12:07', 2), { tempC: 13.5, origin: 'air-lag' }],
+  ['the season after the forecast ends', parseUtcTime('12:00', 20), { origin: 'seasonal' }],
+])('given a measured temperature, uses %s', (_, at, expected) => {
   const measuredWater = { tempC: 8.4, at: parseUtcTime('12:07') };
   const { waterAt } = createSite({ weather: createSteadyWeather() }, { measuredWater });
 
-  expect(waterAt(parseUtcTime('12:00', -1)).origin).toBe('air-lag');
-  expect(waterAt(parseUtcTime('05:00'))).toEqual({ tempC: 8.4, origin: 'measured' });
-  expect(waterAt(parseUtcTime('12:06', 2)).origin).toBe('measured');
-  expect(waterAt(parseUtcTime('12:07', 2))).toEqual({ tempC: 13.5, origin: 'air-lag' });
-  expect(waterAt(parseUtcTime('12:00', 20)).origin).toBe('seasonal');
+  expect(waterAt(at)).toEqual({ tempC: expect.any(Number), ...expected });
 });
 
-it('takes the sea from its surface reading, and never from the air or as zero', () => {
-  const getSeaTemperature = (seaTempC) =>
-    createSite({ weather: createSteadyWeather({ seaTempC }) }, { water: 'coast' }).waterAt(
-      parseUtcTime('12:00'),
-    );
-
+it('takes the sea temperature from its surface reading', () => {
   expect(getSeaTemperature(16.2)).toEqual({ tempC: 16.2, origin: 'sea-surface' });
-  expect(getSeaTemperature(null).origin).toBe('seasonal');
-  expect(getSeaTemperature(null).tempC).toBeGreaterThan(12);
 });
 
-it('lets a river follow a cold snap sooner than a lake', () => {
+it('falls back to the seasonal estimate for a sea without a surface reading', () => {
+  const { origin, tempC } = getSeaTemperature(null);
+
+  expect(origin).toBe('seasonal');
+  expect(tempC).toBeGreaterThan(12);
+});
+
+it('cools a river faster than a lake after a drop in air temperature', () => {
   const airC = [...createAirSeries(20, 15), ...createAirSeries(3, 5)];
   const getDropC = (water) => waterFromAir(airC, water)[0] - waterFromAir(airC, water).at(-1);
   expect(getDropC('river')).toBeCloseTo(10 * (1 - Math.exp(-3 / 3)), 1);
@@ -39,12 +46,13 @@ it('never cools fresh water below freezing', () => {
   expect(new Set(waterFromAir(createAirSeries(10, -20), 'lake'))).toEqual(new Set([0]));
 });
 
-it('bridges a day without air readings, but no more, and starts afresh after a long gap', () => {
-  const waterC = waterFromAir(
-    [...createAirSeries(7, 20), ...createAirSeries(10, null), ...createAirSeries(7, 5)],
-    'river',
-  );
-  expect([waterC[7 * 24 + 20], waterC[9 * 24], waterC[17 * 24]]).toEqual([20, null, 5]);
+it.each([
+  ['keeps the last estimate on its first day', 7 * 24 + 20, 20],
+  ['has no estimate on its third day', 9 * 24, null],
+  ['restarts from the first reading after it', 17 * 24, 5],
+])('given a ten-day gap in the air readings, %s', (_, hourIndex, expectedC) => {
+  const airC = [...createAirSeries(7, 20), ...createAirSeries(10, null), ...createAirSeries(7, 5)];
+  expect(waterFromAir(airC, 'river')[hourIndex]).toBe(expectedC);
 });
 
 it('makes no estimate from a single day of air', () => {
