@@ -1,13 +1,21 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { GAP, RADIUS } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { themedStyles } from '@/hooks/useTheme';
 
-/** Below this window width, long compound names fit a card only in the smaller title. */
-const MIN_LARGE_TITLE_WIDTH = 360;
+/** The longest word, in letters, that fits a card in each title size. */
+const MAX_WORD_LENGTH = { strong: 15, smallStrong: 17 };
+
+/** Returns the largest type in which no word of `title` has to break. */
+function getTitleVariant(title: string, isNarrow: boolean) {
+  const wordLength = Math.max(...title.split(/[\s-]/).map((word) => word.length));
+  if (isNarrow) return wordLength > MAX_WORD_LENGTH.smallStrong ? 'captionStrong' : 'smallStrong';
+  return wordLength > MAX_WORD_LENGTH.strong ? 'smallStrong' : 'strong';
+}
 
 export interface PictureCardProps {
   picture: ReactNode;
@@ -27,12 +35,14 @@ export function PictureCard({
   onPress,
 }: PictureCardProps) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
+  const titleVariant = getTitleVariant(title, useIsNarrow());
   return (
     <Tappable onPress={onPress} style={styles.card}>
       <View style={styles.paper}>{picture}</View>
-      <View style={[styles.body, isNarrow && styles.narrowBody]}>
-        <Text variant={isNarrow ? 'smallStrong' : 'strong'}>{title}</Text>
+      <View style={[styles.body, titleVariant !== 'strong' && styles.narrowBody]}>
+        <Text variant={titleVariant} style={titleVariant === 'captionStrong' && styles.condensed}>
+          {title}
+        </Text>
         {details.map((detail) => (
           <Text key={detail} variant="small" tone="soft">
             {detail}
@@ -67,6 +77,7 @@ const useStyles = themedStyles((palette) => ({
   paper: { paddingHorizontal: 5, paddingTop: 19, paddingBottom: 7, backgroundColor: palette.paper },
   body: { paddingHorizontal: GAP, paddingTop: 8, paddingBottom: GAP },
   narrowBody: { paddingHorizontal: 6 },
+  condensed: { letterSpacing: -0.5 },
   note: { marginTop: 4 },
   badge: {
     position: 'absolute',

@@ -41,7 +41,14 @@ export function DepthScale({ bands }: { bands: DepthBand[] }) {
 
 const styles = StyleSheet.create({
   scale: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
-  bands: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 1 },
+  bands: {
+    flexGrow: 1,
+    flexBasis: '70%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 1,
+  },
   band: { flexGrow: 1, minWidth: 30 },
   swatch: { height: 10 },
   depth: { paddingRight: 4 },

@@ -35,8 +35,7 @@ export function LogStatistics() {
           label={t('spots.record.trips')}
           value={statistics && format.number(statistics.tripCount)}
         />
-      </Cells>
-      <Cells>
+
         <StatisticCell
           label={t('planning.form.species')}
           value={statistics && format.number(statistics.speciesCount)}

@@ -1,28 +1,23 @@
-import { Children, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { themedStyles } from '@/hooks/useTheme';
+import { useWrapDetection } from '@/hooks/useWrapDetection';
 
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** A strip of cells split by hairlines, for a panel. It wraps if needed, four cells in pairs. */
+const WrapContext = createContext<ReturnType<typeof useWrapDetection> | null>(null);
+
+/** A strip of cells split by hairlines, for a panel. Cells that do not fit wrap to another line. */
 export function Cells({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const cells = Children.toArray(children);
   return (
     <View style={styles.clip}>
       <View style={styles.strip}>
-        {cells.length === 4 ? (
-          <>
-            <View style={styles.pair}>{cells.slice(0, 2)}</View>
-            <View style={styles.pair}>{cells.slice(2)}</View>
-          </>
-        ) : (
-          cells
-        )}
+        <WrapContext value={useWrapDetection()}>{children}</WrapContext>
       </View>
     </View>
   );
@@ -38,16 +33,21 @@ interface CellProps {
 }
 
 export function Cell({ children, across, onPress, spoken }: CellProps) {
-  // Wide cells are equal, so that their rules align between rows. Narrow ones share some slack.
-  const hasEqualWidths = across <= (useIsNarrow() ? 2 : 3);
-  const minWidth = `${Math.floor((hasEqualWidths ? 99 : 88) / across)}%` as const;
+  const strip = use(WrapContext);
+  // Four cells that do not fit on one line form two lines of two.
+  const onLayout = across === 4 ? strip?.onItemLayout : undefined;
+  const columnCount = strip?.isWrapped ? 2 : across;
+  // Wide cells are equal, so that their rules align between lines. Narrow ones share spare width.
+  const maxEqualColumnCount = useIsNarrow() ? 2 : 3;
+  const totalPercent = columnCount <= maxEqualColumnCount ? 99.9 : 88;
+  const minWidth = `${totalPercent / columnCount}%` as const;
   const style = [useStyles().cell, { minWidth }];
   return onPress ? (
-    <Tappable onPress={onPress} aria-label={spoken} style={style}>
+    <Tappable onPress={onPress} aria-label={spoken} onLayout={onLayout} style={style}>
       {children}
     </Tappable>
   ) : (
-    <View accessible style={style}>
+    <View accessible onLayout={onLayout} style={style}>
       {children}
     </View>
   );
@@ -84,7 +84,6 @@ const useStyles = themedStyles((palette) => ({
   clip: { overflow: 'hidden' },
   // Every cell has a left and a top rule, and this offset hides those on the strip's edge.
   strip: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1, marginTop: -1 },
-  pair: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   cell: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SMALL_RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { useWrapDetection } from '@/hooks/useWrapDetection';
 
 import type { ChoiceProps } from './Chip';
 import { Tappable } from './Tappable';
@@ -16,9 +17,10 @@ export function Segments<Value extends string>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
-  // The bar wraps between these halves, which keeps two rows balanced.
-  const middleIndex = Math.ceil(options.length / 2);
-  const halves = [options.slice(0, middleIndex), options.slice(middleIndex)];
+  const { isWrapped, onItemLayout } = useWrapDetection();
+  // Options that need a second row are spread evenly over both.
+  const columnCount = Math.ceil(options.length / 2);
+  const wrappedStyle = { minWidth: `${99.9 / columnCount}%` } as const;
 
   const renderOption = (option: Value) => (
     <Tappable
@@ -26,7 +28,8 @@ export function Segments<Value extends string>({
       role="tab"
       aria-selected={option === value}
       onPress={() => onChange(option)}
-      style={styles.target}
+      onLayout={onItemLayout}
+      style={[styles.target, isWrapped && wrappedStyle]}
     >
       <View style={[styles.segment, option === value && styles.chosen]}>
         <Text variant="smallStrong" tone={option === value ? 'onAccent' : 'soft'} align="center">
@@ -38,11 +41,7 @@ export function Segments<Value extends string>({
 
   return (
     <View role="tablist" aria-label={label} style={styles.bar}>
-      {halves.map((half, index) => (
-        <View key={index} style={[styles.half, { flexGrow: half.length }]}>
-          {half.map(renderOption)}
-        </View>
-      ))}
+      {options.map(renderOption)}
     </View>
   );
 }
@@ -57,7 +56,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.panel,
   },
-  half: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   target: { flexGrow: 1, maxWidth: '100%', paddingVertical: 3 },
   segment: {
     flexGrow: 1,

@@ -36,6 +36,10 @@ const DEFECTIVE_PAGES = {
     '<div style="width:500px;height:10px"></div>',
     'horizontal overflow',
   ],
+  'a row that only a browser fits to its content': [
+    '<div style="display:flex"><div style="display:flex"><p style="flex:1">Pike</p></div><p>54 cm</p></div>',
+    'row stretched on a phone: Pike',
+  ],
   'a row wider than its list': [
     '<div style="overflow:hidden auto"><div style="width:500px;height:10px"></div></div>',
     'horizontal overflow',

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipChoice } from '@/components/ui/Chip';
@@ -34,6 +35,9 @@ export function CatchView({ guide, conditions, method, onMethodChange }: CatchVi
   const format = useFormat();
   const [firstSetup] = guide.setups;
   const setup = guide.setups.find((candidate) => candidate.method === method) ?? firstSetup;
+  // The method that the view opens on is listed first, so that its chip is never scrolled away.
+  const [initialMethod] = useState(setup.method);
+  const methods = new Set([initialMethod, ...guide.setups.map((candidate) => candidate.method)]);
   const text = useGuideText('fish')[guide.id].setups[setup.method];
   if (!text) throw new Error(`Fish "${guide.id}" has no prose for method "${setup.method}".`);
 
@@ -54,7 +58,7 @@ export function CatchView({ guide, conditions, method, onMethodChange }: CatchVi
       <ChipStrip>
         <ChipChoice
           label={t('guide.catch.method')}
-          options={guide.setups.map((candidate) => candidate.method)}
+          options={[...methods]}
           labelOf={getMethodLabel}
           value={setup.method}
           onChange={onMethodChange}

@@ -73,9 +73,10 @@ export const SCREEN_TREE = [
   SPOTS,
   defineTab('home', 'common.tabs.index', {
     route: '/',
-    children: [...HOME_SCREENS, PROFILE, CATCH_FORM, SESSION],
+    children: [...HOME_SCREENS, PROFILE, CATCH_FORM],
   }),
   MARINE_HOME,
+  SESSION,
   WITHOUT_SPOTS,
 ];
 

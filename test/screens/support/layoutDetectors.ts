@@ -80,3 +80,24 @@ export function findHorizontalOverflow(ignoredSelector) {
     .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth + 1)
     .map(({ scrollWidth, clientWidth }) => `${scrollWidth} px of content in ${clientWidth} px`);
 }
+
+/**
+ * Finds a content-sized row inside a row that has a growing child. A browser fits it to its
+ * content, but on a phone Yoga gives it the whole available width and displaces its siblings.
+ */
+export function findRowsStretchedByYoga(ignoredSelector) {
+  const isRow = (element) => {
+    const { display, flexDirection } = getComputedStyle(element);
+    return display === 'flex' && flexDirection === 'row';
+  };
+  const isContentSized = (element) =>
+    ['width', 'flex-basis'].every(
+      (name) => String(element.computedStyleMap().get(name)) === 'auto',
+    );
+  return [...document.body.querySelectorAll('div, button')]
+    .filter((element) => element.checkVisibility() && !element.closest(ignoredSelector))
+    .filter((element) => isRow(element) && isContentSized(element))
+    .filter(({ parentElement }) => isRow(parentElement) && parentElement.children.length > 1)
+    .filter(({ children }) => [...children].some((child) => getComputedStyle(child).flexGrow > 0))
+    .map(({ textContent }) => textContent);
+}

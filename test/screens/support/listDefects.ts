@@ -4,6 +4,7 @@ import {
   findClippedPlaceholders,
   findClippedText,
   findHorizontalOverflow,
+  findRowsStretchedByYoga,
 } from './layoutDetectors';
 
 /** Matches the screens below the current one, and maps, whose labels pan across the edge. */
@@ -16,6 +17,7 @@ export async function listDefects({ page, errors }) {
     'clipped text': await page.evaluate(findClippedText, IGNORED_SELECTOR),
     'clipped placeholder': await page.evaluate(findClippedPlaceholders, IGNORED_SELECTOR),
     'horizontal overflow': await page.evaluate(findHorizontalOverflow, IGNORED_SELECTOR),
+    'row stretched on a phone': await page.evaluate(findRowsStretchedByYoga, IGNORED_SELECTOR),
     'axe violation': await listAxeViolations(page),
     'console error': errors.splice(0),
   };
