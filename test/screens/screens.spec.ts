@@ -15,6 +15,13 @@ const test = base.extend({
   fontScale: [1, { option: true }],
 });
 
+/** Runs in the page. React wraps an error that it recovered from, and Playwright omits `cause`. */
+function logErrorCauses() {
+  addEventListener('error', ({ error }) => {
+    if (error?.cause) console.error(`Caused by: ${error.cause.stack}`);
+  });
+}
+
 async function loadSeason(driver, backend) {
   const checklist = [
     { id: randomUUID(), item: 'Landing net', done: true },
@@ -40,6 +47,7 @@ test('every screen is reachable by taps and free of defects', async ({
 }, { project }) => {
   const driver = await createDriver(angler, new Intl.Locale(locale).language);
   const options = { dataSet, outputDirectory: `out/screens/${project.name}` };
+  await driver.page.addInitScript(logErrorCauses);
   if (fontScale !== 1) await simulateFontScale(driver.page, fontScale);
 
   if (dataSet === 'season') {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Cup } from '@/components/awards/Cup';
-import { CardGrid } from '@/components/lures/CardGrid';
 import { SpeciesSources } from '@/components/species/SpeciesSources';
 import { Cell, Cells, ReadingCell } from '@/components/ui/Cells';
 import { Panel, PanelBody } from '@/components/ui/Panel';
@@ -70,22 +69,25 @@ export function KnowView({ species }: { species: Species }) {
         )}
       </Panel>
       <Panel label={t('guide.know.names')}>
-        <PanelBody>
-          <CardGrid>
-            {LANGUAGES.filter((language) => language !== format.language).map((language) => (
-              <View key={language}>
-                <Text variant="caption" tone="soft">
-                  {LANGUAGE_NAMES[language]}
-                </Text>
-                <Text variant="strong" accessibilityLanguage={language}>
-                  {names[language]}
-                </Text>
-              </View>
-            ))}
-          </CardGrid>
+        <PanelBody style={styles.names}>
+          {LANGUAGES.filter((language) => language !== format.language).map((language) => (
+            <View key={language} style={styles.name}>
+              <Text variant="caption" tone="soft">
+                {LANGUAGE_NAMES[language]}
+              </Text>
+              <Text variant="strong" accessibilityLanguage={language}>
+                {names[language]}
+              </Text>
+            </View>
+          ))}
         </PanelBody>
       </Panel>
       <SpeciesSources species={species} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flexDirection: 'row', flexWrap: 'wrap' },
+  name: { minWidth: '47%', maxWidth: '100%' },
+});

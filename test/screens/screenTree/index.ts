@@ -27,7 +27,15 @@ export const ONBOARDING_SCREENS = [
     },
   },
   defineRoute('onboarding-account', '/onboarding/account', 'common.continue'),
-  defineRoute('home-free', '/', 'onboarding.notNow'),
+  {
+    name: 'home-free',
+    route: '/',
+    async open(driver) {
+      await driver.tapKey('onboarding.notNow');
+      // Home renders its lower panels in idle time.
+      await driver.sees(driver.t('advice.fullSetup'));
+    },
+  },
   defineRoute('paywall', '/pro', 'home.ownWindows'),
   defineRoute('home-subscribed', '/', 'pro.subscribe'),
 ];
