@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 const IDLE_TIMEOUT_MS = 500;
 
@@ -6,7 +6,9 @@ const IDLE_TIMEOUT_MS = 500;
 export function useHasBeenIdle(): boolean {
   const [hasBeenIdle, setHasBeenIdle] = useState(false);
   useEffect(() => {
-    const callbackId = requestIdleCallback(() => startTransition(() => setHasBeenIdle(true)), {
+    // Not a transition: FlashList changes its layout state during render, so an interrupted
+    // render of a caller that holds one leaves it with indexes beyond its data.
+    const callbackId = requestIdleCallback(() => setHasBeenIdle(true), {
       timeout: IDLE_TIMEOUT_MS,
     });
     return () => cancelIdleCallback(callbackId);

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { useHasBeenIdle } from '@/hooks/useHasBeenIdle';
 
 /** Mounts `children` in idle time, so that they do not delay their screen's first frame. */
 export function WhenIdle({ children }: { children: ReactNode }) {
-  return useHasBeenIdle() ? children : null;
+  return useDeferredValue(useHasBeenIdle()) ? children : null;
 }
