@@ -23,8 +23,12 @@ async function runUploadJob(phone: SignedInPhone, job: UploadJob): Promise<void>
 
 /** Downloads missing documents, then uploads queued files. The next call resumes after a failure. */
 export const syncMedia = serializePerDatabase(async (phone: SignedInPhone) => {
-  for (const mediaKey of await listDocumentKeys(phone.db)) await loadMediaUri(phone, mediaKey);
-  for (const { job } of await listActiveUploads(phone.db)) {
-    if (!job.refusal) await runUploadJob(phone, job);
+  try {
+    for (const mediaKey of await listDocumentKeys(phone.db)) await loadMediaUri(phone, mediaKey);
+  } finally {
+    // A download that keeps failing must not block uploads.
+    for (const { job } of await listActiveUploads(phone.db)) {
+      if (!job.refusal) await runUploadJob(phone, job);
+    }
   }
 });

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getMediaPath, loadMediaBytes, saveMedia } from '@/services/mediaFiles';
 import { deleteReleasedMedia } from '@/services/sync/deleteReleasedMedia';
+import { syncMedia } from '@/services/sync/syncMedia';
 import { syncRecords } from '@/services/sync/syncRecords';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
@@ -18,6 +19,20 @@ async function attachFile(device, record, bytes = FILE_BYTES) {
   const photoKey = await saveMedia(device.getPhone(), bytes);
   await device.editRecord(record, { photoKey });
   return photoKey;
+}
+
+async function addLicence(device) {
+  const fileKey = await saveMedia(device.getPhone(), FILE_BYTES);
+  const validity = { validFrom: '2026-01-01', validTo: null };
+  const licence = {
+    title: 'Day permit',
+    jurisdictionId: null,
+    region: '',
+    createdAt: 0,
+    ...validity,
+  };
+  await device.writeRecords(put('licences', { ...licence, fileKey }));
+  return fileKey;
 }
 
 async function isOnDevice(device, mediaKey) {
@@ -38,18 +53,22 @@ describe.each(SERVER_TYPES)('media against the %s server', (serverType) => {
 
   it("downloads a licence's PDF during sync", async () => {
     const { first, second } = await createSyncedPair();
-    const fileKey = await saveMedia(first.getPhone(), FILE_BYTES);
-    const validity = { validFrom: '2026-01-01', validTo: null };
-    const licence = {
-      title: 'Day permit',
-      jurisdictionId: null,
-      region: '',
-      createdAt: 0,
-      ...validity,
-    };
-    await first.writeRecords(put('licences', { ...licence, fileKey }));
+    const fileKey = await addLicence(first);
     await syncInOrder(first, second);
     expect(await isOnDevice(second, fileKey)).toBe(true);
+  });
+
+  it('uploads a photo although a licence download fails', async () => {
+    const { first, second, record } = await createSyncedPair();
+    await addLicence(first);
+    await first.runSync();
+    await attachFile(second, record);
+    await syncRecords(second.getPhone());
+    second.interceptor = interceptMethod('GET', dropResponse);
+
+    await expect(syncMedia(second.getPhone())).rejects.toThrow('unreachable');
+
+    expect(await second.readBacklog()).toMatchObject({ pendingUploadCount: 0 });
   });
 
   it('syncs a record whose upload failed, and resumes the upload after a restart', async () => {
