@@ -55,7 +55,7 @@ async function refreshBatch({ api, db }: SignedInPhone, spots: Spot[]): Promise<
   const forecasts = await fetchForecasts(api, spots);
   for (const spot of spots) {
     const fetched = forecasts[spot.id];
-    if (!fetched || fetched.weather) continue;
+    if (!fetched) continue;
     forecasts[spot.id] = mergeCachedWeather(fetched, await readForecast(db, spot));
   }
   await writeForecasts(db, spots, forecasts);

@@ -1,7 +1,8 @@
 import type { Forecast } from '@/types/forecast';
 
-/** Adds the weather of `cached`, with its original age, if an outage left `fetched` without any. */
+/** Fills what an outage left out of `fetched` from `cached`. The weather keeps its original age. */
 export function mergeCachedWeather(fetched: Forecast, cached: Forecast | null): Forecast {
-  if (fetched.weatherGap !== 'unavailable' || !cached?.weather) return fetched;
-  return { ...fetched, weather: cached.weather, weatherGap: undefined };
+  const merged = { ...fetched, seasonal: fetched.seasonal ?? cached?.seasonal };
+  if (fetched.weatherGap !== 'unavailable' || !cached?.weather) return merged;
+  return { ...merged, weather: cached.weather, weatherGap: undefined };
 }
