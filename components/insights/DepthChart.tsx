@@ -32,10 +32,12 @@ export function DepthChart({ profile, summary }: { profile: DepthProfile; summar
     ...points.map(({ depthM }) => depthM),
   );
   const axisDepthM = convert(2 * Math.ceil(convert(maxDepthM, 'm', unit) / 2), unit, 'm');
-  const getX = (dayShare: number) => lerp(MARGIN.left, width - MARGIN.right, dayShare);
+  const getX = (dayFraction: number) => lerp(MARGIN.left, width - MARGIN.right, dayFraction);
   const getY = (depthM: number) => lerp(MARGIN.top, HEIGHT - MARGIN.bottom, depthM / axisDepthM);
   const listBandPoints = (bandShare: number) =>
-    band.map(({ dayShare, depthM }) => [getX(dayShare), getY(lerp(...depthM, bandShare))] as const);
+    band.map(
+      ({ dayFraction, depthM }) => [getX(dayFraction), getY(lerp(...depthM, bandShare))] as const,
+    );
   const lowerEdgePath = smoothLine(listBandPoints(1).reverse()).replace('M', 'L');
 
   return (
@@ -67,10 +69,10 @@ export function DepthChart({ profile, summary }: { profile: DepthProfile; summar
             />
           </>
         )}
-        {points.map(({ dayShare, depthM }, index) => (
+        {points.map(({ dayFraction, depthM }, index) => (
           <Circle
             key={index}
-            cx={getX(dayShare)}
+            cx={getX(dayFraction)}
             cy={getY(depthM)}
             r={4}
             fill={palette.text}

@@ -23,7 +23,7 @@ function describeProfile(
   { band, points, season }: DepthProfile,
 ): string {
   const [dawn, noon, dusk] = [0, 0.5, 1].map((share) => {
-    const sample = band.find(({ dayShare }) => dayShare === share);
+    const sample = band.find(({ dayFraction }) => dayFraction === share);
     return sample && format.measure('depthM', sample.depthM);
   });
   const depthsM = points.map(({ depthM }) => depthM);

@@ -16,7 +16,7 @@ import { sunAt, sunDay } from '../sky/sun';
 const MAX_POINT_COUNT = 40;
 const BAND_SEGMENT_COUNT = 16;
 
-/** `dayShare` is 0 at first light and 1 at dark. */
+/** `dayFraction` is 0 at first light and 1 at dark. */
 export interface DepthProfile {
   season: Season;
   water: WaterKind;
@@ -24,8 +24,8 @@ export interface DepthProfile {
   daylight: Span;
   timeZone: string;
   /** Empty if the guide has no depths for the species in `water`. */
-  band: { dayShare: number; depthM: Span }[];
-  points: { dayShare: number; depthM: number }[];
+  band: { dayFraction: number; depthM: Span }[];
+  points: { dayFraction: number; depthM: number }[];
   afterDarkCount: number;
 }
 
@@ -58,18 +58,18 @@ function buildProfile(
   const haunt = species.haunts[water]?.[season];
   const band = haunt
     ? Array.from({ length: BAND_SEGMENT_COUNT + 1 }, (_, index) => {
-        const dayShare = index / BAND_SEGMENT_COUNT;
-        const { altitudeDeg } = sunAt(place, lerp(...daylight, dayShare));
-        return { dayShare, depthM: depthRangeAt(haunt.depthM, species.model, altitudeDeg) };
+        const dayFraction = index / BAND_SEGMENT_COUNT;
+        const { altitudeDeg } = sunAt(place, lerp(...daylight, dayFraction));
+        return { dayFraction, depthM: depthRangeAt(haunt.depthM, species.model, altitudeDeg) };
       })
     : [];
   const points = samples
     .map((sample) => {
       const [firstLight, dark] = getDaylightSpan(sample);
-      const dayShare = (sample.caughtAt - firstLight) / (dark - firstLight);
-      return { dayShare, depthM: sample.depthM };
+      const dayFraction = (sample.caughtAt - firstLight) / (dark - firstLight);
+      return { dayFraction, depthM: sample.depthM };
     })
-    .filter(({ dayShare }) => dayShare >= 0 && dayShare <= 1);
+    .filter(({ dayFraction }) => dayFraction >= 0 && dayFraction <= 1);
   const afterDarkCount = samples.length - points.length;
   return { season, water, daylight, timeZone: place.timeZone, band, points, afterDarkCount };
 }

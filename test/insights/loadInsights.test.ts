@@ -117,7 +117,7 @@ describe('depth profiles', () => {
 
   it('places a catch at solar noon in the middle of the day', async () => {
     const [profile] = await buildProfiles(['2026-10-01T11:30Z']);
-    expect(profile.points).toEqual([{ dayShare: expect.closeTo(0.5, 2), depthM: 3 }]);
+    expect(profile.points).toEqual([{ dayFraction: expect.closeTo(0.5, 2), depthM: 3 }]);
   });
 
   it('counts a catch after dark without plotting it', async () => {
@@ -128,7 +128,7 @@ describe('depth profiles', () => {
 
   it('spans the whole day under the midnight sun', async () => {
     const [profile] = await buildProfiles(['2026-06-21T21:00Z'], { lat: 69.6, lon: 19 });
-    expect(profile.points[0].dayShare).toBeCloseTo(23 / 24);
+    expect(profile.points[0].dayFraction).toBeCloseTo(23 / 24);
   });
 
   it('builds one profile per season', async () => {
