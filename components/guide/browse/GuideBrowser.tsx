@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ export function GuideBrowser() {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('fish');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = searchText.trim();
   const matches = useGuideSearch(query);
 
   function renderList() {
