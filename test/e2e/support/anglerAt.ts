@@ -63,23 +63,6 @@ export function anglerAt(page) {
       await page.goto(path);
       await angler.write(records);
     },
-
-    /** Saves a picture of the whole screen, however far it scrolls. */
-    async photograph(path) {
-      const size = page.viewportSize();
-      const hidden = await page.evaluate(() =>
-        Math.max(
-          0,
-          ...[...document.body.querySelectorAll('div')]
-            .filter((box) => getComputedStyle(box).overflowY === 'auto')
-            .map((box) => box.scrollHeight - box.clientHeight),
-        ),
-      );
-      await page.setViewportSize({ ...size, height: size.height + Math.min(hidden, 1600) });
-      await page.waitForTimeout(400);
-      await page.screenshot({ path });
-      await page.setViewportSize(size);
-    },
   };
   return angler;
 }
