@@ -22,10 +22,6 @@ export async function readForecast(db: Db, spot: Spot): Promise<Forecast | null>
   return kept?.place === forecastPlaceOf(spot) ? kept.forecast : null;
 }
 
-export function keepForecast(db: Db, spot: Spot, forecast: Forecast): Promise<void> {
-  return forecasts.write(db, spot.id, { place: forecastPlaceOf(spot), forecast });
-}
-
 /** Stores the forecasts in one write. A spot that has no entry keeps its cached forecast. */
 export function writeForecasts(db: Db, spots: Spot[], forecastsBySpotId: Record<string, Forecast>) {
   const values = new Map<string, CachedForecast>();

@@ -1,5 +1,5 @@
 import { DEFAULT_NOTIFICATION_SETTINGS } from '@/constants/notifications';
-import { keepForecast } from '@/db/forecasts';
+import { writeForecasts } from '@/db/forecasts';
 import { findRecord } from '@/db/readRecords';
 import { writeRecords } from '@/db/writeRecords';
 import { createFakeSystem } from '@/dev/createFakeSystem';
@@ -53,7 +53,7 @@ export async function createTestDevice({ enabledKinds = [], spotFields = {} } = 
     },
     async storeWeather(readings) {
       const weather = { ...createSteadyWeather(readings), fetchedAt: phone.clock.at };
-      await keepForecast(phone.db, spot, { weather });
+      await writeForecasts(phone.db, [spot], { [spot.id]: { weather } });
       return { weather };
     },
     startSession: (spotId = spot.id) =>

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { keepForecast } from '@/db/forecasts';
+import { writeForecasts } from '@/db/forecasts';
 import { writeRegionForecast } from '@/db/regionForecasts';
 import { listUpcomingDestinations } from '@/domain/planning/listUpcomingDestinations';
 import { readSpotForecast } from '@/services/readSpotForecast';
@@ -48,7 +48,7 @@ describe('readSpotForecast', () => {
   it("prefers the spot's own forecast", async () => {
     const db = await createDbWithRegionForecast();
     const expected = { weather: createSteadyWeather({ windMs: 9 }) };
-    await keepForecast(db, NEARBY_SPOT, expected);
+    await writeForecasts(db, [NEARBY_SPOT], { [NEARBY_SPOT.id]: expected });
     expect(await readSpotForecast(db, NEARBY_SPOT)).toEqual(expected);
   });
 

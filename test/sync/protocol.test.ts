@@ -1,7 +1,7 @@
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { describe, expect, it } from 'vitest';
 
-import { keepForecast } from '@/db/forecasts';
+import { writeForecasts } from '@/db/forecasts';
 import { findTrip } from '@/db/trips';
 import { API_LIMITS } from '@/domain/api/limits';
 import { LIMITS } from '@/domain/records/limits';
@@ -294,8 +294,11 @@ describe.each(SERVER_TYPES)('sync against the %s server', (serverType) => {
     const { first } = await createSyncedPair();
     const spot = put('spots', aSpot());
     await first.writeRecords(spot);
-    await keepForecast(first.getPhone().db, await first.findRecord(spot), {
-      weatherGap: 'no-server',
+    const savedSpot = await first.findRecord(spot);
+    await writeForecasts(first.getPhone().db, [savedSpot], {
+      [savedSpot.id]: {
+        weatherGap: 'no-server',
+      },
     });
     await first.runSync();
     expect(listPushedRecords(first)).toMatchObject([{ kind: 'spots' }]);

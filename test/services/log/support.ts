@@ -1,4 +1,4 @@
-import { keepForecast } from '@/db/forecasts';
+import { writeForecasts } from '@/db/forecasts';
 import { findRecord } from '@/db/readRecords';
 import { writeRecords } from '@/db/writeRecords';
 
@@ -15,6 +15,6 @@ export async function insertRecord({ db }, kind, fields) {
 /** The spot's cached forecast covers the 30 days before the test clock's date. */
 export async function insertSpotWithWeather(phone, readings = {}, spotFields = {}) {
   const spot = await insertRecord(phone, 'spots', aSpot(spotFields));
-  await keepForecast(phone.db, spot, { weather: createSteadyWeather(readings) });
+  await writeForecasts(phone.db, [spot], { [spot.id]: { weather: createSteadyWeather(readings) } });
   return spot;
 }
