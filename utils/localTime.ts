@@ -1,19 +1,21 @@
-// Zone rules come from a bundled table, because Hermes on iOS misreports offsets through Intl.
-import moment from 'moment-timezone';
-
 import type { Instant, LocalDate } from '@/types/measures';
 
+import { findZoneRules } from './findZoneRules';
 import { DAY_MS, MINUTE_MS } from './time';
 
 export function isTimeZone(name: string): boolean {
-  return moment.tz.zone(name) !== null;
+  return findZoneRules(name) !== null;
+}
+
+function getZone(timeZone: string) {
+  const zone = findZoneRules(timeZone);
+  if (!zone) throw new RangeError('Unknown time zone');
+  return zone;
 }
 
 /** Minutes ahead of UTC. */
 export function offsetMinutes(at: Instant, timeZone: string): number {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) throw new RangeError('Unknown time zone');
-  return 0 - zone.utcOffset(at);
+  return 0 - getZone(timeZone).utcOffset(at);
 }
 
 /** A date whose UTC fields read as the clock on the wall in that zone. */
@@ -30,9 +32,22 @@ export function localTimeOf(at: Instant, timeZone: string): string {
   return wallClock(at, timeZone).toISOString().slice(11, 16);
 }
 
-/** A time that occurs twice gives the first; one skipped by a clock change moves forward. */
+/**
+ * Converts a wall-clock reading, given as if it were UTC, to an instant. A time that occurs twice
+ * gives the first; one skipped by a clock change moves forward.
+ */
+export function convertWallClock(wallMs: number, timeZone: string): Instant {
+  const zone = getZone(timeZone);
+  const earlierOffset = zone.utcOffset(wallMs - DAY_MS);
+  const isNearClockChange = earlierOffset !== zone.utcOffset(wallMs + DAY_MS);
+  // `parse` scans every transition of the zone, while `utcOffset` does a binary search.
+  const minutesBehindUtc = isNearClockChange ? zone.parse(wallMs) : earlierOffset;
+  return Math.round(wallMs + minutesBehindUtc * MINUTE_MS);
+}
+
+/** `time` is HH:mm. */
 export function instantAt(date: LocalDate, time: string, timeZone: string): Instant {
-  return moment.tz(`${date}T${time}`, timeZone).valueOf();
+  return convertWallClock(Date.parse(`${date}T${time}:00Z`), timeZone);
 }
 
 export function startOfDay(date: LocalDate, timeZone: string): Instant {

@@ -30,6 +30,7 @@ function poundsAndOunces(weightKg: number): string {
 /** Writes numbers and stored measures for one locale and system of units. */
 export function measureFormat(locale: string, system: UnitSystem) {
   const formats = new Map<string, Intl.NumberFormat>();
+  let percentFormat: Intl.NumberFormat | undefined;
 
   function digits(value: number, { decimals, padded }: Omit<Display, 'unit'>): string {
     const grouped = Math.abs(value) >= 10_000;
@@ -58,12 +59,15 @@ export function measureFormat(locale: string, system: UnitSystem) {
     return { figure: [...new Set(ends)].join('–'), unit: display.unit };
   }
 
-  const percent = new Intl.NumberFormat(locale, { style: 'percent' });
+  function formatPercent(share: number): string {
+    percentFormat ??= new Intl.NumberFormat(locale, { style: 'percent' });
+    return percentFormat.format(share);
+  }
 
   return {
     parts,
     number: (value: number, decimals = 0) => digits(value, { decimals }),
-    percent: (share: number) => percent.format(share),
+    percent: formatPercent,
     /** A value or range with its unit, such as "2–4 m". */
     measure(name: Quantity, value: number | Span): string {
       if (name === 'fishKg' && system === 'imperial' && typeof value === 'number') {

@@ -1,5 +1,6 @@
 import type { Position } from '@/types/measures';
 import type { RowProblemCode } from '@/types/transfer';
+import { convertWallClock } from '@/utils/localTime';
 import { DAY_MS } from '@/utils/time';
 
 import { timeZoneAt } from '../../sky/timeZoneAt';
@@ -14,7 +15,7 @@ import type { Entry, FishEntry, LogEntry, SpotEntry } from '../records/entries';
 import { findRecordType, findRowMarker, findWater } from '../vocabulary';
 import { createTackleReader } from './createTackleReader';
 import { askForSpecies, readSpecies, readTally, resolveSpecies } from './readFish';
-import { convertWallClock, getDateText, parseRowDate, readTimes, type RowTimes } from './readTimes';
+import { getDateText, parseRowDate, readTimes, type RowTimes } from './readTimes';
 import { readFate, readNotes, readPosition, readQuantity, readWeightKg } from './readValues';
 import type { RowReader } from './RowReader';
 

@@ -1,7 +1,7 @@
 import type { Instant } from '@/types/measures';
 import type { ColumnField } from '@/types/transfer';
 import { findTimeZoneWithOffset } from '@/utils/findTimeZoneWithOffset';
-import { instantAt, isTimeZone, offsetMinutes } from '@/utils/localTime';
+import { convertWallClock, isTimeZone } from '@/utils/localTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 
 import { parseDate, parseUtcOffset, type ParsedDate } from '../cells/parseDate';
@@ -67,17 +67,6 @@ function parseTimeCell(text: string, column: Column): number[] | null {
   const timeText = text.replace(/^\d+[-/.]\d+[-/.]\d+[ T]/, '');
   const times = splitTimeRange(timeText).map(parseTime);
   return times.every((timeMs) => timeMs !== null) ? times : null;
-}
-
-/** Converts a wall-clock reading, given as if it were UTC, to an instant. */
-export function convertWallClock(wallMs: number, timeZone: string): Instant {
-  const offset = offsetMinutes(wallMs - DAY_MS, timeZone);
-  if (offset === offsetMinutes(wallMs + DAY_MS, timeZone)) {
-    return Math.round(wallMs - offset * MINUTE_MS);
-  }
-  // Much slower, so it is used only near a clock change.
-  const isoText = new Date(wallMs).toISOString();
-  return instantAt(isoText.slice(0, 10), isoText.slice(11, 19), timeZone);
 }
 
 /** The offset between a local and a UTC column, if the row has both. */
