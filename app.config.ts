@@ -24,6 +24,7 @@ const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const hasFirebase = Boolean(process.env.GOOGLE_SERVICES_PLIST || process.env.GOOGLE_SERVICES_JSON);
 
 const NAVY = PALETTES.night.normal.page;
+const FONT_PATHS = Object.values(FONTS).map((name) => `./assets/fonts/${name}.ttf`);
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 const SHORTCUT_SYMBOLS: Record<ShortcutId, string> = {
   biteNow: 'gauge',
@@ -111,6 +112,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['expo-font', { fonts: FONT_PATHS }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
@@ -133,7 +135,7 @@ const config: ExpoConfig = {
     [
       'react-native-android-widget',
       {
-        fonts: Object.values(FONTS).map((name) => `./assets/fonts/${name}.ttf`),
+        fonts: FONT_PATHS,
         widgets: androidWidgets,
       },
     ],

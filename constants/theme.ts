@@ -90,6 +90,7 @@ export const RADIUS = 10;
 export const SMALL_RADIUS = 7;
 export const TOUCH = 44;
 
+/** Each is both a font's file name, which Android uses, and its PostScript name, which iOS uses. */
 export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 
 /**

@@ -1,4 +1,5 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import { createElement } from 'react';
 import { Platform, Share } from 'react-native';
 
 import type { Ports } from '@/types/ports';
@@ -25,6 +26,7 @@ import { publishAndroidTimeline } from './widgets/androidWidget';
 import { publishIosTimeline } from './widgets/iosWidget';
 import { liveActivity } from './widgets/liveActivity';
 
+// Wrapping an adapter in a function lets inline requires defer its library to the first call.
 export const nativePorts: Ports = {
   ...commonPorts,
   apiTransport: createApiTransport(process.env.EXPO_PUBLIC_API_URL),
@@ -33,16 +35,15 @@ export const nativePorts: Ports = {
   files: fileStore,
   haptics,
   lockScreen: Platform.OS === 'ios' ? liveActivity : ongoingNotification,
-  MapView: NativeMapView,
+  MapView: (props) => createElement(NativeMapView, props),
   notifications,
   // JSI would need manual linking on Android.
   openDatabase: (spec) => new SQLiteAdapter({ ...spec, jsi: false }),
-  PdfViewer,
+  PdfViewer: (props) => createElement(PdfViewer, props),
   photos,
   publishWidgetTimeline: Platform.OS === 'ios' ? publishIosTimeline : publishAndroidTimeline,
   registerBackgroundRefresh,
   secureStore,
-  // Inline requires defer this import, and so the native module, to the first call.
   runModel: (name, input) => runModel(name, input),
   shareFile,
   async shareText(message) {

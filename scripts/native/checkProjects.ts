@@ -6,6 +6,7 @@ import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { createDeepLink, SHORTCUT_PATHS } from '@/constants/links';
+import { FONTS } from '@/constants/theme';
 import { TIMELINE_FILE_NAME } from '@/constants/widget';
 import { NATIVE_TEXT } from '@/plugins/nativeText';
 import { LANGUAGES } from '@/types/language';
@@ -15,6 +16,7 @@ import { prebuildProject, type ReadProjectFile } from './prebuildProject';
 const APP_GROUP_ENTITLEMENTS = { 'com.apple.security.application-groups': ['group.app.evenrise'] };
 const XCODE_PROJECT = 'ios/Evenrise.xcodeproj/project.pbxproj';
 const ANDROID_MAIN = 'android/app/src/main';
+const FONT_FILE_NAMES = Object.values(FONTS).map((name) => `${name}.ttf`);
 
 function assertIncludes(text: string, ...expectedParts: string[]): void {
   assert.deepEqual(
@@ -33,6 +35,14 @@ function checkIosProject(readFile: ReadProjectFile): void {
       assert.deepEqual(readPlist(`${target}/${target}.entitlements`), APP_GROUP_ENTITLEMENTS);
     });
   }
+
+  it('embeds the fonts', () => {
+    assert.deepEqual(readInfoPlist().UIAppFonts, FONT_FILE_NAMES);
+    assertIncludes(
+      readFile(XCODE_PROJECT),
+      ...FONT_FILE_NAMES.map((name) => `${name} in Resources`),
+    );
+  });
 
   it('supports Live Activities', () => {
     assert.equal(readInfoPlist().NSSupportsLiveActivities, true);
@@ -136,6 +146,12 @@ function checkAndroidProject(readFile: ReadProjectFile): void {
       shareFilter?.data?.map(({ $ }) => $['android:mimeType']),
       ['image/*', 'application/pdf'],
     );
+  });
+
+  it('embeds the fonts', () => {
+    for (const name of FONT_FILE_NAMES) {
+      assert.notEqual(readFile(`${ANDROID_MAIN}/assets/fonts/${name}`), '');
+    }
   });
 
   it('registers both widgets', () => {
