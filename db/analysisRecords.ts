@@ -129,8 +129,8 @@ export async function listAnalysisCatches(
   trips: readonly AnalysisTrip[],
   reportProgress: ReportProgress,
 ): Promise<AnalysisCatch[]> {
-  const speciesClauses = speciesId ? [Q.where('species_id', speciesId)] : [];
-  const clauses = [...speciesClauses, ...buildDateClauses(dateRange)];
+  const clauses = buildDateClauses(dateRange);
+  if (speciesId) clauses.push(Q.where('species_id', speciesId));
   const outOfScopeClauses: Q.Where[] = [];
   if (dateRange) outOfScopeClauses.push(Q.where('local_date', Q.gt(dateRange[1])));
   if (spotId) {
@@ -143,8 +143,9 @@ export async function listAnalysisCatches(
     catches.push(...rows.map(parseCatchRow));
   }
   if (outOfScopeClauses.length === 0) return catches;
-  const extraClauses = [...speciesClauses, Q.or(outOfScopeClauses)];
-  const extraRows = await fetchTripCatchRows(db, trips, extraClauses, reportProgress);
+  // With a clause on the species, SQLite would scan that index once for every chunk of trips.
+  const tripRows = await fetchTripCatchRows(db, trips, [Q.or(outOfScopeClauses)], reportProgress);
+  const extraRows = tripRows.filter((row) => !speciesId || row.species_id === speciesId);
   if (extraRows.length === 0) return catches;
   return catches.concat(extraRows.map(parseCatchRow)).sort((a, b) => a.caughtAt - b.caughtAt);
 }

@@ -78,6 +78,17 @@ describe('record selection', () => {
     expect(patterns).toMatchObject({ tripCount: 1, fishCount: 2 });
   });
 
+  it('omits a placeless catch of another species under a spot and species filter', async () => {
+    const spot = put('spots', aSpot());
+    const catches = [
+      { speciesId: 'pike', spotId: null },
+      { speciesId: 'perch', spotId: null },
+    ];
+    const changes = [spot, ...buildLogChanges([{ spotId: spot.id, catches }])];
+    const { patterns } = await analyzeChanges(changes, { spotId: spot.id, speciesId: 'pike' });
+    expect(patterns).toMatchObject({ tripCount: 1, fishCount: 1 });
+  });
+
   it('rejects once its signal is aborted', async () => {
     const db = await createDatabase(buildLogChanges([{ fishCount: 1 }]));
     const reportProgress = createProgressReporter(() => undefined, AbortSignal.abort());
