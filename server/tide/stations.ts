@@ -34,7 +34,9 @@ function rangeMOf({ harmonic_constituents: constituents, offsets }: Station): nu
 }
 
 function describe(station: Station, { lat, lon }: Position): TideStation {
-  const { id, name, chart_datum: chartDatum, datums, attribution: credit } = station;
+  const { id, chart_datum: chartDatum, datums, attribution: credit } = station;
+  // The station database splits the Dutch digraph IJ, as in "I Jmuiden".
+  const name = station.name.replace(/^I J/, 'IJ');
   const distanceKm = roundTo(distance(lon, lat, station.longitude, station.latitude), 1);
   // Without a known chart datum, the predictor gives heights above mean sea level.
   const datum = chartDatum && chartDatum in datums ? chartDatum : 'MSL';

@@ -210,6 +210,11 @@ describe('tide', () => {
     expect((await choose({ use: 'station', id: nonCommercial })).tideGap).toBe('no-station');
   });
 
+  it('spells the Dutch digraph in a station name', async () => {
+    const reply = await angler.call('POST', '/tide-stations/near', { lat: 52.46, lon: 4.55 });
+    expect(reply.json.stations[0].name).toMatch(/^IJmuiden/);
+  });
+
   it('offers usable stations only, nearest first, and marks those with too small a range', async () => {
     const near = async (lat, lon) =>
       tideStationsReplySchema.parse(
