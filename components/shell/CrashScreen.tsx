@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +13,17 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { crashes } = usePhone();
+  const queryClient = useQueryClient();
   useEffect(() => crashes.record(error), [crashes, error]);
 
+  function retryScreen() {
+    // A failed query would throw its cached error again, without repeating the read.
+    queryClient.removeQueries({ predicate: ({ state }) => state.status === 'error' });
+    return retry();
+  }
+
   async function recoverAtHome() {
-    await retry();
+    await retryScreen();
     router.replace('/');
   }
 
@@ -26,7 +34,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         title={t('common.crashed.title')}
         message={t('common.crashed.message')}
       >
-        <Button label={t('common.tryAgain')} onPress={retry} />
+        <Button label={t('common.tryAgain')} onPress={retryScreen} />
         <Button label={t('common.notFound.home')} variant="outlined" onPress={recoverAtHome} />
       </EmptyState>
     </ScrollView>
