@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FormatContext } from '@/hooks/useFormat';
+import { useHomePrefetch } from '@/hooks/useHomePrefetch';
 import { useOwnerData } from '@/hooks/useOwnerData';
 import { PhoneContext } from '@/hooks/usePhone';
 import { PaletteContext, useWantedPalette } from '@/hooks/useTheme';
@@ -25,7 +26,8 @@ export function App({ ports, children }: AppProps) {
   const { phone, queryClient } = useOwnerData(ports);
   const palette = useWantedPalette();
   const wording = useWording(ports.crashes);
-  if (!wording) return null;
+  const isHomePrefetched = useHomePrefetch(queryClient, phone.db);
+  if (!wording || !isHomePrefetched) return null;
   return (
     <PhoneContext value={phone}>
       <QueryClientProvider client={queryClient}>

@@ -4,7 +4,7 @@ import { deliveryStore } from '@/store/deliveryStore';
 import { settingsStore, type Settings } from '@/store/settingsStore';
 import type { Ports } from '@/types/ports';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { formatForDevice } from './useFormat';
 import { loadPhone } from './useOwnerData';
 
@@ -23,7 +23,7 @@ async function runUpdate(ports: Ports): Promise<void> {
   const deliveryTimes = await publishToDevice(await loadPhone(ports), {
     localization: { t, format: formatForDevice(t, settings.language, settings.units) },
     settings,
-    timeZone: getDeviceCalendar().timeZone,
+    timeZone: getDeviceTimeZone(),
     deliveryTimes: deliveryStore.getState().deliveryTimes,
   });
   // The persist middleware makes setState return the promise of the storage write.

@@ -3,7 +3,7 @@ import { useId } from 'react';
 
 import { createCatchDraft, restoreCatchDraft, type CatchPreset } from '@/services/log/catchDrafts';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { usePhone } from './usePhone';
 import { useSetting } from './useSettings';
@@ -20,7 +20,7 @@ export function useCatchDraft(preset: CatchPreset) {
   async function loadDraft() {
     const restoredDraft = await restoreCatchDraft(phone.db, preset, units);
     if (restoredDraft) return { draft: restoredDraft, isRestored: true, isLive: false };
-    const { timeZone } = getDeviceCalendar();
+    const timeZone = getDeviceTimeZone();
     const settings = { targetSpeciesId: target.id, spotId: spot?.id ?? null, timeZone, units };
     return {
       draft: await createCatchDraft(phone, preset, settings),

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import type { TFunction } from 'i18next';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -38,9 +39,7 @@ export interface CatchFormOptions {
   isRestored?: boolean;
 }
 
-function useCatchSchema() {
-  const { t } = useTranslation();
-  const rules = useFieldRules();
+function createCatchSchema(t: TFunction, rules: ReturnType<typeof useFieldRules>) {
   const [minCount, maxCount] = LIMITS.fishCount;
   const countError = t('logbook.form.countError', { min: minCount, max: maxCount });
   return z.object({
@@ -64,15 +63,17 @@ function useCatchSchema() {
   });
 }
 
-type ParsedValues = z.output<ReturnType<typeof useCatchSchema>>;
+type ParsedValues = z.output<ReturnType<typeof createCatchSchema>>;
 
 export function useCatchForm({ draft, saved, isLive, isRestored }: CatchFormOptions) {
   const { t } = useTranslation();
   const { db, crashes } = usePhone();
-  const spots = useSpots() ?? [];
+  const spots = useSpots();
   const [result, setResult] = useState<SavedCatch | null>(null);
+  const rules = useFieldRules();
+  const resolver = useMemo(() => zodResolver(createCatchSchema(t, rules)), [t, rules]);
   const form = useForm<CatchFormValues, unknown, ParsedValues>({
-    resolver: zodResolver(useCatchSchema()),
+    resolver,
     defaultValues: draft.values,
   });
   const { control, subscribe } = form;
@@ -80,11 +81,17 @@ export function useCatchForm({ draft, saved, isLive, isRestored }: CatchFormOpti
   const [place, wallTime] = useWatch({ control, name: ['place', 'wallTime'] });
   const livePosition = useLivePosition(isLive);
   const isPresent = !wallTime || isNearInTime(wallTime, draft.defaultContext);
-  const defaults =
-    livePosition && isPresent
-      ? applyLivePosition(draft, livePosition, spots)
-      : draft.defaultContext;
-  const context = resolveCatchContext({ place, wallTime }, defaults, spots);
+  const defaults = useMemo(
+    () =>
+      livePosition && isPresent
+        ? applyLivePosition(draft, livePosition, spots ?? [])
+        : draft.defaultContext,
+    [draft, livePosition, isPresent, spots],
+  );
+  const context = useMemo(
+    () => resolveCatchContext({ place, wallTime }, defaults, spots ?? []),
+    [place, wallTime, defaults, spots],
+  );
 
   const isDraftPersisted = !saved && !result;
   useEffect(() => {

@@ -1,10 +1,10 @@
 import type { LocalDate } from '@/types/measures';
 import { localDateOf } from '@/utils/localTime';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { useNow } from './useNow';
 
 /** Returns today's date in the phone's time zone. */
 export function useDeviceDate(): LocalDate {
-  return localDateOf(useNow(), getDeviceCalendar().timeZone);
+  return localDateOf(useNow(), getDeviceTimeZone());
 }

@@ -8,11 +8,11 @@ import { settingsStore } from '@/store/settingsStore';
 import type { RecordKind } from '@/types/records';
 import { localDateOf } from '@/utils/localTime';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { useStored } from './useStored';
 import { useTransferTask } from './useTransferTask';
 
-const getToday = ({ clock }: Phone) => localDateOf(clock.now(), getDeviceCalendar().timeZone);
+const getToday = ({ clock }: Phone) => localDateOf(clock.now(), getDeviceTimeZone());
 
 /** The number of live records of each kind; `undefined` while loading. */
 export function useRecordCounts(): Partial<Record<RecordKind, number>> | undefined {

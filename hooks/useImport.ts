@@ -15,7 +15,7 @@ import { undoImport } from '@/services/transfer/undoImport';
 import { settingsStore } from '@/store/settingsStore';
 import type { ImportChoices, ImportHistoryEntry } from '@/types/transfer';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { useAction } from './useAction';
 import { useStored } from './useStored';
 import { showToast } from './useToast';
@@ -57,7 +57,7 @@ export function useImport() {
       const { units, mode } = settingsStore.getState();
       const defaults = {
         now: phone.clock.now(),
-        timeZone: getDeviceCalendar().timeZone,
+        timeZone: getDeviceTimeZone(),
         units,
         mode,
       };

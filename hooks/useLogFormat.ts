@@ -10,7 +10,7 @@ import { dotted } from '@/utils/dotted';
 import { localTimeOf, offsetMinutes } from '@/utils/localTime';
 import { MINUTE_MS } from '@/utils/time';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { useFormat } from './useFormat';
 import { useSpots } from './useSpots';
 
@@ -54,7 +54,7 @@ export function useLogFormat() {
     /** Returns `undefined` if the phone's clock shows the same time as `timeZone`. */
     formatForeignZone(at: Instant, timeZone: string): string | undefined {
       const minutes = offsetMinutes(at, timeZone);
-      if (minutes === offsetMinutes(at, getDeviceCalendar().timeZone)) return undefined;
+      if (minutes === offsetMinutes(at, getDeviceTimeZone())) return undefined;
       const offset = (minutes < 0 ? '−' : '+') + localTimeOf(Math.abs(minutes) * MINUTE_MS, 'UTC');
       const zoneName = !timeZone.startsWith('Etc/') && timeZone.replaceAll('_', ' ');
       return dotted(t('logbook.localTime', { offset }), zoneName);

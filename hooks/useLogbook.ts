@@ -1,4 +1,9 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
 import { STOCK_LIST } from '@/data/guide/lures';
 import { SPECIES } from '@/data/species';
@@ -7,6 +12,7 @@ import { readFilterOptions, readFishTotals } from '@/db/logTotals';
 import type { Db } from '@/db/openDb';
 import {
   createLogQuery,
+  EMPTY_LOG_QUERY,
   type CatchCategory,
   type LogFilter,
   type LogQuery,
@@ -22,7 +28,7 @@ import { useFormat } from './useFormat';
 import { useHasBeenIdle } from './useHasBeenIdle';
 import { usePhone } from './usePhone';
 import { useSpots } from './useSpots';
-import { useStored } from './useStored';
+import { createStoredQuery, useStored } from './useStored';
 
 export type { TripWithSummary };
 
@@ -34,14 +40,46 @@ export interface PagedLog<Item> {
   loadNextPage: () => void;
 }
 
+type ReadPage<Category, Item> = (
+  db: Db,
+  query: LogQuery<Category>,
+  beforeDate: LocalDate | null,
+) => Promise<LogPage<Item>>;
+
+function createPagesQuery<Category, Item>(
+  db: Db,
+  kind: 'catches' | 'trips',
+  query: LogQuery<Category>,
+  readPage: ReadPage<Category, Item>,
+) {
+  return infiniteQueryOptions({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['logPages', db.name, kind, query],
+    queryFn: ({ pageParam }: { pageParam: LocalDate | null }) => readPage(db, query, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: { tables: ['catches', kind] },
+    throwOnError: true,
+  });
+}
+
+export function createFishTotalsQuery(db: Db, today: LocalDate) {
+  return createStoredQuery(db, ['fishTotals', today], ['catches'], () => readFishTotals(db, today));
+}
+
+export function createAwardsQuery(db: Db) {
+  return createStoredQuery(db, ['awards'], ['catches'], listAwards);
+}
+
+/** Returns the query of the catch list without a filter. */
+export function createCatchPagesQuery(db: Db) {
+  return createPagesQuery(db, 'catches', EMPTY_LOG_QUERY, readCatchPage);
+}
+
 function usePagedLog<Category, Item>(
   kind: 'catches' | 'trips',
   filter: LogFilter<Category>,
-  readPage: (
-    db: Db,
-    query: LogQuery<Category>,
-    beforeDate: LocalDate | null,
-  ) => Promise<LogPage<Item>>,
+  readPage: ReadPage<Category, Item>,
 ): PagedLog<Item> {
   const { db } = usePhone();
   const format = useFormat();
@@ -55,14 +93,8 @@ function usePagedLog<Category, Item>(
   };
   const query = createLogQuery(filter, names, useDeviceDate());
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['logPages', kind, query],
-    queryFn: ({ pageParam }: { pageParam: LocalDate | null }) => readPage(db, query, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    meta: { tables: ['catches', kind] },
+    ...createPagesQuery(db, kind, query, readPage),
     placeholderData: keepPreviousData,
-    throwOnError: true,
   });
   const days = data?.pages.flatMap((page) => page.days);
   const firstYear = useFilterOptions(kind)?.firstYear;
@@ -90,12 +122,11 @@ export function useFilterOptions(kind: 'catches' | 'trips') {
 }
 
 export function useFishTotals() {
-  const today = useDeviceDate();
-  return useStored(['fishTotals', today], ['catches'], (db) => readFishTotals(db, today));
+  return useQuery(createFishTotalsQuery(usePhone().db, useDeviceDate())).data;
 }
 
 export function useAwards() {
-  return useStored(['awards'], ['catches'], listAwards);
+  return useQuery(createAwardsQuery(usePhone().db)).data;
 }
 
 export function useConditionsPreview(location: RecordLocation, at: Instant) {

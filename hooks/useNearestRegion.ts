@@ -3,7 +3,7 @@ import { selectDefaultRegion } from '@/domain/planning/regions';
 import type { Region } from '@/types/region';
 import { MODE_OF_WATER } from '@/types/water';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { useSetting } from './useSettings';
 import { useChosenSpot } from './useSpots';
 
@@ -13,5 +13,5 @@ export function useNearestRegion(): Region | null {
   const spot = useChosenSpot();
   if (spot === undefined) return null;
   const regions = Object.values(REGIONS).filter(({ water }) => MODE_OF_WATER[water] === mode);
-  return selectDefaultRegion(regions, spot, getDeviceCalendar().timeZone);
+  return selectDefaultRegion(regions, spot, getDeviceTimeZone());
 }

@@ -1,9 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { forecastPlaceOf } from '@/db/forecasts';
-import { surveySite, type Site } from '@/domain/bite/site';
+import type { Db } from '@/db/openDb';
+import type { Site } from '@/domain/bite/site';
 import { isStale } from '@/domain/weather/isStale';
-import { outlookFor, type Outlook } from '@/services/outlookFor';
+import { getCachedOutlook, getCachedSite } from '@/services/outlookCache';
+import type { Outlook } from '@/services/outlookFor';
 import { FORECAST_TABLES, readSpotForecast } from '@/services/readSpotForecast';
 import type { Forecast } from '@/types/forecast';
 import type { Instant } from '@/types/measures';
@@ -12,8 +15,9 @@ import type { Species } from '@/types/species';
 import { localDateOf } from '@/utils/localTime';
 
 import { useNow } from './useNow';
+import { usePhone } from './usePhone';
 import { useSetting } from './useSettings';
-import { useStored } from './useStored';
+import { createStoredQuery } from './useStored';
 
 export interface SpotSite {
   spot: Spot;
@@ -26,23 +30,26 @@ export interface SpotSite {
 
 export type SpotOutlook = SpotSite & Outlook & { target: Species };
 
-/** What the phone knows of a spot, without waiting for a network. `undefined` while it reads. */
+export function createForecastQuery(db: Db, spot: Spot | null | undefined) {
+  const key = ['forecast', spot?.id, spot && forecastPlaceOf(spot)];
+  return createStoredQuery(db, key, FORECAST_TABLES, async () =>
+    spot ? readSpotForecast(db, spot) : null,
+  );
+}
+
+/** Reads the cached forecast without waiting for a network. Returns `undefined` while reading. */
 export function useSite(spot: Spot | null | undefined): SpotSite | undefined {
   const now = useNow();
-  const forecast = useStored(
-    ['forecast', spot?.id, spot && forecastPlaceOf(spot)],
-    FORECAST_TABLES,
-    async (db) => (spot ? readSpotForecast(db, spot) : null),
-  );
+  const forecast = useQuery(createForecastQuery(usePhone().db, spot)).data;
   const today = spot && localDateOf(now, spot.timeZone);
-  const known = useMemo(
+  const spotSite = useMemo(
     () =>
       spot && today && forecast !== undefined
-        ? { spot, forecast, site: surveySite(spot, forecast, today) }
+        ? { spot, forecast, site: getCachedSite(spot, forecast, today) }
         : undefined,
     [spot, forecast, today],
   );
-  return known && { ...known, now, isStale: isStale(known.forecast?.weather, now) };
+  return spotSite && { ...spotSite, now, isStale: isStale(spotSite.forecast?.weather, now) };
 }
 
 /** Ten days at a spot, scored for a target. */
@@ -50,9 +57,12 @@ export function useOutlook(
   spot: Spot | null | undefined,
   target: Species,
 ): SpotOutlook | undefined {
-  const known = useSite(spot);
-  const site = known?.site;
+  const spotSite = useSite(spot);
+  const site = spotSite?.site;
   const isPro = useSetting('isPro');
-  const outlook = useMemo(() => site && outlookFor(site, target, isPro), [site, target, isPro]);
-  return known && outlook && { ...known, ...outlook, target };
+  const outlook = useMemo(
+    () => site && getCachedOutlook(site, target, isPro),
+    [site, target, isPro],
+  );
+  return spotSite && outlook && { ...spotSite, ...outlook, target };
 }

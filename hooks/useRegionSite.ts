@@ -2,8 +2,8 @@ import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { readRegionForecast } from '@/db/regionForecasts';
-import { surveySite } from '@/domain/bite/site';
 import { isStale } from '@/domain/weather/isStale';
+import { getCachedSite } from '@/services/outlookCache';
 import { isSignedIn, type Phone } from '@/services/phone';
 import { refreshRegionForecast } from '@/services/refreshRegionForecast';
 import type { Region, RegionId } from '@/types/region';
@@ -45,7 +45,8 @@ export function useRegionSite(region: Region | null): SiteForecast | undefined {
   );
   const today = region && localDateOf(now, region.timeZone);
   const site = useMemo(
-    () => (region && today && forecast !== undefined ? surveySite(region, forecast, today) : null),
+    () =>
+      region && today && forecast !== undefined ? getCachedSite(region, forecast, today) : null,
     [region, forecast, today],
   );
   if (!site || forecast === undefined) return undefined;

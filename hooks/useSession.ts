@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -11,11 +11,12 @@ import { settingsStore } from '@/store/settingsStore';
 import type { Catch, Trip } from '@/types/records';
 import { MODE_OF_WATER } from '@/types/water';
 
-import { getDeviceCalendar } from './getDeviceCalendar';
+import { getDeviceTimeZone } from './deviceCalendar';
 import { useAction } from './useAction';
 import { useNow } from './useNow';
+import { usePhone } from './usePhone';
 import { chooseSpot } from './useSpots';
-import { useStored } from './useStored';
+import { createStoredQuery } from './useStored';
 import { chooseTarget, isSpeciesOfMode } from './useTarget';
 import { showToast } from './useToast';
 
@@ -26,22 +27,23 @@ export interface Session {
   isForgotten: boolean;
 }
 
+export function createSessionQuery(db: Db) {
+  const tables = ['trips', 'catches', 'session_confirmations'] as const;
+  return createStoredQuery(db, ['session'], tables, async () => {
+    const trip = await findActiveTrip(db);
+    if (!trip) return null;
+    const [catches, idleDeadline] = await Promise.all([
+      listTripCatches(db, [trip.id]),
+      getIdleDeadline(db, trip),
+    ]);
+    return { trip, catches, idleDeadline };
+  });
+}
+
 /** Returns the running session: `undefined` while loading, `null` if there is none. */
 export function useSession(): Session | null | undefined {
   const now = useNow();
-  const stored = useStored(
-    ['session'],
-    ['trips', 'catches', 'session_confirmations'],
-    async (db) => {
-      const trip = await findActiveTrip(db);
-      if (!trip) return null;
-      return {
-        trip,
-        catches: await listTripCatches(db, [trip.id]),
-        idleDeadline: await getIdleDeadline(db, trip),
-      };
-    },
-  );
+  const stored = useQuery(createSessionQuery(usePhone().db)).data;
   return (
     stored && { trip: stored.trip, catches: stored.catches, isForgotten: now > stored.idleDeadline }
   );
@@ -65,12 +67,12 @@ export function useStartSession() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useAction(async (phone, options: Omit<SessionOptions, 'timeZone'>) => {
-    const { timeZone } = getDeviceCalendar();
+    const timeZone = getDeviceTimeZone();
     const { wasRunning } = await startSession(phone, { ...options, timeZone });
     if (wasRunning) showToast({ message: t('session.alreadyRunning') });
     else await showSessionOnHome(phone.db, options);
     // Otherwise the screen first renders the cached `null` as "no session".
-    await queryClient.resetQueries({ queryKey: ['stored', 'session'] });
+    await queryClient.resetQueries({ queryKey: createSessionQuery(phone.db).queryKey });
     router.navigate('/session');
     if (settingsStore.getState().notifications.showsSessionOnLockScreen) {
       phone.lockScreen.requestPermission().catch(phone.crashes.record);

@@ -1,4 +1,4 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryKey } from '@tanstack/react-query';
 
 import type { Db } from '@/db/openDb';
 import type { TableName } from '@/db/schema';
@@ -7,23 +7,34 @@ import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { usePhone } from './usePhone';
 
 /**
- * Reads from the phone's database, and again after each write to one of `tables`. The result is
- * `undefined` until first read. `key` names the read and holds all of its arguments.
+ * Returns a query that reads from the phone's database, and again after each write to one of
+ * `tables`. `key` names the read and holds all of its arguments.
  */
+export function createStoredQuery<Result>(
+  db: Db,
+  key: QueryKey,
+  tables: readonly TableName[],
+  read: (db: Db) => Promise<Result>,
+) {
+  return queryOptions({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['stored', db.name, ...key],
+    queryFn: () => read(db),
+    meta: { tables },
+    throwOnError: true,
+  });
+}
+
+/** Runs a query of `createStoredQuery`. The result is `undefined` until the first read ends. */
 export function useStored<Result>(
   key: QueryKey,
   tables: readonly TableName[],
   read: (db: Db) => Promise<Result>,
   { keepWhileReading = false, enabled = true } = {},
 ): Result | undefined {
-  const { db } = usePhone();
   return useQuery({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['stored', ...key],
-    queryFn: () => read(db),
+    ...createStoredQuery(usePhone().db, key, tables, read),
     enabled,
-    meta: { tables },
-    throwOnError: true,
     placeholderData: keepWhileReading ? (previous) => previous : undefined,
   }).data;
 }

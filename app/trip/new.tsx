@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadingScreen } from '@/components/logbook/LoadingScreen';
 import { replaceWithTrip } from '@/components/logbook/navigation';
 import { TripForm } from '@/components/trips/TripForm';
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getDeviceTimeZone } from '@/hooks/deviceCalendar';
 import { useNow } from '@/hooks/useNow';
 import { useChosenSpot } from '@/hooks/useSpots';
 import { useTarget } from '@/hooks/useTarget';
@@ -20,7 +20,7 @@ export default function NewTripRoute() {
   const title = t(isPlanned ? 'session.form.planTitle' : 'session.form.pastTitle');
   if (spot === undefined) return <LoadingScreen title={title} />;
 
-  const { timeZone } = spot ?? getDeviceCalendar();
+  const timeZone = spot?.timeZone ?? getDeviceTimeZone();
   const date = addDays(localDateOf(now, timeZone), isPlanned ? 1 : -1);
   const initial = {
     state: isPlanned ? 'planned' : 'ended',

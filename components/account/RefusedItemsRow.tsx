@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getDeviceTimeZone } from '@/hooks/deviceCalendar';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { retryRefusedItems, type RefusedItem } from '@/hooks/useSyncStatus';
@@ -37,7 +37,7 @@ function RefusedItemRow({ item, onNavigate }: { item: RefusedItem; onNavigate():
           ? t(`account.refused.record.${item.reason}`)
           : t(`account.refused.file.${item.reason}`)
       }
-      trailing={format.dateAt(item.updatedAt, getDeviceCalendar().timeZone, 'short')}
+      trailing={format.dateAt(item.updatedAt, getDeviceTimeZone(), 'short')}
       onPress={item.isDeleted ? undefined : openRecord}
     />
   );

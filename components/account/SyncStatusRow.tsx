@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getDeviceTimeZone } from '@/hooks/deviceCalendar';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { requestSync, useSyncStatus, type SyncBacklog } from '@/hooks/useSyncStatus';
@@ -28,7 +28,7 @@ export function SyncStatusRow({ backlog }: { backlog: SyncBacklog }) {
   const format = useFormat();
   const status = useDisplayedStatus(backlog);
   const { lastSyncAt, pendingRecordCount, pendingUploadCount } = backlog;
-  const { timeZone } = getDeviceCalendar();
+  const timeZone = getDeviceTimeZone();
 
   const detailLines = [
     lastSyncAt === null

@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LurePicker } from '@/components/lures/LurePicker';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FieldRow } from '@/components/ui/FieldButton';
 import { FormField } from '@/components/ui/FormField';
@@ -45,7 +47,7 @@ interface CatchFieldsProps {
   isTimeUnknown: boolean;
 }
 
-export function CatchFields({
+export const CatchFields = memo(function CatchFields({
   control,
   context,
   photo,
@@ -119,34 +121,36 @@ export function CatchFields({
         onChange={wallTime.onChange}
       />
       {tripId && wallTime.value && <OutsideTripNotice tripId={tripId} caughtAt={caughtAt} />}
-      {capturesConditions && !isTimeUnknown && (
-        <ConditionPills context={context} speciesId={species.value.speciesId} />
-      )}
-      <FieldRow>
-        <FormField
-          control={control}
-          name="depthM"
-          quantity="depthM"
-          label={t('logbook.field.depth')}
+      <WhenIdle>
+        {capturesConditions && !isTimeUnknown && (
+          <ConditionPills context={context} speciesId={species.value.speciesId} />
+        )}
+        <FieldRow>
+          <FormField
+            control={control}
+            name="depthM"
+            quantity="depthM"
+            label={t('logbook.field.depth')}
+          />
+          <FormField
+            control={control}
+            name="count"
+            keyboardType="number-pad"
+            selectTextOnFocus
+            label={t('logbook.field.count')}
+          />
+        </FieldRow>
+        <SelectField
+          label={t('logbook.field.retrieve')}
+          options={[null, ...RETRIEVE_IDS]}
+          labelOf={(id) => (id ? format.name(RETRIEVES[id]) : t('logbook.notRecorded'))}
+          value={retrieve.value}
+          onChange={retrieve.onChange}
         />
-        <FormField
-          control={control}
-          name="count"
-          keyboardType="number-pad"
-          selectTextOnFocus
-          label={t('logbook.field.count')}
-        />
-      </FieldRow>
-      <SelectField
-        label={t('logbook.field.retrieve')}
-        options={[null, ...RETRIEVE_IDS]}
-        labelOf={(id) => (id ? format.name(RETRIEVES[id]) : t('logbook.notRecorded'))}
-        value={retrieve.value}
-        onChange={retrieve.onChange}
-      />
-      <FormField control={control} name="notes" multiline label={t('logbook.field.notes')} />
+        <FormField control={control} name="notes" multiline label={t('logbook.field.notes')} />
+      </WhenIdle>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ photo: { gap: 8 } });

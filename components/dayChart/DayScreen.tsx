@@ -11,6 +11,7 @@ import { NoModelState } from '@/components/forecast/NoLocalModel';
 import { Paywall } from '@/components/pro/Paywall';
 import { ClosedSeasonNotice } from '@/components/rules/ClosedSeasonNotice';
 import { NotFound } from '@/components/shell/NotFound';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
@@ -126,16 +127,18 @@ function DayDetails({ siteForecast, species, date }: DayDetailsProps) {
         <FactorPanel explanation={isSeasonal ? { ...explanation, missing: [] } : explanation} />
       </Greyed>
       <ClosedSeasonNotice place={site.place} species={species} dates={[date]} />
-      <Greyed when={isStale && !isSeasonal}>
-        <DaySummary
-          site={site}
-          species={species}
-          scores={scores}
-          seasonalMeans={forecast?.seasonal}
-        />
-      </Greyed>
-      <SignInOffer />
-      <ForecastCredits forecast={forecast} />
+      <WhenIdle>
+        <Greyed when={isStale && !isSeasonal}>
+          <DaySummary
+            site={site}
+            species={species}
+            scores={scores}
+            seasonalMeans={forecast?.seasonal}
+          />
+        </Greyed>
+        <SignInOffer />
+        <ForecastCredits forecast={forecast} />
+      </WhenIdle>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -7,6 +7,7 @@ import { PICTURES } from '@/assets/guide/fish';
 import { Plate } from '@/components/guide/Plate';
 import { NoMatches } from '@/components/logbook/LogFilters';
 import { SessionButton } from '@/components/session/SessionButton';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
@@ -71,18 +72,20 @@ export function InsightsView() {
   );
 }
 
-function InsightPanels({ insights }: { insights: Insights }) {
+const InsightPanels = memo(function InsightPanels({ insights }: { insights: Insights }) {
   return (
     <>
       <LeadFindingPanel insights={insights} />
       {insights.hasCatches && <DialPanel readings={insights.readings} />}
-      <DepthPanel speciesId={insights.featuredSpeciesId} profiles={insights.depthProfiles} />
-      <LuckyLurePanel result={insights.luckyLure} />
-      <OtherFindingsPanel insights={insights} />
-      <ModelPanel insights={insights} />
+      <WhenIdle>
+        <DepthPanel speciesId={insights.featuredSpeciesId} profiles={insights.depthProfiles} />
+        <LuckyLurePanel result={insights.luckyLure} />
+        <OtherFindingsPanel insights={insights} />
+        <ModelPanel insights={insights} />
+      </WhenIdle>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 28 },

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { PICTURES } from '@/assets/guide/fish';
 import { CupIcon } from '@/components/awards/Cup';
 import { NO_VALUE } from '@/components/forecast/wordConditions';
 import { Plate } from '@/components/guide/Plate';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { Cells, ReadingCell } from '@/components/ui/Cells';
 import { Panel } from '@/components/ui/Panel';
 import { Tappable } from '@/components/ui/Tappable';
@@ -13,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { GAP } from '@/constants/theme';
 import { SPECIES } from '@/data/species';
+import type { Award } from '@/hooks/useCatch';
 import { useFormat } from '@/hooks/useFormat';
 import { useAwards, useFishTotals } from '@/hooks/useLogbook';
 import { dotted } from '@/utils/dotted';
@@ -21,8 +24,9 @@ import { openCatch } from './navigation';
 
 const TOTAL_PERIODS = ['today', 'year', 'allTime'] as const;
 const MAX_PERSONAL_BESTS = 12;
+const VISIBLE_CARD_COUNT = 3;
 
-export function FishTotals() {
+export const FishTotals = memo(function FishTotals() {
   const { t } = useTranslation();
   const format = useFormat();
   const totals = useFishTotals();
@@ -40,13 +44,34 @@ export function FishTotals() {
       </Cells>
     </Panel>
   );
-}
+});
 
-export function PersonalBests() {
+function PersonalBestCard({ award: { best, tier } }: { award: Award }) {
   const { t } = useTranslation();
   const format = useFormat();
+  return (
+    <Tappable onPress={() => openCatch(best.id)} style={styles.card}>
+      <Plate picture={PICTURES[best.speciesId]} width={132} />
+      <View style={styles.caption}>
+        <Text variant="strong" tone="accent">
+          {format.measure('lengthCm', best.lengthCm)}
+        </Text>
+        {tier && <CupIcon tier={tier} size={20} />}
+      </View>
+      <Text variant="small" tone="soft">
+        {dotted(format.name(SPECIES[best.speciesId]), tier && t(`logbook.cup.${tier}`))}
+      </Text>
+    </Tappable>
+  );
+}
+
+export const PersonalBests = memo(function PersonalBests() {
+  const { t } = useTranslation();
   const awards = useAwards();
   if (!awards?.length) return null;
+  const cards = awards
+    .slice(0, MAX_PERSONAL_BESTS)
+    .map((award) => <PersonalBestCard key={award.best.id} award={award} />);
   return (
     <Panel
       label={t('logbook.personalBests')}
@@ -59,24 +84,12 @@ export function PersonalBests() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
       >
-        {awards.slice(0, MAX_PERSONAL_BESTS).map(({ best, tier }) => (
-          <Tappable key={best.id} onPress={() => openCatch(best.id)} style={styles.card}>
-            <Plate picture={PICTURES[best.speciesId]} width={132} />
-            <View style={styles.caption}>
-              <Text variant="strong" tone="accent">
-                {format.measure('lengthCm', best.lengthCm)}
-              </Text>
-              {tier && <CupIcon tier={tier} size={20} />}
-            </View>
-            <Text variant="small" tone="soft">
-              {dotted(format.name(SPECIES[best.speciesId]), tier && t(`logbook.cup.${tier}`))}
-            </Text>
-          </Tappable>
-        ))}
+        {cards.slice(0, VISIBLE_CARD_COUNT)}
+        <WhenIdle>{cards.slice(VISIBLE_CARD_COUNT)}</WhenIdle>
       </ScrollView>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { gap: 12, padding: GAP },

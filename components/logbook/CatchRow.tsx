@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Cup } from '@/components/awards/Cup';
 import { CatchThumb } from '@/components/catches/CatchThumb';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useCatchPrefetch } from '@/hooks/useCatch';
 import { useFormat } from '@/hooks/useFormat';
 import { useAwards } from '@/hooks/useLogbook';
 import { useLogFormat } from '@/hooks/useLogFormat';
@@ -14,11 +16,12 @@ import { dotted } from '@/utils/dotted';
 import { LogRow } from './LogRow';
 import { openCatch } from './navigation';
 
-export function CatchRow({ record }: { record: Catch }) {
+export const CatchRow = memo(function CatchRow({ record }: { record: Catch }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { formatCatchTitle, formatSize, getSpotName } = useLogFormat();
   const lureWords = useLureWords();
+  const prefetchCatch = useCatchPrefetch(record.id);
   const award = useAwards()?.find(({ best }) => best.id === record.id);
   const { caughtAt, timeZone, spotId, lure } = record;
   const timeAndPlace = dotted(
@@ -45,6 +48,7 @@ export function CatchRow({ record }: { record: Catch }) {
         )
       }
       onPress={() => openCatch(record.id)}
+      onPressIn={prefetchCatch}
     />
   );
-}
+});

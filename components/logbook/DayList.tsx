@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Loading } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
@@ -73,6 +73,9 @@ export function DayList<Item extends { id: string }>({
     );
   }
 
+  if (entries?.length === 0 && !header) {
+    return <ScrollView contentContainerStyle={styles.content}>{emptyState}</ScrollView>;
+  }
   return (
     <FlashList
       data={entries ?? []}

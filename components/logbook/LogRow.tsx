@@ -14,12 +14,21 @@ interface LogRowProps {
   detail: string;
   badge?: ReactNode;
   onPress: () => void;
+  onPressIn?: () => void;
 }
 
-export function LogRow({ thumbnail, title, result, detail, badge, onPress }: LogRowProps) {
+export function LogRow({
+  thumbnail,
+  title,
+  result,
+  detail,
+  badge,
+  onPress,
+  onPressIn,
+}: LogRowProps) {
   const isLargeText = useIsLargeText();
   return (
-    <Tappable onPress={onPress} style={styles.row}>
+    <Tappable onPress={onPress} onPressIn={onPressIn} style={styles.row}>
       {!isLargeText && thumbnail}
       <View style={styles.content}>
         <View style={styles.line}>

@@ -9,6 +9,7 @@ import { Greyed } from '@/components/forecast/Greyed';
 import { NoModelState } from '@/components/forecast/NoLocalModel';
 import { openDayChart } from '@/components/forecast/openDayChart';
 import { ClosedSeasonNotice } from '@/components/rules/ClosedSeasonNotice';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { FactorPanel } from '@/components/why/FactorPanel';
@@ -70,14 +71,16 @@ export function RegionOutlook({ region, species, siteForecast }: RegionOutlookPr
           <NoModelState />
         </Panel>
       )}
-      <Greyed when={isStale}>
-        <BestSpecies region={region} site={site} showScores={own !== null} />
-      </Greyed>
-      <Text variant="small" tone="soft">
-        {t('planning.regions.explained')}
-      </Text>
-      <SignInOffer />
-      <ForecastCredits forecast={forecast} />
+      <WhenIdle>
+        <Greyed when={isStale}>
+          <BestSpecies region={region} site={site} showScores={own !== null} />
+        </Greyed>
+        <Text variant="small" tone="soft">
+          {t('planning.regions.explained')}
+        </Text>
+        <SignInOffer />
+        <ForecastCredits forecast={forecast} />
+      </WhenIdle>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,19 +11,22 @@ import { summarizeCatches } from '@/domain/log/summarizeCatches';
 import { useFormat } from '@/hooks/useFormat';
 import { useLogFormat } from '@/hooks/useLogFormat';
 import { useNow } from '@/hooks/useNow';
-import { useSession } from '@/hooks/useSession';
+import { useSession, type Session } from '@/hooks/useSession';
 import { themedStyles } from '@/hooks/useTheme';
 import { dotted } from '@/utils/dotted';
 
 /** Shows the running session above the tabs. */
-export function SessionStrip() {
+export const SessionStrip = memo(function SessionStrip() {
+  const session = useSession();
+  return session ? <RunningSession session={session} /> : null;
+});
+
+function RunningSession({ session }: { session: Session }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const { getSpotName } = useLogFormat();
   const now = useNow();
-  const session = useSession();
-  if (!session) return null;
 
   const { trip, catches, isForgotten } = session;
   const { fishCount } = summarizeCatches(catches);

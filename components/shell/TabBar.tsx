@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,11 +19,31 @@ const ICONS = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <TabBarContent
+      activeName={state.routes[state.index]?.name}
+      navigation={navigation}
+      bottomInset={insets.bottom}
+    />
+  );
+}
+
+interface TabBarContentProps extends Pick<BottomTabBarProps, 'navigation'> {
+  activeName: string | undefined;
+  bottomInset: number;
+}
+
+/** Memoized, because the navigator renders its tab bar several times for each navigation. */
+const TabBarContent = memo(function TabBarContent({
+  activeName,
+  navigation,
+  bottomInset,
+}: TabBarContentProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  function tab(name: keyof typeof ICONS) {
-    const isOpen = state.routes[state.index]?.name === name;
+  function renderTab(name: keyof typeof ICONS) {
+    const isOpen = name === activeName;
     const tone = isOpen ? 'accent' : 'soft';
     return (
       <Tappable
@@ -49,10 +70,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation">
       <SessionStrip />
-      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.bar, { paddingBottom: bottomInset }]}>
         <View role="tablist" style={styles.pair}>
-          {tab('index')}
-          {tab('guide')}
+          {renderTab('index')}
+          {renderTab('guide')}
         </View>
         <Tappable
           aria-label={t('common.logCatch')}
@@ -62,13 +83,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Icon name="plus" size={30} tone="onAccent" />
         </Tappable>
         <View role="tablist" style={styles.pair}>
-          {tab('log')}
-          {tab('spots')}
+          {renderTab('log')}
+          {renderTab('spots')}
         </View>
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   bar: {

@@ -10,7 +10,7 @@ import { cautionsFor, type CautionCode } from '@/domain/bite/cautions';
 import type { Site } from '@/domain/bite/site';
 import type { BiteDay } from '@/domain/bite/timeline';
 import type { DayGroup } from '@/domain/planning/dayGroups';
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getFirstWeekday } from '@/hooks/deviceCalendar';
 import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/hooks/useTheme';
 import type { LocalDate } from '@/types/measures';
@@ -34,7 +34,7 @@ export function CalendarGrid({ site, group: { days, bestDays }, onSelect }: Cale
   const styles = useStyles();
   const { today } = site;
   const daysByDate = new Map(days.map((day) => [day.date, day]));
-  const weeks = listWeeks([...daysByDate.keys()], getDeviceCalendar().firstWeekday);
+  const weeks = listWeeks([...daysByDate.keys()], getFirstWeekday());
 
   function renderDay(day: BiteDay) {
     const { date, score, band, basis } = day;
@@ -59,7 +59,7 @@ export function CalendarGrid({ site, group: { days, bestDays }, onSelect }: Cale
         onPress={() => onSelect(date)}
         style={[styles.cell, isBest && styles.best]}
       >
-        {basis === 'seasonal' && <Hatch />}
+        {basis === 'seasonal' && isBest && <Hatch />}
         <Text
           variant={date === today ? 'captionStrong' : 'caption'}
           tone={date === today ? 'accent' : 'soft'}
@@ -96,14 +96,18 @@ export function CalendarGrid({ site, group: { days, bestDays }, onSelect }: Cale
           </Text>
         ))}
       </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
-          {week.map((date) => {
-            const day = daysByDate.get(date);
-            return day ? renderDay(day) : <View key={date} style={[styles.cell, styles.empty]} />;
-          })}
-        </View>
-      ))}
+      <View>
+        {/* One drawing serves all cells, except a best day, whose tint covers it. */}
+        {days[0]?.basis === 'seasonal' && <Hatch />}
+        {weeks.map((week) => (
+          <View key={week[0]} style={styles.week}>
+            {week.map((date) => {
+              const day = daysByDate.get(date);
+              return day ? renderDay(day) : <View key={date} style={[styles.cell, styles.empty]} />;
+            })}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Notice } from '@/components/ui/Notice';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getDeviceTimeZone } from '@/hooks/deviceCalendar';
 import { useFormat } from '@/hooks/useFormat';
 import type { ImportFlow, OpenedBackup } from '@/hooks/useImport';
 
@@ -20,7 +20,7 @@ export function BackupPreview({ flow, opened }: { flow: ImportFlow; opened: Open
   const { restoredCounts, fileCount, currentCount, deletedCount, unreadableCount } = opened.summary;
   const counts = { ...restoredCounts, files: fileCount };
   const hasNewerData = Object.values(counts).some((count) => count > 0);
-  const date = format.dateAt(opened.backup.createdAt, getDeviceCalendar().timeZone, 'withYear');
+  const date = format.dateAt(opened.backup.createdAt, getDeviceTimeZone(), 'withYear');
 
   const restoreButton = (
     <Button

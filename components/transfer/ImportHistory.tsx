@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Panel, PanelBody } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getDeviceTimeZone } from '@/hooks/deviceCalendar';
 import { useFormat } from '@/hooks/useFormat';
 import { useImportHistory, type ImportFlow } from '@/hooks/useImport';
 import type { ImportHistoryEntry } from '@/types/transfer';
@@ -20,7 +20,7 @@ export function ImportHistory({ flow }: { flow: ImportFlow }) {
   if (entries.length === 0) return null;
 
   function formatEntry({ importedAt, counts, isComplete }: ImportHistoryEntry): string {
-    const date = format.dateAt(importedAt, getDeviceCalendar().timeZone, 'withYear');
+    const date = format.dateAt(importedAt, getDeviceTimeZone(), 'withYear');
     if (!isComplete) return dotted(date, t('transfer.import.interrupted'));
     const kinds = keysOf(counts).filter((kind) => counts[kind] > 0);
     return dotted(

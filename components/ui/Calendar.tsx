@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_FIXED_LABEL_SCALE } from '@/constants/theme';
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getFirstWeekday } from '@/hooks/deviceCalendar';
 import { useFormat } from '@/hooks/useFormat';
 import type { LocalDate } from '@/types/measures';
 import { getMonthStart, listCalendarDays } from '@/utils/calendarMonth';
@@ -73,7 +73,7 @@ export function Calendar({ value, today, minDate, maxDate, onChange }: CalendarP
     );
   }
 
-  const days = listCalendarDays(monthStart, getDeviceCalendar().firstWeekday);
+  const days = listCalendarDays(monthStart, getFirstWeekday());
   const title = t('logbook.calendar.title', { month: format.date(monthStart, 'monthLong'), year });
   const dayOptions = days.map((day) =>
     getMonthStart(day) === monthStart

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDeviceCalendar } from '@/hooks/getDeviceCalendar';
+import { getDeviceTimeZone } from '@/hooks/deviceCalendar';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import type { LocalDate } from '@/types/measures';
@@ -30,7 +30,7 @@ export function DateField({ label, value, onChange, timeZone, error, ...bounds }
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
-  const today = localDateOf(useNow(), timeZone ?? getDeviceCalendar().timeZone);
+  const today = localDateOf(useNow(), timeZone ?? getDeviceTimeZone());
   const { minDate = DEFAULT_MIN_DATE, maxDate = addDays(today, DEFAULT_DAYS_AHEAD) } = bounds;
   const shortcutDates = [addDays(today, -1), today, addDays(today, 1)].filter(
     (date) => date >= minDate && date <= maxDate,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -11,13 +12,13 @@ interface IconProps {
   tone?: Tone;
 }
 
-export function Icon({ name, size = 22, tone = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: IconProps) {
   const palette = usePalette();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={styles.icon}>
       <Path d={ICON_PATHS[name]} fill={palette[tone]} />
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -5,9 +5,9 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, GUTTER, MAX_FONT_SCALES } from '@/constants/theme';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { AndroidBackHandler } from './AndroidBackHandler';
 import { IconButton } from './IconButton';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Loading } from './Loading';
@@ -53,7 +53,6 @@ export function Screen({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useAndroidBack(onBack);
   const content = <Suspense fallback={<Loading />}>{children}</Suspense>;
   return (
     <View style={[styles.page, { paddingBottom: tab && !footer ? 0 : insets.bottom }]}>
@@ -96,6 +95,7 @@ export function Screen({
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
+      {onBack && <AndroidBackHandler onBack={onBack} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScoredOutlook } from '@/components/forecast/OutlookScreen';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { SpeciesSources } from '@/components/species/SpeciesSources';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
@@ -46,8 +47,10 @@ export function Why({ outlook, askedAt }: { outlook: ScoredOutlook; askedAt: Ins
       <FactorPanel explanation={explainScore(site, own.model, at)} />
       <Notice>{t('why.noGuarantee')}</Notice>
       <WaterOriginPanel spot={spot} water={site.stepAt(at).water} />
-      {site.mode === 'marine' && <TideStationPanel known={outlook} />}
-      <SpeciesSources species={target} />
+      <WhenIdle>
+        {site.mode === 'marine' && <TideStationPanel known={outlook} />}
+        <SpeciesSources species={target} />
+      </WhenIdle>
     </>
   );
 }

@@ -43,6 +43,14 @@ export interface LogQuery<Category> extends Omit<LogFilter<Category>, 'text' | '
   dateRange: [from: LocalDate, to: LocalDate] | null;
 }
 
+export const EMPTY_LOG_QUERY: LogQuery<never> = {
+  terms: [],
+  dateRange: null,
+  speciesId: null,
+  spotId: null,
+  category: null,
+};
+
 type NamedItems = readonly { id: string; name: string }[];
 export type SearchableNames = Record<'species' | 'spots' | 'stockLures', NamedItems>;
 

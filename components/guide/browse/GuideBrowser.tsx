@@ -7,6 +7,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Segments } from '@/components/ui/Segments';
 import { GAP, GUTTER } from '@/constants/theme';
 import { useGuideSearch } from '@/hooks/useGuideSearch';
+import { useGuideTextPreload } from '@/hooks/useGuideText';
 
 import { EntryBrowser } from './EntryBrowser';
 import { EMPTY_FILTER } from './filterEntries';
@@ -22,6 +23,7 @@ export function GuideBrowser() {
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   const matches = useGuideSearch(query);
+  useGuideTextPreload(segment);
 
   function renderList() {
     if (query !== '') return <SearchResults query={query} matches={matches} />;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { ChipChoice } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
 import { Panel } from '@/components/ui/Panel';
@@ -66,34 +67,36 @@ export function CatchView({ guide, conditions, method, onMethodChange }: CatchVi
       </ChipStrip>
       <TacklePanel setup={setup} leaderNote={text.leaderNote} summary={text.summary} />
       <PresentationPanel text={text} mildWaterC={guide.mildWaterC} conditions={conditions} />
-      <Panel
-        label={t('guide.catch.offerings')}
-        action={setup.offerings.length > 1 && t('guide.catch.bestFirst')}
-      >
-        {setup.offerings.map((offering) => (
-          <OfferingRow key={`${offering.kind}/${offering.id}`} offering={offering} />
-        ))}
-      </Panel>
-      <Panel label={t('guide.kind.rig')}>
-        <EntryRow
-          entry={{ kind: 'rig', id: setup.rig }}
-          detail={t('rigs.sizedFor', { fish: format.name(SPECIES[guide.id]) })}
-          onPress={openSizedRig}
-        />
-      </Panel>
-      <ShoppingListButton guide={guide} setup={setup} />
-      <ProsePanel label={t('guide.catch.bite')}>{text.bite}</ProsePanel>
-      <ProsePanel label={t('rigs.mistake')}>{text.mistake}</ProsePanel>
-      {guide.otherLures.length > 0 && (
-        <Panel label={t('guide.catch.otherLures')}>
-          <EntryTiles
-            tiles={guide.otherLures.map((lure) => ({
-              entry: lure,
-              detail: formatOfferingSize(lure, t, format),
-            }))}
+      <WhenIdle>
+        <Panel
+          label={t('guide.catch.offerings')}
+          action={setup.offerings.length > 1 && t('guide.catch.bestFirst')}
+        >
+          {setup.offerings.map((offering) => (
+            <OfferingRow key={`${offering.kind}/${offering.id}`} offering={offering} />
+          ))}
+        </Panel>
+        <Panel label={t('guide.kind.rig')}>
+          <EntryRow
+            entry={{ kind: 'rig', id: setup.rig }}
+            detail={t('rigs.sizedFor', { fish: format.name(SPECIES[guide.id]) })}
+            onPress={openSizedRig}
           />
         </Panel>
-      )}
+        <ShoppingListButton guide={guide} setup={setup} />
+        <ProsePanel label={t('guide.catch.bite')}>{text.bite}</ProsePanel>
+        <ProsePanel label={t('rigs.mistake')}>{text.mistake}</ProsePanel>
+        {guide.otherLures.length > 0 && (
+          <Panel label={t('guide.catch.otherLures')}>
+            <EntryTiles
+              tiles={guide.otherLures.map((lure) => ({
+                entry: lure,
+                detail: formatOfferingSize(lure, t, format),
+              }))}
+            />
+          </Panel>
+        )}
+      </WhenIdle>
     </>
   );
 }

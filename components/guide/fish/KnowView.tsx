@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Cup } from '@/components/awards/Cup';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { SpeciesSources } from '@/components/species/SpeciesSources';
 import { Cell, Cells, ReadingCell } from '@/components/ui/Cells';
 import { Panel, PanelBody } from '@/components/ui/Panel';
@@ -38,51 +39,53 @@ export function KnowView({ species }: { species: Species }) {
           ))}
         </Panel>
       )}
-      <Panel label={t('guide.know.size')}>
-        <Cells>
-          <ReadingCell
-            across={2}
-            label={t('guide.know.usualLength')}
-            value={format.measure('roundedLengthCm', usualCm)}
-          />
-          <ReadingCell
-            across={2}
-            label={t('guide.know.maxLength')}
-            value={format.measure('roundedLengthCm', maxCm)}
-          />
-        </Cells>
-      </Panel>
-      <Panel label={t('guide.know.cups')} action={cupsCm && t('guide.know.cupsNote')}>
-        {cupsCm ? (
+      <WhenIdle>
+        <Panel label={t('guide.know.size')}>
           <Cells>
-            {CUP_TIERS.map((tier) => (
-              <Cell key={tier} across={3}>
-                <Cup tier={tier} size={40} isStacked />
-                <Text variant="figure">{format.measure('lengthCm', cupsCm[tier])}</Text>
-              </Cell>
-            ))}
+            <ReadingCell
+              across={2}
+              label={t('guide.know.usualLength')}
+              value={format.measure('roundedLengthCm', usualCm)}
+            />
+            <ReadingCell
+              across={2}
+              label={t('guide.know.maxLength')}
+              value={format.measure('roundedLengthCm', maxCm)}
+            />
           </Cells>
-        ) : (
-          <PanelBody>
-            <Text tone="soft">{t('guide.know.noCups')}</Text>
+        </Panel>
+        <Panel label={t('guide.know.cups')} action={cupsCm && t('guide.know.cupsNote')}>
+          {cupsCm ? (
+            <Cells>
+              {CUP_TIERS.map((tier) => (
+                <Cell key={tier} across={3}>
+                  <Cup tier={tier} size={40} isStacked />
+                  <Text variant="figure">{format.measure('lengthCm', cupsCm[tier])}</Text>
+                </Cell>
+              ))}
+            </Cells>
+          ) : (
+            <PanelBody>
+              <Text tone="soft">{t('guide.know.noCups')}</Text>
+            </PanelBody>
+          )}
+        </Panel>
+        <Panel label={t('guide.know.names')}>
+          <PanelBody style={styles.names}>
+            {LANGUAGES.filter((language) => language !== format.language).map((language) => (
+              <View key={language} style={styles.name}>
+                <Text variant="caption" tone="soft">
+                  {LANGUAGE_NAMES[language]}
+                </Text>
+                <Text variant="strong" accessibilityLanguage={language}>
+                  {names[language]}
+                </Text>
+              </View>
+            ))}
           </PanelBody>
-        )}
-      </Panel>
-      <Panel label={t('guide.know.names')}>
-        <PanelBody style={styles.names}>
-          {LANGUAGES.filter((language) => language !== format.language).map((language) => (
-            <View key={language} style={styles.name}>
-              <Text variant="caption" tone="soft">
-                {LANGUAGE_NAMES[language]}
-              </Text>
-              <Text variant="strong" accessibilityLanguage={language}>
-                {names[language]}
-              </Text>
-            </View>
-          ))}
-        </PanelBody>
-      </Panel>
-      <SpeciesSources species={species} />
+        </Panel>
+        <SpeciesSources species={species} />
+      </WhenIdle>
     </>
   );
 }

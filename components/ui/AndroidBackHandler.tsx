@@ -2,11 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** If `onBack` is set, Android's back button calls it instead of leaving the focused route. */
-export function useAndroidBack(onBack: (() => void) | undefined): void {
+/**
+ * Makes Android's back button call `onBack` instead of leaving the focused route. It is a component
+ * because `useFocusEffect` renders its caller a second time after mounting.
+ */
+export function AndroidBackHandler({ onBack }: { onBack: () => void }) {
   useFocusEffect(
     useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return undefined;
+      if (Platform.OS !== 'android') return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
         return true;
@@ -14,4 +17,5 @@ export function useAndroidBack(onBack: (() => void) | undefined): void {
       return () => subscription.remove();
     }, [onBack]),
   );
+  return null;
 }

@@ -1,0 +1,8 @@
+const IDLE_TIMEOUT_MS = 500;
+
+/** Resolves when the JavaScript thread is next idle, or after `IDLE_TIMEOUT_MS`. */
+export function waitForIdle(): Promise<void> {
+  return new Promise((resolve) =>
+    requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS }),
+  );
+}
