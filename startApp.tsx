@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync as holdSplash } from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { FatalErrorBoundary } from '@/components/shell/FatalErrorBoundary';
 import { updateDeviceInBackground } from '@/hooks/deviceUpdates';
@@ -12,6 +12,8 @@ import { loadTranslator } from '@/services/translator';
 import { settingsStore } from '@/store/settingsStore';
 import { systemStore } from '@/store/systemStore';
 import type { Ports } from '@/types/ports';
+
+import { App } from './App';
 
 async function loadSettingsAndText(): Promise<void> {
   await settingsStore.persist.rehydrate();
@@ -28,24 +30,15 @@ async function prepare(ports: Ports): Promise<void> {
   );
 }
 
-/** Loads the routes while the settings and the database are being read. */
-async function loadApp(ports: Ports, beside: ReactNode): Promise<ReactElement> {
-  const [{ App }] = await Promise.all([
-    import('./App'),
-    prepare(ports).catch(ports.crashes.record),
-  ]);
-  return <App ports={ports}>{beside}</App>;
-}
-
 /** Every entry point starts the app here, with its own ports. */
 export function startApp(ports: Ports, beside?: ReactNode): void {
-  const appLoaded = loadApp(ports, beside);
+  const prepared = prepare(ports).catch(ports.crashes.record);
   ports
     .registerBackgroundRefresh(() => updateDeviceInBackground(ports))
     .catch(ports.crashes.record);
   registerRootComponent(function Root() {
-    const [app, setApp] = useState<ReactNode>(null);
-    useEffect(() => void appLoaded.then(setApp, ports.crashes.record), []);
-    return <FatalErrorBoundary>{app}</FatalErrorBoundary>;
+    const [isReady, setReady] = useState(false);
+    useEffect(() => void prepared.then(() => setReady(true)), []);
+    return <FatalErrorBoundary>{isReady && <App ports={ports}>{beside}</App>}</FatalErrorBoundary>;
   });
 }
