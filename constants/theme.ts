@@ -93,6 +93,12 @@ export const TOUCH = 44;
 /** Each is both a font's file name, which Android uses, and its PostScript name, which iOS uses. */
 export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 
+/** On iOS, SVG text takes the regular face of a family unless it names the weight too. */
+export const SVG_FONT_PROPS = {
+  semibold: { fontFamily: FONTS.semibold, fontWeight: '600' },
+  bold: { fontFamily: FONTS.bold, fontWeight: '700' },
+};
+
 /**
  * Large type grows less than body text does, as in the platforms' own type scales. Each limit keeps
  * its style larger than body text at 200%.

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { FONTS } from '@/constants/theme';
+import { SVG_FONT_PROPS } from '@/constants/theme';
 import { locateCatchesOnTrack, splitTrack } from '@/domain/drift/measureTrack';
 import { createTrackProjection, separateMarkers } from '@/domain/drift/projectTrack';
 import { useFormat } from '@/hooks/useFormat';
@@ -41,7 +41,7 @@ export function TrackPlot({ track, catches }: TrackPlotProps) {
     2 * MARKER_RADIUS,
   );
   const stride = Math.ceil(track.length / MAX_DRAWN_POINTS);
-  const labelProps = { fontFamily: FONTS.semibold, fontSize: 12, fill: palette.soft };
+  const labelProps = { ...SVG_FONT_PROPS.semibold, fontSize: 12, fill: palette.soft };
   const gridPath = Array.from({ length: Math.ceil(width / GRID_STEP) }, (_, index) => {
     const offset = 14 + index * GRID_STEP;
     return `M${offset} 0V${HEIGHT}M0 ${HEIGHT - offset}H${width}`;

@@ -1,6 +1,6 @@
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import { FONTS } from '@/constants/theme';
+import { SVG_FONT_PROPS } from '@/constants/theme';
 import { usePalette } from '@/hooks/useTheme';
 import type { Span } from '@/types/measures';
 import { clamp, lerp } from '@/utils/maths';
@@ -53,7 +53,7 @@ export function Dial({ scale: [minValue, maxValue], range, figure }: DialProps) 
         x={CENTRE}
         y={CENTRE + 8}
         textAnchor="middle"
-        fontFamily={FONTS.bold}
+        {...SVG_FONT_PROPS.bold}
         fontSize={figure.length > 4 ? 16 : 18}
         fill={palette.text}
       >

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { FONTS } from '@/constants/theme';
+import { FONTS, SVG_FONT_PROPS } from '@/constants/theme';
 import { bedY, FRAME } from '@/data/guide/retrieveDiagrams';
 import type { RetrieveTrace } from '@/domain/lures/traceRetrieve';
 import { usePalette } from '@/hooks/useTheme';
@@ -122,7 +122,7 @@ function PathLayer({ diagram, fontSize, trace }: LayerProps & { trace: RetrieveT
             y={y + fontSize * 0.36}
             textAnchor="middle"
             fontSize={fontSize}
-            fontFamily={FONTS.bold}
+            {...SVG_FONT_PROPS.bold}
             fill={palette.onAccent}
           >
             {index + 1}

@@ -1,3 +1,8 @@
+/* Each weight is its own font, which the browser would otherwise embolden a second time. */
+svg {
+  font-synthesis-weight: none;
+}
+
 #dev-controls {
   display: none;
 }
