@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 
 import { watchTables, type Db } from '@/db/openDb';
 import { TABLE_NAMES, type TableName } from '@/db/schema';
@@ -9,15 +9,27 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const isUnobserved = (query: Query) => query.getObserversCount() === 0;
+
 export function createQueryClient(): QueryClient {
-  return new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
+  const queryCache = new QueryCache({
+    // After a failed prefetch, the screen must repeat the read instead of throwing the old error.
+    onError: (_error, { meta, queryKey }) => {
+      if (meta) client.removeQueries({ queryKey, exact: true, predicate: isUnobserved });
+    },
+  });
+  const client = new QueryClient({
+    queryCache,
+    defaultOptions: { mutations: { networkMode: 'always' } },
+  });
+  return client;
 }
 
 async function invalidateTable(client: QueryClient, table: TableName): Promise<void> {
   const readsTable = (query: Query) => query.meta?.tables.includes(table) ?? false;
   // A screen that mounted later would show the outdated result until it had read again.
   client.removeQueries({
-    predicate: (query) => readsTable(query) && query.getObserversCount() === 0,
+    predicate: (query) => readsTable(query) && isUnobserved(query),
   });
   // Without the cancel, an initial fetch that started before the write would be kept.
   await client.cancelQueries({ predicate: readsTable });

@@ -17,7 +17,7 @@ async function prefetchChosenForecast(queryClient: QueryClient, db: Db): Promise
 
 /**
  * Reads Home's data into the cache, so that its first render is complete. Returns `true` once the
- * reads have settled. A failed read stays in the cache, and the screen that needs it throws its error.
+ * reads have settled. A read that failed is repeated by the screen that needs it.
  */
 export function useHomePrefetch(queryClient: QueryClient, db: Db): boolean {
   const [isSettled, setSettled] = useState(false);

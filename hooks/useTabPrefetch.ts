@@ -22,10 +22,12 @@ export function useTabPrefetch(): void {
     let timer: ReturnType<typeof setTimeout>;
 
     function prefetchTabs() {
-      void queryClient.prefetchInfiniteQuery(createCatchPagesQuery(db));
-      void queryClient.prefetchQuery(createFishTotalsQuery(db, today));
-      void queryClient.prefetchQuery(createAwardsQuery(db));
-      void queryClient.prefetchQuery(createSpotForecastsQuery(db));
+      // By default, a result that no screen uses is dropped after five minutes.
+      const gcTime = Infinity;
+      void queryClient.prefetchInfiniteQuery({ ...createCatchPagesQuery(db), gcTime });
+      void queryClient.prefetchQuery({ ...createFishTotalsQuery(db, today), gcTime });
+      void queryClient.prefetchQuery({ ...createAwardsQuery(db), gcTime });
+      void queryClient.prefetchQuery({ ...createSpotForecastsQuery(db), gcTime });
     }
 
     prefetchTabs();

@@ -28,11 +28,12 @@ test('Home starts without a spinner', async ({ angler, page }) => {
   expect(await readTransientStates(page)).toMatchObject({ hasShownSpinner: false });
 });
 
-test('the log opens without a spinner', async ({ angler, page }) => {
+test('the log opens without a spinner ten minutes after the start', async ({ angler, page }) => {
   const records = [put('spots', aSpot()), put('catches', aCatch({ lengthCm: 61 }))];
   await angler.open('/', { at: AFTERNOON, records });
   await angler.sees('Start here');
   await finishIdleWork(page);
+  await page.clock.fastForward('10:00');
   await page.evaluate(recordTransientStates);
 
   await angler.tap('Log', 'tab');

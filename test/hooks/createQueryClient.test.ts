@@ -48,3 +48,16 @@ it('keeps a query after a write to another table', async () => {
 
   expect(client.getQueryData(query.queryKey)).toBe(0);
 });
+
+it('removes a prefetch that failed', async () => {
+  const client = createQueryClient();
+
+  await client.prefetchQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['catchCount'],
+    queryFn: () => Promise.reject(new Error('Read failed')),
+    meta: { tables: ['catches'] },
+  });
+
+  expect(client.getQueryState(['catchCount'])).toBeUndefined();
+});
