@@ -11,7 +11,6 @@ import { NoModelState } from '@/components/forecast/NoLocalModel';
 import { Paywall } from '@/components/pro/Paywall';
 import { ClosedSeasonNotice } from '@/components/rules/ClosedSeasonNotice';
 import { NotFound } from '@/components/shell/NotFound';
-import { WhenIdle } from '@/components/shell/WhenIdle';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
@@ -127,18 +126,16 @@ function DayDetails({ siteForecast, species, date }: DayDetailsProps) {
         <FactorPanel explanation={isSeasonal ? { ...explanation, missing: [] } : explanation} />
       </Greyed>
       <ClosedSeasonNotice place={site.place} species={species} dates={[date]} />
-      <WhenIdle>
-        <Greyed when={isStale && !isSeasonal}>
-          <DaySummary
-            site={site}
-            species={species}
-            scores={scores}
-            seasonalMeans={forecast?.seasonal}
-          />
-        </Greyed>
-        <SignInOffer />
-        <ForecastCredits forecast={forecast} />
-      </WhenIdle>
+      <Greyed when={isStale && !isSeasonal}>
+        <DaySummary
+          site={site}
+          species={species}
+          scores={scores}
+          seasonalMeans={forecast?.seasonal}
+        />
+      </Greyed>
+      <SignInOffer />
+      <ForecastCredits forecast={forecast} />
     </>
   );
 }

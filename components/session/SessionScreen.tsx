@@ -11,6 +11,7 @@ import { ForecastCredits } from '@/components/forecast/ForecastCredits';
 import { Greyed } from '@/components/forecast/Greyed';
 import { openTripForm } from '@/components/logbook/navigation';
 import { ClosedSeasonNotice } from '@/components/rules/ClosedSeasonNotice';
+import { WhenIdle } from '@/components/shell/WhenIdle';
 import { TripCatches } from '@/components/trips/TripCatches';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -127,9 +128,11 @@ export function SessionScreen({ session }: { session: Session }) {
         </>
       )}
       <TripCatches catches={catches} />
-      {outlook && <StartHere outlook={outlook} />}
-      <DriftPanel trip={trip} catches={catches} />
-      {outlook && <ForecastCredits forecast={outlook.forecast} />}
+      <WhenIdle>
+        {outlook && <StartHere outlook={outlook} />}
+        <DriftPanel trip={trip} catches={catches} />
+        {outlook && <ForecastCredits forecast={outlook.forecast} />}
+      </WhenIdle>
       {isEnding && (
         <EndSessionSheet
           session={session}

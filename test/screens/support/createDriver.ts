@@ -48,6 +48,10 @@ export async function createDriver(angler, language) {
   const tapKey = (key, role) => tapName(t(key), role);
 
   async function waitUntilIdle() {
+    // Screens mount their lower panels in idle time.
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 600 })),
+    );
     await page.waitForFunction(isPageIdle, undefined, { polling: 150 });
     const mapNotice = angler.text(t('map.preparing'));
     if (!(await mapNotice.isVisible())) return;
