@@ -48,6 +48,7 @@ test('a picked PDF reaches the viewer byte for byte after a restart', async ({ a
   await angler.tap('One year');
   await angler.tap('Save licence');
   await angler.sees('Licence saved');
+  await expect(angler.page).toHaveURL(/\/licences$/);
 
   await angler.page.reload();
   await angler.tap(/^VISpas 2026/);
