@@ -9,7 +9,7 @@ export function isTimeZone(name: string): boolean {
 
 function getZone(timeZone: string) {
   const zone = findZoneRules(timeZone);
-  if (!zone) throw new RangeError('Unknown time zone');
+  if (!zone) throw new RangeError(`timeZone "${timeZone}" is not an IANA time zone.`);
   return zone;
 }
 
