@@ -41,15 +41,9 @@ export function createForecastQuery(db: Db, spot: Spot | null | undefined) {
 export function useSite(spot: Spot | null | undefined): SpotSite | undefined {
   const now = useNow();
   const forecast = useQuery(createForecastQuery(usePhone().db, spot)).data;
-  const today = spot && localDateOf(now, spot.timeZone);
-  const spotSite = useMemo(
-    () =>
-      spot && today && forecast !== undefined
-        ? { spot, forecast, site: getCachedSite(spot, forecast, today) }
-        : undefined,
-    [spot, forecast, today],
-  );
-  return spotSite && { ...spotSite, now, isStale: isStale(spotSite.forecast?.weather, now) };
+  if (!spot || forecast === undefined) return undefined;
+  const site = getCachedSite(spot, forecast, localDateOf(now, spot.timeZone));
+  return { spot, forecast, site, now, isStale: isStale(forecast?.weather, now) };
 }
 
 /** Ten days at a spot, scored for a target. */
@@ -60,6 +54,7 @@ export function useOutlook(
   const spotSite = useSite(spot);
   const site = spotSite?.site;
   const isPro = useSetting('isPro');
+  // The cache holds one target per site, and a session's target can differ from Home's.
   const outlook = useMemo(
     () => site && getCachedOutlook(site, target, isPro),
     [site, target, isPro],

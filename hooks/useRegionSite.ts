@@ -1,5 +1,4 @@
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { readRegionForecast } from '@/db/regionForecasts';
 import { isStale } from '@/domain/weather/isStale';
@@ -43,15 +42,9 @@ export function useRegionSite(region: Region | null): SiteForecast | undefined {
     ['region_forecasts'],
     async (db) => region && readRegionForecast(db, region.id),
   );
-  const today = region && localDateOf(now, region.timeZone);
-  const site = useMemo(
-    () =>
-      region && today && forecast !== undefined ? getCachedSite(region, forecast, today) : null,
-    [region, forecast, today],
-  );
-  if (!site || forecast === undefined) return undefined;
+  if (!region || forecast === undefined) return undefined;
   return {
-    site,
+    site: getCachedSite(region, forecast, localDateOf(now, region.timeZone)),
     forecast,
     now,
     isStale: isStale(forecast?.weather, now),

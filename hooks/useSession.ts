@@ -2,11 +2,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { listTripCatches } from '@/db/catches';
+import { SPECIES } from '@/data/species';
 import type { Db } from '@/db/openDb';
 import { findRecord } from '@/db/readRecords';
 import { findActiveTrip } from '@/db/trips';
-import { getIdleDeadline, startSession, type SessionOptions } from '@/services/log/sessions';
+import { isSpeciesOfMode } from '@/domain/water/isSpeciesOfMode';
+import { readSessionActivity, startSession, type SessionOptions } from '@/services/log/sessions';
 import { settingsStore } from '@/store/settingsStore';
 import type { Catch, Trip } from '@/types/records';
 import { MODE_OF_WATER } from '@/types/water';
@@ -17,7 +18,7 @@ import { useNow } from './useNow';
 import { usePhone } from './usePhone';
 import { chooseSpot } from './useSpots';
 import { createStoredQuery } from './useStored';
-import { chooseTarget, isSpeciesOfMode } from './useTarget';
+import { chooseTarget } from './useTarget';
 import { showToast } from './useToast';
 
 export interface Session {
@@ -31,12 +32,7 @@ export function createSessionQuery(db: Db) {
   const tables = ['trips', 'catches', 'session_confirmations'] as const;
   return createStoredQuery(db, ['session'], tables, async () => {
     const trip = await findActiveTrip(db);
-    if (!trip) return null;
-    const [catches, idleDeadline] = await Promise.all([
-      listTripCatches(db, [trip.id]),
-      getIdleDeadline(db, trip),
-    ]);
-    return { trip, catches, idleDeadline };
+    return trip && { trip, ...(await readSessionActivity(db, trip)) };
   });
 }
 
@@ -57,7 +53,7 @@ async function showSessionOnHome(
   const spot = spotId ? await findRecord(db, 'spots', spotId) : null;
   if (!spot) return;
   chooseSpot(spot);
-  if (targetSpeciesId && isSpeciesOfMode(targetSpeciesId, MODE_OF_WATER[spot.water])) {
+  if (targetSpeciesId && isSpeciesOfMode(SPECIES[targetSpeciesId], MODE_OF_WATER[spot.water])) {
     chooseTarget(targetSpeciesId);
   }
 }

@@ -8,7 +8,7 @@ import { resolveTideStation, type TideStationSelection } from '@/domain/spots/re
 import { saveSpot } from '@/services/saveSpot';
 import type { Position } from '@/types/measures';
 import type { Spot } from '@/types/records';
-import { WATER_KINDS, type WaterKind } from '@/types/water';
+import { DEFAULT_WATER_OF_MODE, WATER_KINDS, type WaterKind } from '@/types/water';
 
 import { useAction } from './useAction';
 import { useFieldRules } from './useFieldRules';
@@ -54,7 +54,7 @@ export function useSpotForm({
     resolver: zodResolver(schema),
     defaultValues: {
       name: saved?.name ?? name,
-      water: saved?.water ?? defaultWater ?? (mode === 'marine' ? 'coast' : 'lake'),
+      water: saved?.water ?? defaultWater ?? DEFAULT_WATER_OF_MODE[mode],
       tideStation: {
         choice: saved?.tideStation ?? { use: 'nearest' },
         chosenAt: saved ? { lat: saved.lat, lon: saved.lon } : null,

@@ -12,6 +12,12 @@ export const MODE_OF_WATER: Record<WaterKind, WaterMode> = {
   'open-sea': 'marine',
 };
 
+/** The kind of water that a new spot starts with. */
+export const DEFAULT_WATER_OF_MODE: Record<WaterMode, WaterKind> = {
+  freshwater: 'lake',
+  marine: 'coast',
+};
+
 export const TIDE_STATES = ['rising', 'falling', 'high', 'low', 'unknown'] as const;
 export type TideState = (typeof TIDE_STATES)[number];
 

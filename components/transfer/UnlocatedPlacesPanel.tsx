@@ -10,7 +10,7 @@ import type { UnlocatedPlace } from '@/domain/transfer/records/listUnlocatedPlac
 import { useSetting } from '@/hooks/useSettings';
 import type { Position } from '@/types/measures';
 import type { PlacePin } from '@/types/transfer';
-import { WATER_KINDS, type WaterKind } from '@/types/water';
+import { DEFAULT_WATER_OF_MODE, WATER_KINDS, type WaterKind } from '@/types/water';
 import { dotted } from '@/utils/dotted';
 
 import { ListPanel } from './ListPanel';
@@ -52,7 +52,7 @@ interface PlaceRowProps {
 
 function PlaceRow({ place: { name, rowCount }, pin, onPin }: PlaceRowProps) {
   const { t } = useTranslation();
-  const defaultWater = useSetting('mode') === 'marine' ? 'coast' : 'lake';
+  const defaultWater = DEFAULT_WATER_OF_MODE[useSetting('mode')];
   const [water, setWater] = useState<WaterKind>(pin?.water ?? defaultWater);
   const [isOpen, setOpen] = useState(false);
 

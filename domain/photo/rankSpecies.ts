@@ -6,6 +6,8 @@ import type { Species } from '@/types/species';
 import { MODE_OF_WATER, type WaterKind, type WaterMode } from '@/types/water';
 import { clamp, sum } from '@/utils/maths';
 
+import { isSpeciesOfMode } from '../water/isSpeciesOfMode';
+
 export interface PhotoFeatures {
   /** Calibrated log-likelihoods, in the order of the model's `speciesIds`. */
   logits: number[];
@@ -42,8 +44,7 @@ const EXAMPLE_WEIGHTING = { minSimilarity: 0.4, maxBonus: 4 };
 function getOriginWeight(species: Species, origin: CatchOrigin): number {
   if (origin === null) return ORIGIN_WEIGHTS.expected;
   const mode = typeof origin === 'string' ? origin : MODE_OF_WATER[origin.water];
-  const livesInMode = species.waters.some((water) => MODE_OF_WATER[water] === mode);
-  if (!livesInMode) return ORIGIN_WEIGHTS.wrongMode;
+  if (!isSpeciesOfMode(species, mode)) return ORIGIN_WEIGHTS.wrongMode;
   if (typeof origin === 'string') return ORIGIN_WEIGHTS.expected;
   // A species without a bite model has no recorded range.
   if (species.model === null) return ORIGIN_WEIGHTS.possible;

@@ -107,13 +107,18 @@ export async function endSession(
   await confirmations.remove(db, trip.id);
 }
 
-/** Returns the time after which the active `trip` counts as forgotten. */
-export async function getIdleDeadline(db: Db, trip: Trip): Promise<Instant> {
+/** Returns the catches of the active `trip`, and the time after which it counts as forgotten. */
+export async function readSessionActivity(db: Db, trip: Trip) {
   const [catches, confirmedAt] = await Promise.all([
     listTripCatches(db, [trip.id]),
     confirmations.read(db, trip.id),
   ]);
-  return Math.max(getLastActivity(trip, catches), confirmedAt ?? 0) + SESSION_IDLE_TIMEOUT_MS;
+  const lastActiveAt = Math.max(getLastActivity(trip, catches), confirmedAt ?? 0);
+  return { catches, idleDeadline: lastActiveAt + SESSION_IDLE_TIMEOUT_MS };
+}
+
+export async function getIdleDeadline(db: Db, trip: Trip): Promise<Instant> {
+  return (await readSessionActivity(db, trip)).idleDeadline;
 }
 
 /** Restarts the idle timeout, and assigns the catches logged while the session counted as forgotten. */

@@ -2,7 +2,7 @@ import { getDistance } from 'geolib';
 
 import type { Position } from '@/types/measures';
 import type { Spot, SpotFields } from '@/types/records';
-import { WATER_KINDS, type WaterKind } from '@/types/water';
+import { DEFAULT_WATER_OF_MODE, WATER_KINDS, type WaterKind } from '@/types/water';
 import { createMultimap } from '@/utils/createMultimap';
 import { remembered } from '@/utils/remembered';
 
@@ -36,7 +36,7 @@ export function createSpotRegistry(context: ImportContext, report: ImportReport)
   const spotsById = new Map<string, ImportedSpot>();
 
   function askForWater(): WaterKind {
-    const answer = context.mode === 'marine' ? 'coast' : 'lake';
+    const answer = DEFAULT_WATER_OF_MODE[context.mode];
     return (
       report.askQuestion({
         kind: 'water',
